@@ -1,0 +1,44 @@
+import type { Sql } from '@skinscan/catalogue/sql';
+
+/** Everything that the client needs from a device. `src/platform` has the phone's and the web's. */
+export interface Ports {
+  /** The server's origin, with no final slash. */
+  serverUrl: string;
+  fetch: typeof fetch;
+  now(): Date;
+  newId(): string;
+  databases: Databases;
+  secrets: Secrets;
+  network: Network;
+  packs: Packs;
+}
+
+export interface Databases {
+  open(name: string): Promise<Sql>;
+  /** Deletes a closed database, if it exists. */
+  remove(name: string): Promise<void>;
+}
+
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Network {
+  /** The device's own opinion. The server may be out of reach even when this is true. */
+  isOnline(): boolean;
+  /** Calls back when the connection changes or the app returns to the front. Returns the way to stop. */
+  onChange(listener: () => void): () => void;
+}
+
+/** Catalogue files on the device. Each has a name of its own, so a new one never touches the one in use. */
+export interface Packs {
+  names(): Promise<string[]>;
+  open(name: string): Promise<Sql>;
+  /** Stores the pack at `url` under `name`, whole or not at all. */
+  download(url: string, name: string): Promise<void>;
+  /** The pack inside the app, where there is one. */
+  bundled: { builtAt: string; sample: boolean; install(name: string): Promise<void> } | null;
+  remove(name: string): Promise<void>;
+}

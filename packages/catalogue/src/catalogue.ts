@@ -1,0 +1,46 @@
+import type { Product, ProductKind, SearchPage } from '@skinscan/domain/schemas/product';
+import type { Score, ScoringProfile } from '@skinscan/domain/scoring/score';
+
+export interface CatalogueInfo {
+  products: number;
+  sample: boolean;
+  /** Differs between any two builds with different content. A catalogue and its pack share it. */
+  version: string;
+  builtAt: string;
+}
+
+export interface ScoredProduct {
+  product: Product;
+  score: Score;
+}
+
+export interface BestQuery {
+  profile: ScoringProfile;
+  limit: number;
+  minScore: number;
+  kind?: ProductKind;
+  /** These are left out, and so are their other sizes. */
+  exclude?: readonly Product[];
+}
+
+export interface SimilarProduct {
+  product: Product;
+  /** From 0 to 1: shared ingredients, weighted by position and rarity. */
+  overlap: number;
+}
+
+/** One catalogue file, read the same way by the server and the phone. */
+export interface Catalogue {
+  info: CatalogueInfo;
+  /** The first product that any of these GTIN-14 keys names. */
+  find(keys: readonly string[]): Promise<Product | null>;
+  findMany(ids: readonly string[]): Promise<Product[]>;
+  /** Pages start at 1. */
+  search(query: string, page: number): Promise<SearchPage>;
+  /** Skincare with no banner, best first, one size of each, scored from its text by the running rule table. */
+  best(query: BestQuery): Promise<ScoredProduct[]>;
+  similar(product: Product, limit: number): Promise<SimilarProduct[]>;
+  /** For each rule key, the share of listed products that hold it. */
+  prevalence(): Promise<ReadonlyMap<string, number>>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,78 @@
+import { type } from 'arktype';
+import { PhotoDetails } from '../schemas/history.ts';
+import { Product, ProductDraft, ProductId } from '../schemas/product.ts';
+import { AvoidEntry, ProfileAnswers } from '../schemas/profile.ts';
+import {
+  ListId,
+  ListName,
+  Period,
+  ProductNote,
+  Reaction,
+  RoutineStep,
+  SavedProduct,
+  StepDetails,
+} from '../schemas/records.ts';
+import { Day, Instant, Uuid, text } from '../schemas/text.ts';
+
+/** Every change that a user can make. Outboxes hold these, so a released shape must keep parsing. */
+export const Edit = type.or(
+  // The avoid list travels as adds and removes, so that one phone never wipes an allergen typed on another.
+  {
+    type: "'profile.save'",
+    answers: ProfileAnswers.omit('avoidList'),
+    avoid: AvoidEntry.array(),
+    unavoid: AvoidEntry.array(),
+  },
+  { type: "'profile.setPregnancyCaution'", on: 'boolean' },
+  { type: "'avoid.add'", entry: AvoidEntry },
+  { type: "'avoid.remove'", entry: AvoidEntry },
+
+  { type: "'product.put'", productId: ProductId, draft: ProductDraft },
+  { type: "'product.delete'", productId: ProductId },
+  { type: "'product.acceptFormula'", product: Product },
+  { type: "'product.setReaction'", product: Product, reaction: Reaction.or('null') },
+  {
+    type: "'product.setOpened'",
+    productId: ProductId,
+    opened: ProductNote.pick('openedOn', 'monthsAfterOpening'),
+  },
+
+  { type: "'list.create'", listId: Uuid, name: ListName },
+  { type: "'list.rename'", listId: ListId, name: ListName },
+  { type: "'list.delete'", listId: ListId },
+
+  { type: "'saved.add'", listId: ListId, product: Product },
+  { type: "'saved.move'", productId: ProductId, from: ListId, to: ListId },
+  { type: "'saved.remove'", listId: ListId, productId: ProductId },
+  { type: "'saved.restore'", saved: SavedProduct, product: Product, steps: RoutineStep.array() },
+
+  { type: "'step.add'", stepId: Uuid, period: Period, product: Product, details: StepDetails },
+  { type: "'step.edit'", stepId: Uuid, details: StepDetails },
+  { type: "'step.delete'", stepId: Uuid },
+  { type: "'step.reorder'", period: Period, stepIds: Uuid.array() },
+  { type: "'step.setDays'", schedules: StepDetails.pick('days').and({ stepId: Uuid }).array() },
+  { type: "'advice.dismiss'", adviceId: text(200) },
+
+  {
+    type: "'tick.set'",
+    day: Day,
+    period: Period,
+    steps: type({ stepId: Uuid, productId: ProductId }).array(),
+    done: 'boolean',
+  },
+
+  { type: "'photo.add'", photoId: Uuid, takenAt: Instant, details: PhotoDetails },
+  { type: "'photo.edit'", photoId: Uuid, details: PhotoDetails },
+  { type: "'photo.delete'", photoId: Uuid },
+);
+export type Edit = typeof Edit.infer;
+
+/** `at` is the phone's clock. It is shown to the user and decides nothing. */
+export const Command = type({ id: Uuid, at: Instant, edit: Edit });
+export type Command = typeof Command.infer;
+
+/** Why an edit was not made, in words for the user. */
+export interface Refusal {
+  code: string;
+  message: string;
+}

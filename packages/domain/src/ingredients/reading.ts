@@ -1,0 +1,25 @@
+import type { IngredientRule } from './rule.ts';
+
+export type MatchKind = 'name' | 'family' | 'repaired';
+
+export interface LabelEntry {
+  /** As printed. */
+  text: string;
+  /** For display: without brackets, percentage and footnote marks. */
+  name: string;
+  /** From 1. */
+  position: number;
+  percent: number | null;
+  mayContain: boolean;
+  probablyUnderOnePercent: boolean;
+  match: MatchKind | null;
+  rule: IngredientRule | null;
+  /** Other ingredients that the entry names, as the brackets of `Parfum (Limonene, Linalool)` do. */
+  within: readonly IngredientRule[];
+}
+
+export interface LabelReading {
+  entries: readonly LabelEntry[];
+  /** How many entries have a rule. */
+  recognised: number;
+}

@@ -1,0 +1,92 @@
+import type { Concern, SkinType } from '../schemas/profile.ts';
+
+export type Tag =
+  | 'comedogenic'
+  | 'fragrance'
+  | 'drying_alcohol'
+  | 'essential_oil'
+  | 'animal_derived'
+  | 'hydrating'
+  | 'soothing'
+  | 'exfoliant_aha_bha'
+  | 'retinoid'
+  | 'vitamin_c'
+  | 'brightening'
+  | 'barrier'
+  /** Made from plants or animals, depending on the supplier. It breaks no preference. */
+  | 'maybe_animal'
+  /** Parfum and its kin: a blend that can hold allergens without naming them. */
+  | 'undisclosed_fragrance'
+  /** Exfoliates only at a real dose; low in a list it adjusts pH. */
+  | 'dose_dependent'
+  /** A vitamin ester that usually protects the formula, and makes no routine conflict. */
+  | 'trace_ester'
+  | 'known_allergen'
+  | 'pregnancy_caution'
+  | 'banned_in_eu';
+
+/** What an avoid entry can name besides one ingredient. */
+export type Group =
+  | 'parabens'
+  | 'sulfates'
+  | 'silicones'
+  | 'isothiazolinones'
+  | 'formaldehyde releasers'
+  | 'fragrance allergens'
+  | 'lanolin'
+  | 'tree nuts'
+  | 'coconut'
+  | 'soy'
+  | 'wheat'
+  | 'chemical UV filters'
+  | 'retinoids';
+
+export type Role =
+  | 'solvent'
+  | 'humectant'
+  | 'emollient'
+  | 'occlusive'
+  | 'emulsifier'
+  | 'cleanser'
+  | 'thickener'
+  | 'film former'
+  | 'preservative'
+  | 'antioxidant'
+  | 'chelator'
+  | 'pH adjuster'
+  | 'fragrance'
+  | 'colour'
+  | 'UV filter'
+  | 'exfoliant'
+  | 'absorbent'
+  | 'abrasive'
+  | 'active'
+  | 'skin conditioner'
+  | 'hair conditioner'
+  | 'plant extract'
+  | 'propellant'
+  | 'deodorant'
+  | 'oral care'
+  | 'formula aid';
+
+export type Evidence = 'strong' | 'some' | 'weak';
+
+export type Weights = Partial<Record<SkinType | Concern, number>>;
+
+export interface IngredientRule {
+  /** The INCI name in lower case. */
+  key: string;
+  /** How the app writes it, in at most 40 characters. It is also an alias, so "Avoid this" can store it. */
+  name: string;
+  aliases: readonly string[];
+  role: Role;
+  tags: readonly Tag[];
+  groups: readonly Group[];
+  /** Whole numbers from −15 to +15. A rule with any has a reason and an evidence grade. */
+  weights: Weights;
+  /** One plain sentence that explains the weights. */
+  reason?: string;
+  evidence?: Evidence;
+  /** A fact worth knowing that moves no points. */
+  note?: string;
+}

@@ -1,0 +1,28 @@
+import { type } from 'arktype';
+import { Instant, Uuid, requiredText, text } from './text.ts';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const Email = text(254).narrow(
+  (value, ctx) =>
+    /^[^\s@<>,;:"()[\]\\]+@[^\s@<>,;:"()[\]\\.]+(\.[^\s@<>,;:"()[\]\\.]+)+$/.test(value.trim()) ||
+    ctx.reject({ message: 'Enter an e-mail address like name@example.com' }),
+);
+
+export const NewPassword = text(200).atLeastLength({
+  rule: MIN_PASSWORD_LENGTH,
+  meta: { message: `Use at least ${MIN_PASSWORD_LENGTH} characters` },
+});
+
+export const SignUp = type({ email: Email, password: NewPassword });
+export const SignIn = type({ email: Email, password: requiredText(200, 'Enter your password') });
+export type Credentials = typeof SignIn.infer;
+
+export const User = type({ id: Uuid, email: 'string', createdAt: Instant });
+export type User = typeof User.infer;
+
+export const Tokens = type({ accessToken: 'string', refreshToken: 'string', user: User });
+export type Tokens = typeof Tokens.infer;
+
+export const ErrorBody = type({ error: { code: 'string', message: 'string' } });
+export type ErrorBody = typeof ErrorBody.infer;

@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+import { ProductId } from './product.ts';
+import { Period } from './records.ts';
+import { Day, Instant, Uuid, text } from './text.ts';
+
+/** One step done on one day. Its identity is the day and the step. */
+export const Tick = type({ id: 'string', day: Day, period: Period, stepId: Uuid, productId: ProductId });
+export type Tick = typeof Tick.infer;
+
+/** A product entering or leaving a routine. It keeps the name, since the product may be gone later. */
+export const RoutineChange = type({
+  id: 'string',
+  at: Instant,
+  period: Period,
+  productId: ProductId,
+  productName: 'string',
+  change: "'entered' | 'left'",
+});
+export type RoutineChange = typeof RoutineChange.infer;
+
+export const PhotoDetails = type({ 'note?': text(300), 'rating?': '1 <= number.integer <= 5' });
+export type PhotoDetails = typeof PhotoDetails.infer;
+
+/** `uploadState` is the server's view; only the phone that holds the file knows that an upload failed. */
+export const ProgressPhoto = PhotoDetails.and({
+  id: Uuid,
+  takenAt: Instant,
+  uploadState: "'pending' | 'uploaded'",
+});
+export type ProgressPhoto = typeof ProgressPhoto.infer;

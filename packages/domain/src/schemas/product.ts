@@ -1,0 +1,57 @@
+import { type } from 'arktype';
+import { Instant, requiredText, text } from './text.ts';
+
+export const MAX_LABEL_LENGTH = 20_000;
+export const MAX_NAME_LENGTH = 120;
+
+export const PRODUCT_KINDS = [
+  'cleanser',
+  'toner',
+  'serum',
+  'moisturiser',
+  'eye care',
+  'mask',
+  'sunscreen',
+  'lip',
+  'body',
+  'not skincare',
+] as const;
+export const ProductKind = type.enumerated(...PRODUCT_KINDS);
+export type ProductKind = typeof ProductKind.infer;
+
+/** A GTIN-14, or a UUID for a product with no barcode. */
+export const ProductId = type(/^(\d{14}|[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})$/).describe(
+  'a 14-digit GTIN or a UUID',
+);
+
+/** What the Add product form asks. */
+export const ProductDraft = type({
+  name: requiredText(MAX_NAME_LENGTH, 'Enter the name of the product'),
+  'brand?': text(MAX_NAME_LENGTH),
+  'barcode?': text(40),
+  ingredientsText: requiredText(MAX_LABEL_LENGTH, 'Enter the ingredients as printed on the pack'),
+  'kind?': ProductKind,
+});
+export type ProductDraft = typeof ProductDraft.infer;
+
+export const Product = type({
+  id: ProductId,
+  'barcode?': /^\d{8,14}$/,
+  name: requiredText(MAX_NAME_LENGTH, 'Enter the name of the product'),
+  'brand?': text(MAX_NAME_LENGTH),
+  'imageUrl?': text(500),
+  'quantity?': text(MAX_NAME_LENGTH),
+  /** Empty when the catalogue has no list for the product. */
+  ingredientsText: text(MAX_LABEL_LENGTH),
+  kind: ProductKind,
+  source: "'catalogue' | 'user'",
+  /** Set on the fictional products that stand in until a real catalogue is loaded. */
+  'sample?': 'true',
+  fetchedAt: Instant,
+});
+export type Product = typeof Product.infer;
+
+export const SEARCH_PAGE_SIZE = 20;
+export const MIN_QUERY_LENGTH = 2;
+export const SearchPage = type({ items: Product.array(), page: 'number.integer', hasMore: 'boolean' });
+export type SearchPage = typeof SearchPage.infer;

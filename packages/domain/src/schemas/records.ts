@@ -1,0 +1,51 @@
+import { type } from 'arktype';
+import { ProductId } from './product.ts';
+import { Day, Instant, Uuid, requiredText, text } from './text.ts';
+
+export const DEFAULT_LISTS = { owned: 'Owned', wishlist: 'Wishlist', finished: 'Finished' } as const;
+
+export const ListId = Uuid.or("'owned' | 'wishlist' | 'finished'");
+export const ListName = requiredText(40, 'Enter a name for the list');
+export const CollectionList = type({ id: ListId, name: ListName, isDefault: 'boolean' });
+export type CollectionList = typeof CollectionList.infer;
+
+/** Its identity is the list and the product: `id` is `savedId(listId, productId)`. */
+export const SavedProduct = type({ id: 'string', productId: ProductId, listId: ListId, savedAt: Instant });
+export type SavedProduct = typeof SavedProduct.infer;
+export const savedId = (listId: string, productId: string) => `${listId}_${productId}`;
+
+export const PERIODS = ['morning', 'evening'] as const;
+export const Period = type.enumerated(...PERIODS);
+export type Period = typeof Period.infer;
+
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export const Weekday = type.enumerated(...WEEKDAYS);
+export type Weekday = typeof Weekday.infer;
+
+export const StepDetails = type({
+  label: text(30),
+  'note?': text(300),
+  /** Absent for a step that runs every day. */
+  'days?': Weekday.array().atLeastLength(1).atMostLength(WEEKDAYS.length),
+});
+export type StepDetails = typeof StepDetails.infer;
+
+export const RoutineStep = StepDetails.and({
+  id: Uuid,
+  period: Period,
+  productId: ProductId,
+  position: 'number.integer',
+});
+export type RoutineStep = typeof RoutineStep.infer;
+
+export const Reaction = type("'reacted' | 'fine'");
+export type Reaction = typeof Reaction.infer;
+
+/** What the user has recorded about a product. `id` is the product's. */
+export const ProductNote = type({
+  id: ProductId,
+  'reaction?': Reaction,
+  'openedOn?': Day,
+  'monthsAfterOpening?': '1 <= number.integer <= 60',
+});
+export type ProductNote = typeof ProductNote.infer;

@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      'packages/**/*.test.ts',
+      'apps/server/**/*.test.ts',
+      'apps/mobile/src/client/**/*.test.ts',
+      'tests/system/**/*.test.ts',
+    ],
+    setupFiles: ['tests/support/loopback-only.ts'],
+    env: { CATALOGUE_SOURCE: 'sample' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
