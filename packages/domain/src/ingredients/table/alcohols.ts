@@ -1,0 +1,83 @@
+import { define, type Effect } from './define.ts';
+
+const drying: Effect = {
+  weights: { dry: -8, sensitive: -7, normal: -3, combination: -2, dryness: -5, sensitivity: -4, redness: -3 },
+  reason: 'Evaporates fast, and in quantity it can dry and sting the skin.',
+  evidence: 'some',
+};
+
+const numbered = [
+  '1',
+  '3-A',
+  '3-B',
+  '3-C',
+  '23-A',
+  '23-H',
+  '27-B',
+  '30',
+  '31-A',
+  '36',
+  '37',
+  '38-B',
+  '38-C',
+  '38-D',
+  '38-F',
+  '39',
+  '39-A',
+  '39-B',
+  '39-C',
+  '39-D',
+  '40',
+  '40-A',
+  '40-B',
+  '40-C',
+  '46',
+]
+  .map((formula) => `SD Alcohol ${formula}`)
+  .join(' | ');
+
+const FATTY = 'A waxy fatty alcohol, which softens the skin and does not dry it.';
+
+export const ALCOHOLS = [
+  ...define(
+    { role: 'solvent', tags: ['drying_alcohol'], effect: drying },
+    `
+Alcohol Denat. | Denatured Alcohol | Alcohol Denatured | SD Alcohol | ${numbered} | Alcool Dénaturé | Alcool Denat. | Alkohol Denat. | Alcohol Desnaturalizado | Ethanol Denat.
+Alcohol | Ethanol | Ethyl Alcohol | Grain Alcohol | Alcool | Alcool Éthylique | Alkohol | Etanol | Alcohol Etílico | Bioethanol
+Isopropyl Alcohol | Isopropanol | 2-Propanol | Propan-2-ol | Rubbing Alcohol | Alcool Isopropylique
+Propyl Alcohol | Propanol | 1-Propanol
+Methyl Alcohol | Methanol
+`,
+  ),
+  ...define(
+    { role: 'emollient', note: FATTY },
+    `
+Cetearyl Alcohol | Cetostearyl Alcohol | Cetylstearyl Alcohol | Alcool Cétéarylique | Alcool Cétostéarylique | Alcohol Cetearílico | Alcohol Cetoestearílico @maybe-animal
+Cetyl Alcohol | Cetanol | Alcool Cétylique | Cetylalkohol | Alcohol Cetílico @maybe-animal
+Stearyl Alcohol | Alcool Stéarylique | Alcohol Estearílico @maybe-animal
+Behenyl Alcohol
+Arachidyl Alcohol
+Myristyl Alcohol
+Lauryl Alcohol
+Decyl Alcohol
+Oleyl Alcohol @maybe-animal
+Isostearyl Alcohol
+Isocetyl Alcohol
+Batyl Alcohol
+Brassica Alcohol
+Coconut Alcohol @coconut
+Jojoba Alcohol
+Palm Alcohol
+Hydrogenated Rapeseed Alcohol
+C12-16 Alcohols
+C14-22 Alcohols
+C20-22 Alcohols
+C20-40 Alcohols
+C30-50 Alcohols
+Octyldodecanol
+Hexyldecanol
+Butyloctanol
+Decyltetradecanol
+`,
+  ),
+];

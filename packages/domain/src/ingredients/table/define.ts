@@ -1,0 +1,67 @@
+import type { Evidence, Group, IngredientRule, Role, Tag, Weights } from '../rule.ts';
+
+/** Points never come without the sentence and the grade that explain them. */
+export interface Effect {
+  weights: Weights;
+  reason: string;
+  evidence: Evidence;
+}
+
+export interface Traits {
+  role: Role;
+  tags?: readonly Tag[];
+  groups?: readonly Group[];
+  effect?: Effect;
+  note?: string;
+}
+
+const MAX_NAME_LENGTH = 40;
+const NONE: readonly never[] = [];
+const NO_WEIGHTS: Weights = {};
+
+/** Facts that cut across families, so a single line can carry them. */
+const MARKS: Record<string, { tag?: Tag; group?: Group }> = {
+  animal: { tag: 'animal_derived' },
+  'maybe-animal': { tag: 'maybe_animal' },
+  allergen: { tag: 'known_allergen' },
+  coconut: { group: 'coconut' },
+  nut: { group: 'tree nuts' },
+  silicone: { group: 'silicones' },
+  soy: { group: 'soy' },
+  wheat: { group: 'wheat' },
+};
+
+function ruleFrom(line: string, traits: Traits): IngredientRule {
+  const [text = '', ...marks] = line.split(' @');
+  const names = text.trim().split(' | ');
+  const inci = names[0] ?? '';
+  let { tags = NONE, groups = NONE } = traits;
+  for (const mark of marks) {
+    const meaning = MARKS[mark];
+    if (!meaning) throw new Error(`Unknown mark @${mark} on ${inci}`);
+    if (meaning.tag) tags = [...tags, meaning.tag];
+    if (meaning.group) groups = [...groups, meaning.group];
+  }
+  return {
+    key: inci.toLowerCase(),
+    name: names.find((name) => name.length <= MAX_NAME_LENGTH) ?? inci,
+    aliases: names,
+    role: traits.role,
+    tags,
+    groups,
+    weights: traits.effect?.weights ?? NO_WEIGHTS,
+    reason: traits.effect?.reason,
+    evidence: traits.effect?.evidence,
+    note: traits.note,
+  };
+}
+
+/**
+ * Rules that share their traits, one a line: `INCI Name | other name | other name @mark @mark`.
+ * The app shows the first name that is short enough for an avoid list.
+ */
+export const define = (traits: Traits, lines: string): IngredientRule[] =>
+  lines
+    .trim()
+    .split('\n')
+    .map((line) => ruleFrom(line, traits));
