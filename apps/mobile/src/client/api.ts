@@ -1,0 +1,116 @@
+import { ErrorBody } from '@skinscan/domain/schemas/auth';
+import { type, type Type } from 'arktype';
+import ky, { isHTTPError, isTimeoutError, type Options } from 'ky';
+import type { Ports } from './ports.ts';
+
+export const REQUEST_TIMEOUT_MS = 8000;
+
+/** `refused` is the server's own 4xx answer. Every other kind may pass, so the request is worth repeating. */
+export type ApiErrorKind = 'unreachable' | 'timeout' | 'unavailable' | 'refused';
+
+export class ApiError extends Error {
+  readonly kind: ApiErrorKind;
+  readonly status: number | undefined;
+  readonly code: string | undefined;
+
+  constructor(kind: ApiErrorKind, message: string, answer?: { status: number; code: string }) {
+    super(message);
+    this.kind = kind;
+    this.status = answer?.status;
+    this.code = answer?.code;
+  }
+}
+
+export interface RequestOptions extends Pick<Options, 'json' | 'body' | 'searchParams' | 'signal'> {
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+}
+
+type Method = 'get' | 'post' | 'put' | 'delete';
+
+/** Paths are under `/api`, with no leading slash. Every failure is an ApiError. */
+export interface Api {
+  json<Schema extends Type>(
+    method: Method,
+    path: string,
+    schema: Schema,
+    options?: RequestOptions,
+  ): Promise<Schema['infer']>;
+  bytes(path: string, options?: RequestOptions): Promise<Uint8Array>;
+  /** For an answer with no body. */
+  send(method: Method, path: string, options?: RequestOptions): Promise<void>;
+}
+
+/** Wraps each request, to add headers and to repeat it. */
+export type Authorise = <Result>(
+  attempt: (headers: Record<string, string>) => Promise<Result>,
+) => Promise<Result>;
+
+export function createApi(
+  ports: Pick<Ports, 'serverUrl' | 'fetch'>,
+  authorise: Authorise = (attempt) => attempt({}),
+): Api {
+  const http = ky.create({
+    prefix: `${ports.serverUrl}/api`,
+    // The outbox owns the retries of writes. A read is tried again once, after a proxy's hiccup.
+    retry: {
+      limit: 1,
+      methods: ['get'],
+      statusCodes: [502, 503, 504],
+      afterStatusCodes: [],
+      shouldRetry: ({ error }) => (isHTTPError(error) ? undefined : false),
+    },
+    fetch: (request, init) => ports.fetch(request, init),
+  });
+
+  const request = <Result>(
+    method: Method,
+    path: string,
+    options: RequestOptions | undefined,
+    read: (response: ReturnType<typeof http>) => Promise<Result>,
+  ) =>
+    authorise(async (authorisation) => {
+      const { timeoutMs = REQUEST_TIMEOUT_MS, headers, ...rest } = options ?? {};
+      try {
+        return await read(
+          http(path, {
+            ...rest,
+            method,
+            headers: { ...headers, ...authorisation },
+            timeout: timeoutMs,
+            totalTimeout: timeoutMs,
+          }),
+        );
+      } catch (error) {
+        throw toApiError(error);
+      }
+    });
+
+  return {
+    async json(method, path, schema, options) {
+      const answer = schema(await request(method, path, options, (response) => response.json()));
+      if (answer instanceof type.errors)
+        throw new ApiError('unavailable', 'The server sent an answer that this app cannot read.');
+      return answer;
+    },
+    bytes: async (path, options) =>
+      new Uint8Array(await request('get', path, options, (response) => response.arrayBuffer())),
+    send: async (method, path, options) =>
+      void (await request(method, path, options, (response) => response.text())),
+  };
+}
+
+function toApiError(error: unknown): ApiError {
+  if (isTimeoutError(error)) return new ApiError('timeout', 'The server took too long to answer.');
+  if (!isHTTPError(error))
+    return new ApiError('unreachable', 'Can’t reach the server. Check your connection.');
+  // A 401 or 404 without our error body comes from a proxy or a shop's Wi-Fi portal, and proves nothing.
+  if (!ErrorBody.allows(error.data))
+    return new ApiError('unavailable', 'The server is not answering. Try again soon.');
+  const { status } = error.response;
+  const { code, message } = error.data.error;
+  return new ApiError(status >= 500 || status === 429 ? 'unavailable' : 'refused', message, { status, code });
+}
+
+export const hasStatus = (error: unknown, status: number): error is ApiError =>
+  error instanceof ApiError && error.status === status;
