@@ -23,3 +23,7 @@ export interface LabelReading {
   /** How many entries have a rule. */
   recognised: number;
 }
+
+/** Every ingredient that an entry names. */
+export const rulesOf = ({ rule, within }: LabelEntry): readonly IngredientRule[] =>
+  rule ? [rule, ...within] : within;

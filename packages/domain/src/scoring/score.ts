@@ -1,6 +1,9 @@
 import type { ProfileAnswers } from '../schemas/profile.ts';
 
 export const BASE_SCORE = 70;
+export const MAX_SCORE = 100;
+export const PREFERENCE_PENALTY = 20;
+export const AVOID_PENALTY = 30;
 
 export type ScoringProfile = ProfileAnswers;
 

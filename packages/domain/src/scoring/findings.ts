@@ -1,0 +1,68 @@
+import type { AvoidTarget } from '../ingredients/avoid.ts';
+import { normaliseName } from '../ingredients/normalise-name.ts';
+import { type LabelEntry, type LabelReading, rulesOf } from '../ingredients/reading.ts';
+import type { IngredientRule } from '../ingredients/rule.ts';
+import type { Preference } from '../schemas/profile.ts';
+import { type PreparedProfile, ruleEffect, type RuleEffect } from './rule-effect.ts';
+
+/** One place where a label names something. */
+export interface Sighting {
+  name: string;
+  entry: LabelEntry;
+}
+
+/** What a label holds that matters to one person, before it is put into points and words. */
+export interface Findings {
+  /** By rule key, so that each rule counts once. */
+  weighted: Map<string, { rule: IngredientRule; effect: RuleEffect; positions: number[] }>;
+  broken: Map<Preference, Sighting[]>;
+  avoided: Map<AvoidTarget, Sighting[]>;
+  mayHide: Map<AvoidTarget, Sighting[]>;
+  pregnancy: Sighting[];
+}
+
+function note<Key>(sightings: Map<Key, Sighting[]>, key: Key, sighting: Sighting) {
+  const earlier = sightings.get(key);
+  if (earlier) earlier.push(sighting);
+  else sightings.set(key, [sighting]);
+}
+
+export function findingsIn(reading: LabelReading, profile: PreparedProfile): Findings {
+  const findings: Findings = {
+    weighted: new Map(),
+    broken: new Map(),
+    avoided: new Map(),
+    mayHide: new Map(),
+    pregnancy: [],
+  };
+  const byWords = profile.avoids.filter(({ kind }) => kind !== 'ingredient');
+
+  for (const entry of reading.entries) {
+    for (const rule of rulesOf(entry)) {
+      const effect = ruleEffect(rule, profile);
+      const sighting = { name: rule.name, entry };
+      for (const preference of effect.breaks) note(findings.broken, preference, sighting);
+      for (const target of effect.avoids) note(findings.avoided, target, sighting);
+      for (const target of effect.mayHide) note(findings.mayHide, target, sighting);
+      if (effect.pregnancyCaution) findings.pregnancy.push(sighting);
+
+      // "May contain" is enough for a warning, but not for points.
+      if (effect.points === 0 || entry.mayContain) continue;
+      const earlier = findings.weighted.get(rule.key);
+      if (earlier) earlier.positions.push(entry.position);
+      else findings.weighted.set(rule.key, { rule, effect, positions: [entry.position] });
+    }
+
+    if (byWords.length === 0) continue;
+    const spellings = [normaliseName(entry.name), normaliseName(entry.text)];
+    for (const target of byWords) {
+      const seen = findings.avoided.get(target)?.at(-1)?.entry === entry;
+      if (!seen && spellings.some(target.matchesWords)) {
+        note(findings.avoided, target, { name: entry.name, entry });
+      }
+    }
+  }
+
+  for (const target of findings.avoided.keys()) findings.mayHide.delete(target);
+  return findings;
+}

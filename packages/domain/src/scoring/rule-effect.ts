@@ -1,0 +1,66 @@
+import { type AvoidTarget, resolveAvoidEntry } from '../ingredients/avoid.ts';
+import { ruleNamed } from '../ingredients/dictionary.ts';
+import type { IngredientRule } from '../ingredients/rule.ts';
+import { type Concern, type Preference, PREFERENCES, type SkinType } from '../schemas/profile.ts';
+import { PREFERENCE_RULES } from './preferences.ts';
+import type { ScoringProfile } from './score.ts';
+
+/** A profile with its avoid list looked up, to be reused across rules and products. */
+export interface PreparedProfile {
+  /** The skin type, then the concerns. */
+  traits: readonly (SkinType | Concern)[];
+  preferences: readonly Preference[];
+  /** One for each distinct thing that the avoid list names. */
+  avoids: readonly AvoidTarget[];
+  /** The avoided things that a parfum can hold without naming them. */
+  hideable: readonly AvoidTarget[];
+  pregnancyCaution: boolean;
+}
+
+/** What one ingredient means for one person. */
+export interface RuleEffect {
+  points: number;
+  /** The parts of `points`. */
+  weights: readonly { trait: SkinType | Concern; points: number }[];
+  breaks: readonly Preference[];
+  avoids: readonly AvoidTarget[];
+  /** Avoided allergens that this ingredient, a parfum, may hold. */
+  mayHide: readonly AvoidTarget[];
+  pregnancyCaution: boolean;
+}
+
+const canHideInParfum = ({ kind, name }: AvoidTarget) =>
+  kind === 'ingredient' && (ruleNamed(name)?.groups.includes('fragrance allergens') ?? false);
+
+export function prepareProfile(profile: ScoringProfile): PreparedProfile {
+  const targets = profile.avoidList.map(resolveAvoidEntry);
+  const avoids = [...new Map(targets.map((target) => [target.id, target])).values()];
+  return {
+    traits: [profile.skinType, ...new Set(profile.concerns)],
+    preferences: PREFERENCES.filter((preference) => profile.preferences[preference]),
+    avoids,
+    hideable: avoids.filter(canHideInParfum),
+    pregnancyCaution: profile.pregnancyCaution ?? false,
+  };
+}
+
+export function ruleEffect(rule: IngredientRule, profile: PreparedProfile): RuleEffect {
+  const weights = [];
+  let total = 0;
+  for (const trait of profile.traits) {
+    const points = rule.weights[trait];
+    if (!points) continue;
+    weights.push({ trait, points });
+    total += points;
+  }
+  return {
+    points: total,
+    weights,
+    breaks: profile.preferences.filter((preference) =>
+      PREFERENCE_RULES[preference].tags.some((tag) => rule.tags.includes(tag)),
+    ),
+    avoids: profile.avoids.filter((target) => target.matchesRule(rule)),
+    mayHide: rule.tags.includes('undisclosed_fragrance') ? profile.hideable : [],
+    pregnancyCaution: profile.pregnancyCaution && rule.tags.includes('pregnancy_caution'),
+  };
+}
