@@ -18,6 +18,20 @@ export const SignUp = type({ email: Email, password: NewPassword });
 export const SignIn = type({ email: Email, password: requiredText(200, 'Enter your password') });
 export type Credentials = typeof SignIn.infer;
 
+export const RefreshRequest = type({ refreshToken: text(200) });
+
+export const LINK_CODE_LENGTH = 6;
+export const LinkRequest = type({ email: Email });
+export const LinkProof = type({ token: text(200) }).or({
+  email: Email,
+  code: requiredText(20, 'Enter the code from the e-mail'),
+});
+export type LinkProof = typeof LinkProof.infer;
+
+/** `currentPassword` is not needed in a session that came from a recent link. */
+export const PasswordChange = type({ password: NewPassword, 'currentPassword?': text(200) });
+export type PasswordChange = typeof PasswordChange.infer;
+
 export const User = type({ id: Uuid, email: 'string', createdAt: Instant });
 export type User = typeof User.infer;
 

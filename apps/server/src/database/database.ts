@@ -1,0 +1,38 @@
+import { join } from 'node:path';
+import { Kysely } from 'kysely';
+import type { Log } from '../log.ts';
+import type { Settings } from '../settings.ts';
+import { migrate } from './migrations.ts';
+import { sqliteDialect } from './sqlite.ts';
+
+/**
+ * Each feature adds its tables here from its own `tables.ts`. So that one schema serves both
+ * dialects and a backup moves between them, columns are text, integer or bigint (read as a
+ * number), and nothing auto-increments. A user's rows reference `users.id` on delete cascade.
+ */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Tables {}
+
+/** The database or a transaction. Inside a transaction use only its own handle: SQLite has one connection. */
+export type Database = Kysely<Tables>;
+
+export const usesPostgres = ({ databaseUrl }: Settings) =>
+  databaseUrl !== undefined && databaseUrl !== 'memory';
+
+async function chooseDialect({ databaseUrl, dataDir }: Settings, log: Log) {
+  if (databaseUrl === undefined) return sqliteDialect(join(dataDir, 'skinscan.db'));
+  if (databaseUrl === 'memory') return sqliteDialect(':memory:');
+  const { postgresDialect } = await import('./postgres.ts');
+  return postgresDialect(databaseUrl, log);
+}
+
+export async function openDatabase(settings: Settings, log: Log): Promise<Database> {
+  const db = new Kysely<Tables>({ dialect: await chooseDialect(settings, log) });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,19 @@
+import { Migrator, type Migration } from 'kysely/migration';
+import { authTables } from '../features/auth/tables.ts';
+import { OperatorError } from '../operator-error.ts';
+import type { Database } from './database.ts';
+
+/** Run in order of name. Once released, a migration is never edited or renamed: add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-auth': authTables,
+};
+
+export async function migrate(db: Database) {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+    allowUnorderedMigrations: true,
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new OperatorError(`Could not open the database: ${String(error)}`, { cause: error });
+}

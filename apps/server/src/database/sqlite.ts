@@ -1,0 +1,62 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from 'kysely';
+
+const MAX_PREPARED = 500;
+
+function open(path: string): SqliteDatabase {
+  const db = new Sqlite(path);
+  db.pragma('journal_mode = WAL');
+  // WAL's default does not sync each commit, so a power cut could lose an acknowledged write.
+  db.pragma('synchronous = FULL');
+  db.pragma('foreign_keys = ON');
+  // A deleted account must not linger in the file's free pages.
+  db.pragma('secure_delete = ON');
+
+  const prepared = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => db.close(),
+    get inTransaction() {
+      return db.inTransaction;
+    },
+    prepare(sql) {
+      let statement = prepared.get(sql);
+      if (!statement) {
+        if (prepared.size >= MAX_PREPARED) prepared.clear();
+        prepared.set(sql, (statement = db.prepare(sql)));
+      }
+      return statement;
+    },
+  };
+}
+
+/** Takes the write lock up front: a transaction that upgrades later fails at once if a command is writing too. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+/** Kysely migrates SQLite outside a transaction unless told so, and a crash would leave half a schema. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(path: string): Dialect {
+  const config = { database: async () => open(path) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}

@@ -1,0 +1,58 @@
+import type { Type } from 'arktype';
+import type { HonoRequest } from 'hono';
+
+/** The signed-in user behind a request. Services take it first, and filter every query by `userId`. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+export interface RouteSpec {
+  summary: string;
+  /** Routes need a session unless this says otherwise. */
+  auth?: 'none' | 'optional';
+  params?: Type<object>;
+  query?: Type<object>;
+  body?: Type;
+  maxBodyBytes?: number;
+  /** The media type of a body that is not JSON. The handler reads it with `readBytes`. */
+  consumes?: string;
+  /** Describes and types what the handler returns. With neither this nor `produces`, the answer is 204. */
+  response?: Type;
+  /** The media type of a `Response` that the handler builds itself. */
+  produces?: string;
+  status?: 201;
+}
+
+type Parsed<Schema> = Schema extends { infer: infer Value } ? Value : undefined;
+
+export interface RouteInput<Spec extends RouteSpec> {
+  caller: Spec['auth'] extends string ? Caller | undefined : Caller;
+  params: Parsed<Spec['params']>;
+  query: Parsed<Spec['query']>;
+  body: Parsed<Spec['body']>;
+  request: HonoRequest;
+  /** The client's network address, for limits on guessing. */
+  address(): string;
+}
+
+type Output<Spec extends RouteSpec> =
+  Response | (Spec['response'] extends Type ? Parsed<Spec['response']> : void);
+
+export type AddRoute = <const Spec extends RouteSpec>(
+  path: string,
+  spec: Spec,
+  handler: (input: RouteInput<Spec>) => Output<Spec> | Promise<Output<Spec>>,
+) => void;
+
+export const METHODS = ['get', 'post', 'put', 'patch', 'delete'] as const;
+export type Method = (typeof METHODS)[number];
+
+/** Adds routes under `/api`, each with its session check, validation, log line and OpenAPI entry. */
+export type Api = Record<Method, AddRoute>;
+
+export interface Route {
+  method: Method;
+  path: string;
+  spec: RouteSpec;
+}
