@@ -1,0 +1,66 @@
+import type { Product, ProductKind } from '@skinscan/domain/schemas/product';
+import type { CatalogueInfo } from './catalogue.ts';
+
+/** Raise it when a reader of the old format could not read the new one. */
+export const FORMAT_VERSION = 1;
+
+/** A product's `rank` is its place among equal search matches. Those with ingredients come first. */
+export const SCHEMA = `
+  CREATE TABLE meta (key TEXT PRIMARY KEY, value NOT NULL);
+  CREATE TABLE products (
+    rank INTEGER PRIMARY KEY,
+    id TEXT NOT NULL,
+    barcode TEXT NOT NULL,
+    name TEXT NOT NULL,
+    brand TEXT,
+    quantity TEXT,
+    kind TEXT NOT NULL,
+    imageUrl TEXT,
+    ingredientsText TEXT NOT NULL
+  );
+  CREATE TABLE barcodes (gtin INTEGER PRIMARY KEY, rank INTEGER NOT NULL);
+  CREATE TABLE titles (hash INTEGER, rank INTEGER, PRIMARY KEY (hash, rank)) WITHOUT ROWID;
+  CREATE VIRTUAL TABLE search USING fts5 (
+    words, content='', detail=none, columnsize=0, tokenize=ascii, prefix='1 2 3 4 5 6 7 8 9 10'
+  );
+`;
+
+export interface ProductRow {
+  rank: number;
+  id: string;
+  barcode: string;
+  name: string;
+  brand: string | null;
+  quantity: string | null;
+  kind: ProductKind;
+  imageUrl: string | null;
+  ingredientsText: string;
+}
+
+export function toProduct(row: ProductRow, info: CatalogueInfo): Product {
+  const { id, barcode, name, ingredientsText, kind } = row;
+  const product: Product = {
+    id,
+    barcode,
+    name,
+    ingredientsText,
+    kind,
+    source: 'catalogue',
+    fetchedAt: info.builtAt,
+  };
+  if (row.brand) product.brand = row.brand;
+  if (row.quantity) product.quantity = row.quantity;
+  if (row.imageUrl) product.imageUrl = row.imageUrl;
+  if (info.sample) product.sample = true;
+  return product;
+}
+
+/** Two 32-bit multiplicative hashes, joined into a whole number that JavaScript and SQLite both hold exactly. */
+export function hashTitle(key: string): number {
+  let [low, high] = [0x811c9dc5, 0x9e3779b9];
+  for (let i = 0; i < key.length; i++) {
+    low = Math.imul(low ^ key.charCodeAt(i), 0x01000193);
+    high = Math.imul(high ^ key.charCodeAt(i), 0x5bd1e995);
+  }
+  return (high >>> 17) * 2 ** 32 + (low >>> 0);
+}

@@ -1,0 +1,47 @@
+import { titleKeys } from '@skinscan/domain/products/match-product';
+import { searchableWords } from '@skinscan/domain/products/words';
+import type { CatalogueInfo } from '../catalogue.ts';
+import { FORMAT_VERSION, hashTitle, SCHEMA } from '../format.ts';
+import { openForBulkWrite } from './bulk-database.ts';
+import { UNNAMED, type CleanRow } from './clean-row.ts';
+
+/** Writes one catalogue file. Rows must be added best first. */
+export function openFileWriter(path: string) {
+  const db = openForBulkWrite(path);
+  db.exec(SCHEMA);
+  const addProduct = db.prepare(
+    'INSERT INTO products VALUES (?, :id, :barcode, :name, :brand, :quantity, :kind, :imageUrl, :ingredientsText)',
+  );
+  const addKey = db.prepare('REPLACE INTO barcodes VALUES (?, ?)');
+  const addOtherKey = db.prepare('INSERT OR IGNORE INTO barcodes VALUES (?, ?)');
+  const addTitle = db.prepare('INSERT OR IGNORE INTO titles VALUES (?, ?)');
+  const addWords = db.prepare('INSERT INTO search (rowid, words) VALUES (CAST(? AS INTEGER), ?)');
+  const addMeta = db.prepare('INSERT INTO meta VALUES (?, ?)');
+  const vocabulary = new Set<string>();
+  let products = 0;
+
+  return {
+    add(row: CleanRow) {
+      const rank = ++products;
+      addProduct.run(rank, row);
+      addKey.run(Number(row.id), rank);
+      if (row.otherKey) addOtherKey.run(Number(row.otherKey), rank);
+
+      const name = row.name === UNNAMED ? '' : row.name;
+      const words = searchableWords(`${row.brand ?? ''} ${row.brands} ${name}`);
+      addWords.run(rank, words.join(' '));
+      for (const word of words) vocabulary.add(word);
+      for (const key of titleKeys({ name, brand: row.brand ?? '' })) addTitle.run(hashTitle(key), rank);
+    },
+
+    finish(stamp: Omit<CatalogueInfo, 'products'>): CatalogueInfo {
+      const info = { products, ...stamp };
+      addMeta.run('info', JSON.stringify({ format: FORMAT_VERSION, ...info }));
+      addMeta.run('vocabulary', [...vocabulary].sort().join(' '));
+      db.exec("INSERT INTO search (search) VALUES ('optimize'); COMMIT; VACUUM");
+      return info;
+    },
+
+    close: () => void db.close(),
+  };
+}

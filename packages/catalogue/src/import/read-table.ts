@@ -1,0 +1,85 @@
+import { pipeline, type Readable } from 'node:stream';
+import { parse } from 'csv-parse';
+import { parse as parseSync } from 'csv-parse/sync';
+import { ImportError } from './import-error.ts';
+import { FIELD_NAMES, type Field, type SkippedRow, type SourceRow } from './source-row.ts';
+
+const DELIMITERS = ['\t', ',', ';', '|'];
+const LINE_ENDS = ['\r\n', '\n', '\r'];
+const MAX_LINES_ABOVE_HEADER = 20;
+const MAX_ROW_BYTES = 2_000_000;
+
+const simplify = (heading: string) => heading.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+function columnOf(headings: readonly string[], field: Field): number {
+  const simple = headings.map(simplify);
+  return FIELD_NAMES[field].map((name) => simple.indexOf(simplify(name))).find((index) => index >= 0) ?? -1;
+}
+
+/** The header is the first line that names a barcode column. Spreadsheets often have a title above it. */
+function findHeader(head: string) {
+  for (const [index, text] of head.split(/\r\n|\n|\r/, MAX_LINES_ABOVE_HEADER).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [headings = []] = parseSync(text, {
+        delimiter,
+        relax_quotes: true,
+        skip_records_with_error: true,
+      });
+      if (headings.length < 2 || columnOf(headings, 'barcode') < 0) continue;
+      if (columnOf(headings, 'name') < 0 || columnOf(headings, 'ingredientsText') < 0) {
+        throw new ImportError(
+          `The header on line ${index + 1} needs the columns barcode, name and ingredientsText.`,
+        );
+      }
+      return { line: index + 1, delimiter, headings };
+    }
+  }
+  throw new ImportError(
+    'No header row was found. A table needs the columns barcode, name and ingredientsText, and may have brand and imageUrl.',
+  );
+}
+
+const unquote = (cell: string) =>
+  /^"([^"]|"")*"$/.test(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell;
+
+export async function* readTable(head: string, bytes: Readable): AsyncGenerator<SourceRow | SkippedRow> {
+  const { line: headerLine, delimiter, headings } = findHeader(head);
+  // Open Beauty Facts writes a product to a line, and a cell of it may open a quote that never closes.
+  const isExport = delimiter === '\t' && headings.includes('code') && headings.includes('product_name');
+  const parser = parse({
+    delimiter,
+    record_delimiter: LINE_ENDS,
+    quote: isExport ? false : '"',
+    relax_quotes: true,
+    relax_column_count: true,
+    max_record_size: MAX_ROW_BYTES,
+    from_line: headerLine + 1,
+  });
+  const columns = new Map(
+    (Object.keys(FIELD_NAMES) as Field[]).map((field) => [field, columnOf(headings, field)]),
+  );
+
+  let line = headerLine;
+  let endsShort = false;
+  for await (const cells of pipeline(bytes, parser, () => {}) as AsyncIterable<string[]>) {
+    line++;
+    if (cells.every((cell) => cell.trim() === '')) continue;
+    endsShort = cells.length < headings.length;
+    const read = (field: Field) => {
+      const cell = cells[columns.get(field) ?? -1] ?? '';
+      return isExport ? unquote(cell) : cell;
+    };
+    yield {
+      line,
+      barcode: read('barcode'),
+      name: read('name'),
+      brand: read('brand'),
+      quantity: read('quantity'),
+      categories: read('categories'),
+      ingredientsText: read('ingredientsText'),
+      imageUrl: read('imageUrl'),
+    };
+  }
+  if (isExport && endsShort)
+    throw new ImportError(`The file is cut off: line ${line} stops in the middle of a product.`);
+}

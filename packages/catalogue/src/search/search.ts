@@ -1,0 +1,41 @@
+import { queryWords, titleKey } from '@skinscan/domain/products/match-product';
+import { SEARCH_PAGE_SIZE, type SearchPage } from '@skinscan/domain/schemas/product';
+import type { CatalogueFile } from '../catalogue-file.ts';
+import { hashTitle } from '../format.ts';
+import { once } from '../once.ts';
+import type { SqlValue } from '../sql.ts';
+import { planQueries } from './plan.ts';
+
+/** Results end here, so that a page costs little however many products match. */
+export const MAX_SEARCH_PAGES = 500;
+
+// Rows are stored best first, so nothing is scored or sorted, and each query stops at its limit.
+const BY_TITLE = 'SELECT rank FROM titles WHERE hash = ? ORDER BY rank LIMIT ?';
+const BY_WORDS = 'SELECT rowid AS rank FROM search WHERE search MATCH ? ORDER BY rowid LIMIT ?';
+
+export function createSearch(file: CatalogueFile) {
+  const vocabulary = once(async () => (await file.meta<string>('vocabulary')).split(' '));
+
+  async function bestRanks(words: readonly string[], limit: number) {
+    const ranks = new Set<number>();
+    async function add(query: string, param: SqlValue) {
+      for (const { rank } of await file.sql.all<{ rank: number }>(query, [param, limit])) ranks.add(rank);
+    }
+
+    if (words.length > 1) await add(BY_TITLE, hashTitle(titleKey(words)));
+    for (const query of planQueries(await vocabulary(), words)) {
+      await add(BY_WORDS, query);
+      if (ranks.size >= limit) break;
+    }
+    return [...ranks];
+  }
+
+  return async function search(query: string, page: number): Promise<SearchPage> {
+    const words = queryWords(query);
+    if (words.length === 0 || page < 1 || page > MAX_SEARCH_PAGES) return { items: [], page, hasMore: false };
+    const end = page * SEARCH_PAGE_SIZE;
+    const ranks = await bestRanks(words, end + 1);
+    const items = await file.productsAt(ranks.slice(end - SEARCH_PAGE_SIZE, end));
+    return { items, page, hasMore: ranks.length > end && page < MAX_SEARCH_PAGES };
+  };
+}

@@ -1,0 +1,53 @@
+/** Every indexed word, sorted, so that it can be walked like a trie by binary search. */
+export type Vocabulary = readonly string[];
+
+const PAST_ANY_LETTER = '\uffff';
+
+function firstNotBefore(words: Vocabulary, text: string, from = 0, to = words.length): number {
+  while (from < to) {
+    const middle = (from + to) >>> 1;
+    if ((words[middle] ?? '') < text) from = middle + 1;
+    else to = middle;
+  }
+  return from;
+}
+
+export interface Presence {
+  isWord: boolean;
+  startsLongerWord: boolean;
+}
+
+export function lookUp(words: Vocabulary, text: string): Presence {
+  const at = firstNotBefore(words, text);
+  const isWord = words[at] === text;
+  return { isWord, startsLongerWord: words[isWord ? at + 1 : at]?.startsWith(text) ?? false };
+}
+
+/** The texts that start a word and are one insertion, deletion, substitution or swap away from `typed`. */
+export function corrections(words: Vocabulary, typed: string): string[] {
+  const found = new Set<string>();
+  let [from, to] = [0, words.length];
+
+  function keep(text: string, start: number, end: number) {
+    if (words[firstNotBefore(words, text, start, end)]?.startsWith(text)) found.add(text);
+  }
+
+  for (let i = 0; i <= typed.length && from < to; i++) {
+    const [head, rest] = [typed.slice(0, i), typed.slice(i + 1)];
+    from = firstNotBefore(words, head, from, to);
+    to = firstNotBefore(words, head + PAST_ANY_LETTER, from, to);
+    keep(head + rest, from, to);
+    keep(head + rest.charAt(0) + typed.charAt(i) + rest.slice(1), from, to);
+
+    let start = words[from] === head ? from + 1 : from;
+    while (start < to) {
+      const branch = head + words[start]?.charAt(i);
+      const end = Math.max(firstNotBefore(words, branch + PAST_ANY_LETTER, start, to), start + 1);
+      keep(branch + rest, start, end);
+      keep(branch + typed.slice(i), start, end);
+      start = end;
+    }
+  }
+  found.delete(typed);
+  return [...found];
+}

@@ -1,0 +1,72 @@
+import { MIN_QUERY_LENGTH, type Product } from '../schemas/product.ts';
+import { searchableWords, toWords } from './words.ts';
+
+type Searchable = Pick<Product, 'name' | 'brand' | 'ingredientsText'>;
+
+const MAX_QUERY_LENGTH = 250;
+const MAX_QUERY_WORDS = 24;
+
+/** The distinct words of a query; none if it is too short to search for. */
+export function queryWords(query: string): string[] {
+  if (query.trim().length < MIN_QUERY_LENGTH) return [];
+  return [...new Set(toWords(query.slice(0, MAX_QUERY_LENGTH)))].slice(0, MAX_QUERY_WORDS);
+}
+
+// One edit turns a short word or a number into too many others.
+export const allowsTypo = (word: string) => word.length >= 4 && !/^\d/.test(word);
+export const allowsTypoInPrefix = (word: string) => word.length >= 5 && allowsTypo(word);
+
+/** The same for two texts with the same words, in any order. */
+export const titleKey = (words: readonly string[]) => [...new Set(words)].sort().join(' ');
+
+/** The keys of the queries that name this product outright. A name that only repeats the brand has none. */
+export function titleKeys({ name, brand = '' }: Pick<Product, 'name' | 'brand'>): string[] {
+  const [nameWords, brandWords] = [toWords(name), toWords(brand)];
+  const withBrand = titleKey([...brandWords, ...nameWords]);
+  if (withBrand === titleKey(brandWords)) return [];
+  return [...new Set([titleKey(nameWords), withBrand])].filter((key) => key.includes(' '));
+}
+
+const NO_INGREDIENTS = 100;
+const PER_TIER = 1000;
+
+/** Orders products that match equally well, lowest first: those with ingredients, then those with fewest other words. */
+export function standing({ name, brand = '', ingredientsText }: Searchable): number {
+  const length = Math.min(new Set(toWords(`${brand} ${name}`)).size, NO_INGREDIENTS - 1);
+  return length + (ingredientsText === '' ? NO_INGREDIENTS : 0);
+}
+
+/** Whether one insertion, deletion, substitution or swap turns `typed` into `word`, or into its start. */
+function isOneEditFrom(typed: string, word: string): boolean {
+  let i = 0;
+  while (i < typed.length && typed[i] === word[i]) i++;
+  const [head, rest] = [typed.slice(0, i), typed.slice(i + 1)];
+  const edits = [
+    head + rest,
+    head + word.charAt(i) + rest,
+    head + word.charAt(i) + typed.slice(i),
+    head + rest.charAt(0) + typed.charAt(i) + rest.slice(1),
+  ];
+  return allowsTypoInPrefix(typed) ? edits.some((edit) => word.startsWith(edit)) : edits.includes(word);
+}
+
+/**
+ * Null if the product does not match; otherwise a rank to sort by, lowest first.
+ * The catalogue's index follows the same rules, so products from elsewhere can be merged into its results.
+ */
+export function matchProduct(query: string, product: Searchable): number | null {
+  const typedWords = queryWords(query);
+  if (typedWords.length === 0) return null;
+  const words = searchableWords(`${product.brand ?? ''} ${product.name}`);
+
+  let [prefixes, typos] = [0, 0];
+  for (const typed of typedWords) {
+    if (words.includes(typed)) continue;
+    if (words.some((word) => word.startsWith(typed))) prefixes++;
+    else if (allowsTypo(typed) && words.some((word) => isOneEditFrom(typed, word))) typos++;
+    else return null;
+  }
+  const isTitle = titleKeys(product).includes(titleKey(typedWords));
+  const tier = isTitle ? 0 : 1 + Math.min(prefixes, 1) + 2 * typos;
+  return tier * PER_TIER + standing(product);
+}

@@ -1,0 +1,30 @@
+import type { Product, SearchPage } from '../schemas/product.ts';
+import { matchProduct } from './match-product.ts';
+
+/**
+ * Merges products from outside the catalogue, such as the user's own, into a page of its results.
+ * Those that match join the first page, each before the first result that matches no better, so that page can
+ * be longer than the others. On every page they take the place of the catalogue's record with the same id.
+ */
+export function mergeResults(query: string, page: SearchPage, others: readonly Product[]): SearchPage {
+  if (others.length === 0) return page;
+  const replacements = new Map(others.map((product) => [product.id, product]));
+  const matches = [...replacements.values()]
+    .flatMap((product) => {
+      const rank = matchProduct(query, product);
+      return rank === null ? [] : [{ product, rank }];
+    })
+    .sort((a, b) => a.rank - b.rank);
+  const matched = new Set(matches.map(({ product }) => product.id));
+
+  const waiting = page.page === 1 ? matches : [];
+  const items: Product[] = [];
+  for (const item of page.items) {
+    if (matched.has(item.id)) continue;
+    const rank = waiting.length > 0 ? (matchProduct(query, item) ?? Infinity) : 0;
+    while (waiting[0] && waiting[0].rank <= rank)
+      items.push(...waiting.splice(0, 1).map((match) => match.product));
+    items.push(replacements.get(item.id) ?? item);
+  }
+  return { ...page, items: [...items, ...waiting.map(({ product }) => product)] };
+}
