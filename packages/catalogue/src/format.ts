@@ -4,7 +4,10 @@ import type { CatalogueInfo } from './catalogue.ts';
 /** Raise it when a reader of the old format could not read the new one. */
 export const FORMAT_VERSION = 1;
 
-/** A product's `rank` is its place among equal search matches. Those with ingredients come first. */
+/**
+ * A product's `rank` is its place among equal search matches. Those with ingredients come first.
+ * `holders` lists the products that hold each rule's ingredient, as the gaps between their ranks, in JSON.
+ */
 export const SCHEMA = `
   CREATE TABLE meta (key TEXT PRIMARY KEY, value NOT NULL);
   CREATE TABLE products (
@@ -20,6 +23,8 @@ export const SCHEMA = `
   );
   CREATE TABLE barcodes (gtin INTEGER PRIMARY KEY, rank INTEGER NOT NULL);
   CREATE TABLE titles (hash INTEGER, rank INTEGER, PRIMARY KEY (hash, rank)) WITHOUT ROWID;
+  CREATE TABLE holders (ruleKey TEXT, mayContain INTEGER, count INTEGER, gaps TEXT);
+  CREATE INDEX holders_by_key ON holders (ruleKey, count);
   CREATE VIRTUAL TABLE search USING fts5 (
     words, content='', detail=none, columnsize=0, tokenize=ascii, prefix='1 2 3 4 5 6 7 8 9 10'
   );
@@ -36,6 +41,17 @@ export interface ProductRow {
   imageUrl: string | null;
   ingredientsText: string;
 }
+
+/** What ranking needs to know of every product that has ingredients. Each array is indexed by rank. */
+export interface Summaries {
+  ruleTableVersion: string;
+  /** An index into PRODUCT_KINDS, or NEVER_SUGGESTED. */
+  kinds: number[];
+  recognised: number[];
+}
+
+/** For a product with no name, or a list that could mostly not be read. */
+export const NEVER_SUGGESTED = -1;
 
 export function toProduct(row: ProductRow, info: CatalogueInfo): Product {
   const { id, barcode, name, ingredientsText, kind } = row;

@@ -1,6 +1,9 @@
 import { openCatalogueFile } from './catalogue-file.ts';
 import type { Catalogue } from './catalogue.ts';
 import { toProduct, type ProductRow } from './format.ts';
+import { best } from './ranking/best.ts';
+import { openReadings } from './ranking/readings.ts';
+import { similar } from './ranking/similar.ts';
 import { createSearch } from './search/search.ts';
 import type { Sql } from './sql.ts';
 
@@ -13,6 +16,7 @@ const BY_KEYS = `
 /** Rejects if the file is damaged or of a format that this version does not know. The caller then closes `sql`. */
 export async function openCatalogue(sql: Sql): Promise<Catalogue> {
   const file = await openCatalogueFile(sql);
+  const readings = openReadings(file);
 
   async function findAll(keys: readonly string[]) {
     const gtins = keys.filter((key) => /^\d{14}$/.test(key)).map(Number);
@@ -25,9 +29,9 @@ export async function openCatalogue(sql: Sql): Promise<Catalogue> {
     find: async (keys) => (await findAll(keys))[0] ?? null,
     findMany: findAll,
     search: createSearch(file),
-    best: async () => [],
-    similar: async () => [],
-    prevalence: async () => new Map(),
+    best: (query) => best(file, readings, query),
+    similar: (product, limit) => similar(file, readings, product, limit),
+    prevalence: readings.prevalence,
     close: () => sql.close(),
   };
 }

@@ -4,6 +4,8 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
+import { readLabel } from '@skinscan/domain/ingredients/read-label';
+import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
 import type { CatalogueInfo } from '../catalogue.ts';
 import { FORMAT_VERSION } from '../format.ts';
 import { filesIn } from '../store/installed.ts';
@@ -61,13 +63,14 @@ function writeFiles(staging: Staging, folder: string, { sample, now, onProgress 
   const files = filesIn(folder);
   const [catalogue, pack] = [openFileWriter(files.cataloguePath), openFileWriter(files.packPath)];
   try {
-    const content = createHash('sha256').update(`${FORMAT_VERSION} ${sample}`);
+    const content = createHash('sha256').update(`${FORMAT_VERSION} ${RULE_TABLE_VERSION} ${sample}`);
     let rows = 0;
     for (const row of staging.bestFirst()) {
       if (++rows % ROWS_BETWEEN_REPORTS === 0) onProgress?.({ step: 'indexing', rows });
       content.update(JSON.stringify(row));
-      catalogue.add(row);
-      if (row.ingredientsText !== '') pack.add(row);
+      const reading = row.ingredientsText === '' ? null : readLabel(row.ingredientsText);
+      catalogue.add(row, reading);
+      if (reading) pack.add(row, reading);
     }
     const stamp = { sample, version: content.digest('hex').slice(0, 16), builtAt: now.toISOString() };
     return { info: catalogue.finish(stamp), packInfo: pack.finish(stamp) };

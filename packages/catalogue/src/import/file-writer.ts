@@ -1,9 +1,11 @@
+import type { LabelReading } from '@skinscan/domain/ingredients/reading';
 import { titleKeys } from '@skinscan/domain/products/match-product';
 import { searchableWords } from '@skinscan/domain/products/words';
 import type { CatalogueInfo } from '../catalogue.ts';
 import { FORMAT_VERSION, hashTitle, SCHEMA } from '../format.ts';
 import { openForBulkWrite } from './bulk-database.ts';
 import { UNNAMED, type CleanRow } from './clean-row.ts';
+import { openReadingsWriter } from './readings-writer.ts';
 
 /** Writes one catalogue file. Rows must be added best first. */
 export function openFileWriter(path: string) {
@@ -17,14 +19,16 @@ export function openFileWriter(path: string) {
   const addTitle = db.prepare('INSERT OR IGNORE INTO titles VALUES (?, ?)');
   const addWords = db.prepare('INSERT INTO search (rowid, words) VALUES (CAST(? AS INTEGER), ?)');
   const addMeta = db.prepare('INSERT INTO meta VALUES (?, ?)');
+  const readings = openReadingsWriter(db);
   const vocabulary = new Set<string>();
   let products = 0;
 
   return {
-    add(row: CleanRow) {
+    add(row: CleanRow, reading: LabelReading | null) {
       const rank = ++products;
       addProduct.run(rank, row);
       addKey.run(Number(row.id), rank);
+      if (reading) readings.add(row, reading);
       if (row.otherKey) addOtherKey.run(Number(row.otherKey), rank);
 
       const name = row.name === UNNAMED ? '' : row.name;
@@ -37,6 +41,7 @@ export function openFileWriter(path: string) {
     finish(stamp: Omit<CatalogueInfo, 'products'>): CatalogueInfo {
       const info = { products, ...stamp };
       addMeta.run('info', JSON.stringify({ format: FORMAT_VERSION, ...info }));
+      addMeta.run('summaries', JSON.stringify(readings.finish()));
       addMeta.run('vocabulary', [...vocabulary].sort().join(' '));
       db.exec("INSERT INTO search (search) VALUES ('optimize'); COMMIT; VACUUM");
       return info;

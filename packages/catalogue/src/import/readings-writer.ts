@@ -1,0 +1,54 @@
+import { rulesOf, type LabelReading } from '@skinscan/domain/ingredients/reading';
+import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
+import { PRODUCT_KINDS } from '@skinscan/domain/schemas/product';
+import { isMostlyUnread } from '@skinscan/domain/scoring/score-reading';
+import type { Database } from 'better-sqlite3';
+import { NEVER_SUGGESTED, type Summaries } from '../format.ts';
+import { UNNAMED, type CleanRow } from './clean-row.ts';
+
+/** Lists are written out in parts, so that memory does not grow with the catalogue. */
+const PRODUCTS_IN_A_PART = 30_000;
+
+/** Stores label readings, turned inside out: for each ingredient, the products that hold it. */
+export function openReadingsWriter(db: Database) {
+  const insert = db.prepare('INSERT INTO holders VALUES (?, ?, ?, ?)');
+  const summaries: Summaries = { ruleTableVersion: RULE_TABLE_VERSION, kinds: [NEVER_SUGGESTED], recognised: [0] };
+  const certain = new Map<string, number[]>();
+  const possible = new Map<string, number[]>();
+
+  function flush() {
+    for (const holders of [certain, possible]) {
+      for (const [key, ranks] of holders) {
+        const gaps = ranks.map((rank, index) => rank - (ranks[index - 1] ?? 0));
+        insert.run(key, Number(holders === possible), ranks.length, JSON.stringify(gaps));
+      }
+      holders.clear();
+    }
+  }
+
+  return {
+    add({ name, kind }: CleanRow, { entries, recognised }: LabelReading) {
+      const rank = summaries.kinds.length;
+      const isUnfit = name === UNNAMED || recognised === 0 || isMostlyUnread(recognised, entries.length);
+      summaries.kinds.push(isUnfit ? NEVER_SUGGESTED : PRODUCT_KINDS.indexOf(kind));
+      summaries.recognised.push(recognised);
+
+      const isCertain = new Map<string, boolean>();
+      for (const entry of entries) {
+        for (const { key } of rulesOf(entry)) isCertain.set(key, isCertain.get(key) || !entry.mayContain);
+      }
+      for (const [key, surely] of isCertain) {
+        const holders = surely ? certain : possible;
+        const ranks = holders.get(key);
+        if (ranks) ranks.push(rank);
+        else holders.set(key, [rank]);
+      }
+      if (rank % PRODUCTS_IN_A_PART === 0) flush();
+    },
+
+    finish(): Summaries {
+      flush();
+      return summaries;
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
+import { productSet } from '@skinscan/domain/products/identities';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { compareScores } from '@skinscan/domain/scoring/compare-scores';
+import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import { scoreLabel } from '@skinscan/domain/scoring/score-reading';
+import type { CatalogueFile } from '../catalogue-file.ts';
+import type { BestQuery, ScoredProduct } from '../catalogue.ts';
+import { estimate, type Tie } from './estimate.ts';
+import type { Readings } from './readings.ts';
+
+const PRODUCTS_IN_A_FETCH = 24;
+/** Bounds the wait where stored readings cannot foresee a banner, as for an avoided word that no rule knows. */
+const MAX_REJECTED = 400;
+/** Readings from another rule table are only roughly right, so more candidates are scored, from lower down. */
+const STALE = { candidates: 4, points: 10 };
+
+/** The products of each tie in turn, by name. Several ties are fetched at once. */
+async function* inOrder(file: CatalogueFile, ties: Iterable<Tie>): AsyncGenerator<Product[]> {
+  let batch: Tie[] = [];
+  async function fetchBatch() {
+    const products = await file.productsAt(batch.flat());
+    return batch.flatMap(({ length }) => products.splice(0, length).sort((a, b) => a.name.localeCompare(b.name, 'en')));
+  }
+  for (const tie of ties) {
+    batch.push(tie);
+    if (batch.flat().length < PRODUCTS_IN_A_FETCH) continue;
+    yield await fetchBatch();
+    batch = [];
+  }
+  yield await fetchBatch();
+}
+
+/** Stored readings only choose the candidates. Whether one is returned, and its score, come from its text. */
+export async function best(file: CatalogueFile, readings: Readings, query: BestQuery): Promise<ScoredProduct[]> {
+  const { limit, minScore, kind, exclude } = query;
+  const profile = prepareProfile(query.profile);
+  const isStale = (await readings.summaries()).ruleTableVersion !== RULE_TABLE_VERSION;
+  const wanted = isStale ? limit * STALE.candidates : limit;
+  const ties = await estimate(readings, profile, { kind, minScore: isStale ? minScore - STALE.points : minScore });
+
+  const taken = productSet(exclude);
+  const found: ScoredProduct[] = [];
+  let rejected = 0;
+  const isDone = () => found.length >= wanted || rejected >= MAX_REJECTED;
+  for await (const products of inOrder(file, ties)) {
+    for (const product of products) {
+      if (isDone() || taken.has(product)) continue;
+      const score = scoreLabel(product.ingredientsText, profile);
+      if (score.value === null || score.value < minScore || score.banners.length > 0) {
+        rejected++;
+        continue;
+      }
+      taken.add(product);
+      found.push({ product, score });
+    }
+    if (isDone()) break;
+  }
+  const named = ({ product, score }: ScoredProduct) => ({ name: product.name, score });
+  return found.sort((a, b) => compareScores(named(a), named(b))).slice(0, limit);
+}
