@@ -13,6 +13,7 @@ import {
   StepDetails,
 } from '../schemas/records.ts';
 import { Day, Instant, Uuid, text } from '../schemas/text.ts';
+import { LIMITS } from './limits.ts';
 
 /** Every change that a user can make. Outboxes hold these, so a released shape must keep parsing. */
 export const Edit = type.or(
@@ -28,7 +29,8 @@ export const Edit = type.or(
   { type: "'avoid.remove'", entry: AvoidEntry },
 
   { type: "'product.put'", productId: ProductId, draft: ProductDraft },
-  { type: "'product.delete'", productId: ProductId },
+  // `fallback` is the catalogue's record with the same id, where there is one.
+  { type: "'product.delete'", productId: ProductId, 'fallback?': Product },
   { type: "'product.acceptFormula'", product: Product },
   { type: "'product.setReaction'", product: Product, reaction: Reaction.or('null') },
   {
@@ -44,7 +46,12 @@ export const Edit = type.or(
   { type: "'saved.add'", listId: ListId, product: Product },
   { type: "'saved.move'", productId: ProductId, from: ListId, to: ListId },
   { type: "'saved.remove'", listId: ListId, productId: ProductId },
-  { type: "'saved.restore'", saved: SavedProduct, product: Product, steps: RoutineStep.array() },
+  {
+    type: "'saved.restore'",
+    saved: SavedProduct,
+    product: Product,
+    steps: RoutineStep.array().atMostLength(2 * LIMITS.stepsPerRoutine),
+  },
 
   { type: "'step.add'", stepId: Uuid, period: Period, product: Product, details: StepDetails },
   { type: "'step.edit'", stepId: Uuid, details: StepDetails },
@@ -57,7 +64,7 @@ export const Edit = type.or(
     type: "'tick.set'",
     day: Day,
     period: Period,
-    steps: type({ stepId: Uuid, productId: ProductId }).array(),
+    steps: type({ stepId: Uuid, productId: ProductId }).array().atMostLength(LIMITS.stepsPerRoutine),
     done: 'boolean',
   },
 
@@ -71,8 +78,8 @@ export type Edit = typeof Edit.infer;
 export const Command = type({ id: Uuid, at: Instant, edit: Edit });
 export type Command = typeof Command.infer;
 
+export type EditOf<Type extends Edit['type']> = Extract<Edit, { type: Type }>;
+
 /** Why an edit was not made, in words for the user. */
-export interface Refusal {
-  code: string;
-  message: string;
-}
+export const Refusal = type({ code: 'string', message: 'string' });
+export type Refusal = typeof Refusal.infer;

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { ProductId } from './product.ts';
+import { AvoidEntry } from './profile.ts';
 import { Day, Instant, Uuid, requiredText, text } from './text.ts';
 
 export const DEFAULT_LISTS = { owned: 'Owned', wishlist: 'Wishlist', finished: 'Finished' } as const;
@@ -30,11 +31,14 @@ export const StepDetails = type({
 });
 export type StepDetails = typeof StepDetails.infer;
 
+/** Orders rows, from 0. There can be gaps. */
+const Position = type('0 <= number.integer <= 1000000000');
+
 export const RoutineStep = StepDetails.and({
   id: Uuid,
   period: Period,
   productId: ProductId,
-  position: 'number.integer',
+  position: Position,
 });
 export type RoutineStep = typeof RoutineStep.infer;
 
@@ -49,3 +53,10 @@ export const ProductNote = type({
   'monthsAfterOpening?': '1 <= number.integer <= 60',
 });
 export type ProductNote = typeof ProductNote.infer;
+
+/** One entry of the avoid list. `id` is the entry without differences of case and spacing. */
+export const AvoidedIngredient = type({ id: text(200), entry: AvoidEntry, position: Position });
+export type AvoidedIngredient = typeof AvoidedIngredient.infer;
+
+export const DismissedAdvice = type({ id: text(200) });
+export type DismissedAdvice = typeof DismissedAdvice.infer;

@@ -1,0 +1,85 @@
+import { NOT_A_BARCODE, parseBarcode } from '../../barcodes/parse-barcode.ts';
+import { classifyProduct } from '../../products/classify-product.ts';
+import type { ProductNote } from '../../schemas/records.ts';
+import type { Draft } from '../draft.ts';
+import { LIMITS } from '../limits.ts';
+import { gone, invalid, tooMany } from '../refusals.ts';
+import { productFor, savedEntries, stepsUsing, tidy } from '../select.ts';
+import { asCopy, dropUnusedCopy, isInUse, keepProduct } from './copies.ts';
+import type { Rules } from './rule.ts';
+
+const checkRoomForNote = (draft: Draft, productId: string) =>
+  !draft.state.notes[productId] && draft.size('notes') >= LIMITS.notes
+    ? tooMany(LIMITS.notes, 'notes on products')
+    : undefined;
+
+function setNote(draft: Draft, { id, reaction, openedOn, monthsAfterOpening }: ProductNote) {
+  const fields = {
+    ...(reaction && { reaction }),
+    ...(openedOn && { openedOn }),
+    ...(monthsAfterOpening && { monthsAfterOpening }),
+  };
+  if (Object.keys(fields).length > 0) return draft.put('notes', { id, ...fields });
+  draft.remove('notes', id);
+  dropUnusedCopy(draft, id);
+}
+
+export const productRules: Rules<'product'> = {
+  'product.put'({ productId, draft: form }, { draft, at }) {
+    const typed = form.barcode?.trim() ? parseBarcode(form.barcode) : undefined;
+    if (typed === null) return invalid(NOT_A_BARCODE);
+    if (typed && !typed.keys.includes(productId))
+      return invalid('A product keeps its barcode. Add a new product for a different one.');
+    if (!draft.state.ownProducts[productId] && draft.size('ownProducts') >= LIMITS.ownProducts)
+      return tooMany(LIMITS.ownProducts, 'products of your own');
+
+    const known = productFor(draft.state, productId);
+    const barcode = typed?.digits ?? known?.barcode;
+    const name = tidy(form.name);
+    const brand = tidy(form.brand ?? '');
+    const ingredientsText = form.ingredientsText.trim();
+    draft.put('ownProducts', {
+      id: productId,
+      ...(barcode && { barcode }),
+      name,
+      ...(brand && { brand }),
+      ...(known?.imageUrl && { imageUrl: known.imageUrl }),
+      ingredientsText,
+      kind:
+        form.kind ?? (known?.name === name ? known.kind : classifyProduct({ name, brand, ingredientsText })),
+      source: 'user',
+      fetchedAt: at,
+    });
+  },
+
+  'product.delete'({ productId, fallback }, { draft }) {
+    if (!draft.state.ownProducts[productId]) return;
+    draft.remove('ownProducts', productId);
+    if (draft.state.copies[productId] || !isInUse(draft.state, productId)) return;
+    if (fallback?.id === productId && fallback.source === 'catalogue')
+      return draft.put('copies', asCopy(fallback));
+
+    for (const step of stepsUsing(draft.state, productId)) draft.remove('steps', step.id);
+    for (const entry of savedEntries(draft.state, productId)) draft.remove('saved', entry.id);
+    draft.remove('notes', productId);
+  },
+
+  'product.acceptFormula'({ product }, { draft }) {
+    if (product.source === 'catalogue' && isInUse(draft.state, product.id))
+      draft.put('copies', asCopy(product));
+  },
+
+  'product.setReaction'({ product, reaction }, { draft }) {
+    const refusal = reaction && (checkRoomForNote(draft, product.id) ?? keepProduct(draft, product));
+    if (refusal) return refusal;
+    setNote(draft, { ...draft.state.notes[product.id], id: product.id, reaction: reaction ?? undefined });
+  },
+
+  'product.setOpened'({ productId, opened: { openedOn, monthsAfterOpening } }, { draft }) {
+    if (!productFor(draft.state, productId)) return gone('product');
+    return (
+      checkRoomForNote(draft, productId) ??
+      setNote(draft, { ...draft.state.notes[productId], id: productId, openedOn, monthsAfterOpening })
+    );
+  },
+};

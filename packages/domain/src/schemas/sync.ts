@@ -1,0 +1,89 @@
+import { type } from 'arktype';
+import { Refusal } from '../commands/command.ts';
+import { ProgressPhoto, RoutineChange, Tick } from './history.ts';
+import { Product } from './product.ts';
+import { SkinProfile } from './profile.ts';
+import {
+  AvoidedIngredient,
+  CollectionList,
+  DismissedAdvice,
+  ProductNote,
+  RoutineStep,
+  SavedProduct,
+} from './records.ts';
+import { Uuid, text } from './text.ts';
+
+export const MAX_SYNC_BYTES = 1024 * 1024;
+export const MAX_COMMANDS_PER_SYNC = 100;
+export const MAX_RECORDS_PER_RECOVERY = 500;
+export const HISTORY_PAGE_SIZE = 2_000;
+
+const STATE_ROWS = {
+  profile: SkinProfile.omit('avoidList').and({ id: "'profile'" }),
+  avoided: AvoidedIngredient,
+  lists: CollectionList,
+  ownProducts: Product,
+  copies: Product,
+  saved: SavedProduct,
+  notes: ProductNote,
+  steps: RoutineStep,
+  dismissedAdvice: DismissedAdvice,
+};
+const HISTORY_ROWS = { ticks: Tick, routineChanges: RoutineChange, photos: ProgressPhoto };
+
+/** Every kind of record that syncs. A record refers only to kinds that come before its own. */
+export const ROWS = { ...STATE_ROWS, ...HISTORY_ROWS };
+export type StateKind = keyof typeof STATE_ROWS;
+export type HistoryKind = keyof typeof HISTORY_ROWS;
+export type Kind = keyof typeof ROWS;
+export type RowOf<K extends Kind> = (typeof ROWS)[K]['infer'];
+
+export const STATE_KINDS = Object.keys(STATE_ROWS) as StateKind[];
+export const KINDS = Object.keys(ROWS) as Kind[];
+export const isStateKind = (kind: Kind): kind is StateKind => kind in STATE_ROWS;
+
+/** A record's new value, or null for its deletion. */
+export type Change<K extends Kind = Kind> = { [P in K]: { kind: P; id: string; row: RowOf<P> | null } }[K];
+
+/** `stamp` is the server's version when a command last wrote the record. After a restore, the higher wins. */
+export type StampedChange<K extends Kind = Kind> = Change<K> & { stamp: number };
+
+const Version = type(`0 <= number.integer <= ${Number.MAX_SAFE_INTEGER}`);
+
+/** Rows are checked one by one, so that a bad or unknown one does not fail the others. */
+export const WireRecord = type({ kind: 'string', id: text(200), stamp: Version, row: 'object | null' });
+export type WireRecord = typeof WireRecord.infer;
+
+export const SyncRequest = type({
+  /** Null on a phone that has never synced. */
+  epoch: 'string | null',
+  /** The versions up to which the phone holds the state and the histories. */
+  since: { state: Version, history: Version },
+  /** Each is a `Command`. One that does not parse is refused alone. */
+  commands: type({ id: Uuid, 'at?': 'unknown', 'edit?': 'unknown' })
+    .array()
+    .atMostLength(MAX_COMMANDS_PER_SYNC),
+});
+export type SyncRequest = typeof SyncRequest.infer;
+
+export const SyncAnswer = type.or(
+  { status: "'unchanged'" },
+  // No command was applied. The phone sends its records to `/sync/recover`, then starts again from version 0.
+  { status: "'restored'", epoch: 'string' },
+  {
+    status: "'changed'",
+    epoch: 'string',
+    since: { state: Version, history: Version },
+    /** Every command sent has its receipt; these are the ones that were refused. */
+    refused: Refusal.and({ id: Uuid }).array(),
+    state: WireRecord.array(),
+    history: WireRecord.array(),
+    hasMoreHistory: 'boolean',
+  },
+);
+export type SyncAnswer = typeof SyncAnswer.infer;
+
+export const RecoveryRequest = type({
+  records: WireRecord.array().atMostLength(MAX_RECORDS_PER_RECOVERY),
+});
+export type RecoveryRequest = typeof RecoveryRequest.infer;
