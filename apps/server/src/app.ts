@@ -2,7 +2,10 @@ import { Hono } from 'hono';
 import type { Context } from './context.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createAuthService } from './features/auth/service.ts';
+import { catalogueRoutes } from './features/catalogue/routes.ts';
+import { createCatalogueService } from './features/catalogue/service.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { productRoutes } from './features/products/routes.ts';
 import { mountApi, unknownRoute } from './http/api.ts';
 import { webApp } from './http/web-app.ts';
 import type { Job } from './jobs.ts';
@@ -16,9 +19,14 @@ export async function createApp(context: Context) {
   const api = mountApi(hono, context, auth.sessions.authenticate);
   authRoutes(api, auth);
 
-  healthRoutes(api, context, () => ({ products: 0, sample: true, version: '', builtAt: '' }));
+  const catalogue = await createCatalogueService(context);
+  jobs.push(catalogue.job);
+  catalogueRoutes(api, catalogue);
+  productRoutes(api, catalogue);
+
+  healthRoutes(api, context, () => catalogue.current().info);
 
   const web = webApp(context.settings);
   hono.notFound((c) => (/^\/api(\/|$)/.test(c.req.path) ? unknownRoute() : web.fetch(c.req.raw, c.env)));
-  return { hono, jobs, services: { auth } };
+  return { hono, jobs, services: { auth, catalogue } };
 }

@@ -10,6 +10,12 @@ program
   .description('serve the API and the web app')
   .action(async () => (await import('./serve.ts')).serve());
 
+program
+  .command('import')
+  .description("replace the catalogue with Open Beauty Facts' export or a table of your own")
+  .argument('<source>', 'a CSV, TSV or JSONL file, gzipped or not, as a path or a URL; or "sample"')
+  .action(async (source: string) => (await import('./import.ts')).importCommand(source));
+
 try {
   await program.parseAsync();
 } catch (error) {

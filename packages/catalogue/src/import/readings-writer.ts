@@ -12,7 +12,11 @@ const PRODUCTS_IN_A_PART = 30_000;
 /** Stores label readings, turned inside out: for each ingredient, the products that hold it. */
 export function openReadingsWriter(db: Database) {
   const insert = db.prepare('INSERT INTO holders VALUES (?, ?, ?, ?)');
-  const summaries: Summaries = { ruleTableVersion: RULE_TABLE_VERSION, kinds: [NEVER_SUGGESTED], recognised: [0] };
+  const summaries: Summaries = {
+    ruleTableVersion: RULE_TABLE_VERSION,
+    kinds: [NEVER_SUGGESTED],
+    recognised: [0],
+  };
   const certain = new Map<string, number[]>();
   const possible = new Map<string, number[]>();
 

@@ -20,7 +20,9 @@ async function* inOrder(file: CatalogueFile, ties: Iterable<Tie>): AsyncGenerato
   let batch: Tie[] = [];
   async function fetchBatch() {
     const products = await file.productsAt(batch.flat());
-    return batch.flatMap(({ length }) => products.splice(0, length).sort((a, b) => a.name.localeCompare(b.name, 'en')));
+    return batch.flatMap(({ length }) =>
+      products.splice(0, length).sort((a, b) => a.name.localeCompare(b.name, 'en')),
+    );
   }
   for (const tie of ties) {
     batch.push(tie);
@@ -32,12 +34,19 @@ async function* inOrder(file: CatalogueFile, ties: Iterable<Tie>): AsyncGenerato
 }
 
 /** Stored readings only choose the candidates. Whether one is returned, and its score, come from its text. */
-export async function best(file: CatalogueFile, readings: Readings, query: BestQuery): Promise<ScoredProduct[]> {
+export async function best(
+  file: CatalogueFile,
+  readings: Readings,
+  query: BestQuery,
+): Promise<ScoredProduct[]> {
   const { limit, minScore, kind, exclude } = query;
   const profile = prepareProfile(query.profile);
   const isStale = (await readings.summaries()).ruleTableVersion !== RULE_TABLE_VERSION;
   const wanted = isStale ? limit * STALE.candidates : limit;
-  const ties = await estimate(readings, profile, { kind, minScore: isStale ? minScore - STALE.points : minScore });
+  const ties = await estimate(readings, profile, {
+    kind,
+    minScore: isStale ? minScore - STALE.points : minScore,
+  });
 
   const taken = productSet(exclude);
   const found: ScoredProduct[] = [];

@@ -31,7 +31,12 @@ async function pointsByKey(readings: Readings, profile: PreparedProfile) {
 const RANKS = 2 ** 26;
 const COUNTS = 2 ** 9;
 const pack = (value: number, badFlags: number, recognised: number, rank: number) =>
-  ((-value * COUNTS + Math.min(badFlags, COUNTS - 1)) * COUNTS + COUNTS - 1 - Math.min(recognised, COUNTS - 1)) * RANKS + rank;
+  ((-value * COUNTS + Math.min(badFlags, COUNTS - 1)) * COUNTS +
+    COUNTS -
+    1 -
+    Math.min(recognised, COUNTS - 1)) *
+    RANKS +
+  rank;
 
 function* ties(packed: Float64Array): Generator<Tie> {
   let start = 0;

@@ -11,7 +11,8 @@ export interface Holders {
   gaps: readonly number[];
 }
 
-const HOLDERS = 'SELECT ruleKey, mayContain, gaps FROM holders WHERE ruleKey IN (SELECT value FROM json_each(?))';
+const HOLDERS =
+  'SELECT ruleKey, mayContain, gaps FROM holders WHERE ruleKey IN (SELECT value FROM json_each(?))';
 // One JSON text crosses from the database's thread much faster than thousands of rows.
 const COUNTS = `
   SELECT json_group_object(ruleKey, count) AS counts
@@ -40,10 +41,14 @@ export function openReadings(file: CatalogueFile) {
   const loaded = new Map<string, Holders[]>();
 
   async function holdersOf(keys: readonly string[]): Promise<Holders[]> {
-    const missing = new Map(keys.filter((key) => !loaded.has(key)).map((key): [string, Holders[]] => [key, []]));
+    const missing = new Map(
+      keys.filter((key) => !loaded.has(key)).map((key): [string, Holders[]] => [key, []]),
+    );
     if (missing.size > 0) {
       type Row = { ruleKey: string; mayContain: number; gaps: string };
-      for (const { ruleKey, mayContain, gaps } of await file.sql.all<Row>(HOLDERS, [JSON.stringify([...missing.keys()])])) {
+      for (const { ruleKey, mayContain, gaps } of await file.sql.all<Row>(HOLDERS, [
+        JSON.stringify([...missing.keys()]),
+      ])) {
         missing.get(ruleKey)?.push({ ruleKey, mayContain: mayContain === 1, gaps: JSON.parse(gaps) });
       }
       for (const [key, holders] of missing) loaded.set(key, holders);

@@ -19,7 +19,8 @@ async function candidates(readings: Readings, formula: Formula, count: number): 
     if (!holders.mayContain) addToHolders(shared, holders, formula.get(holders.ruleKey) ?? 0);
   }
   for (let rank = 0; rank < kinds.length; rank++) {
-    shared[rank] = kinds[rank] === NEVER_SUGGESTED ? 0 : shared[rank]! / (formula.size + recognised[rank]! / 2);
+    shared[rank] =
+      kinds[rank] === NEVER_SUGGESTED ? 0 : shared[rank]! / (formula.size + recognised[rank]! / 2);
   }
   const cutOff = shared.slice().sort()[Math.max(0, shared.length - count)] ?? 0;
   const [above, level]: [number[], number[]] = [[], []];
@@ -30,7 +31,12 @@ async function candidates(readings: Readings, formula: Formula, count: number): 
   return above.concat(level).slice(0, count);
 }
 
-export async function similar(file: CatalogueFile, readings: Readings, to: Product, limit: number): Promise<SimilarProduct[]> {
+export async function similar(
+  file: CatalogueFile,
+  readings: Readings,
+  to: Product,
+  limit: number,
+): Promise<SimilarProduct[]> {
   const prevalence = await readings.prevalence();
   const formulaFor = ({ ingredientsText }: Product) => formulaOf(readLabel(ingredientsText), prevalence);
   const formula = formulaFor(to);

@@ -2,7 +2,8 @@ import type { Product } from '../schemas/product.ts';
 import { titleKey } from './match-product.ts';
 import { fold, toWords } from './words.ts';
 
-const SIZE = /(\d+ ?x ?)?\d+([.,]\d+)? ?(ml|cl|l|kg|gr?|fl\.? ?oz|oz|pcs|stk)\b|\b(travel|family|value) size\b|\b(mini|refill|recharge|xx?l)\b/g;
+const SIZE =
+  /(\d+ ?x ?)?\d+([.,]\d+)? ?(ml|cl|l|kg|gr?|fl\.? ?oz|oz|pcs|stk)\b|\b(travel|family|value) size\b|\b(mini|refill|recharge|xx?l)\b/g;
 
 /**
  * Two products that share any of these are one product in two sizes or two languages:

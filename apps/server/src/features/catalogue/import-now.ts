@@ -25,7 +25,9 @@ export async function importNow(options: ImportOptions) {
     .finally(() => process.stderr.isTTY && process.stderr.write(CLEAR_LINE));
 
   const { info, packInfo } = installed;
-  console.log(`Imported ${info.products} products, ${packInfo.products} with ingredients (version ${info.version}).`);
+  console.log(
+    `Imported ${info.products} products, ${packInfo.products} with ingredients (version ${info.version}).`,
+  );
   const count = skipped.reduce((sum, skips) => sum + skips.count, 0);
   if (count > 0) console.log(`Skipped ${count} ${count === 1 ? 'row' : 'rows'}:\n${describeSkips(skipped)}`);
 }

@@ -18,12 +18,16 @@ export function createRefresher({ settings, now, onClose }: Context, live: LiveC
     if (now().getTime() < retryAt) return false;
     if (!installed || installed.info.sample) return true;
     // A catalogue that the operator imported from elsewhere is theirs to replace.
-    return installed.source === url && now().getTime() - Date.parse(installed.info.builtAt) >= REFRESH_AFTER_MS;
+    return (
+      installed.source === url && now().getTime() - Date.parse(installed.info.builtAt) >= REFRESH_AFTER_MS
+    );
   }
 
   async function download() {
     const meanwhile = live.build()?.installed.info.sample ? 'sample products' : 'the last catalogue';
-    console.log(`Downloading the catalogue from ${new URL(url).host}. Serving ${meanwhile} until it is ready.`);
+    console.log(
+      `Downloading the catalogue from ${new URL(url).host}. Serving ${meanwhile} until it is ready.`,
+    );
     const request = { source: url, dataDir: settings.dataDir, now: now().toISOString() };
     const { failure } = await importInBackground(request, shutdown.signal);
     if (shutdown.signal.aborted) return;

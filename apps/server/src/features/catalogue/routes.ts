@@ -12,7 +12,11 @@ export function catalogueRoutes(api: Api, catalogue: CatalogueService) {
     { summary: 'The products that have ingredients, as a SQLite file', auth: 'none', produces: PACK_TYPE },
     async ({ request }) => {
       const { info, packPath, packGzipPath } = catalogue.installed();
-      const headers = new Headers({ etag: `"${info.version}"`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
+      const headers = new Headers({
+        etag: `"${info.version}"`,
+        'cache-control': 'no-cache',
+        vary: 'accept-encoding',
+      });
       if (request.header('if-none-match')?.includes(`"${info.version}"`)) {
         return new Response(null, { status: 304, headers });
       }
