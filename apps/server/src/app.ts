@@ -9,6 +9,7 @@ import { productRoutes } from './features/products/routes.ts';
 import { mountApi, unknownRoute } from './http/api.ts';
 import { webApp } from './http/web-app.ts';
 import type { Job } from './jobs.ts';
+import { createRequestRate } from './limits/request-rate.ts';
 
 /** Puts the features together: the API under `/api`, and the web app everywhere else. */
 export async function createApp(context: Context) {
@@ -16,8 +17,10 @@ export async function createApp(context: Context) {
   const jobs: Job[] = [];
 
   const auth = await createAuthService(context);
-  const api = mountApi(hono, context, auth.sessions.authenticate);
+  const admit = createRequestRate(context, auth.limiter);
+  const api = mountApi(hono, context, { authenticate: auth.sessions.authenticate, admit });
   authRoutes(api, auth);
+  jobs.push(auth.cleanUp);
 
   const catalogue = await createCatalogueService(context);
   jobs.push(catalogue.job);

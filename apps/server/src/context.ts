@@ -5,7 +5,7 @@ import { createLog, type Log } from './log.ts';
 import type { Settings } from './settings.ts';
 
 /** What every feature is built from. */
-export interface Context {
+export interface Context extends AsyncDisposable {
   settings: Settings;
   db: Database;
   log: Log;
@@ -35,5 +35,6 @@ export async function openContext(settings: Settings, options: ContextOptions = 
     now: options.now ?? (() => new Date()),
     onClose: (stop) => resources.defer(async () => void (await stop())),
     close: () => resources.disposeAsync(),
+    [Symbol.asyncDispose]: () => resources.disposeAsync(),
   };
 }

@@ -37,7 +37,7 @@ const Variables = type({
   'SIGNING_KEY?': type.string.narrow(
     (value, ctx) => value.length >= 32 || ctx.mustBe('at least 32 characters: try `openssl rand -hex 32`'),
   ),
-  'PUBLIC_URL?': webAddress,
+  'PUBLIC_URL?': webAddress.pipe((value) => value.replace(/\/+$/, '')),
   'SMTP_URL?': type.string.narrow(
     (value, ctx) =>
       isUrl(value, 'smtp:', 'smtps:') || ctx.mustBe('an address like smtps://user:password@mail.example.com'),
@@ -98,9 +98,10 @@ export function readSettings(env: Environment) {
         : userPath(source, env),
     databaseUrl: given.DATABASE_URL,
     signingKey: given.SIGNING_KEY,
-    publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),
+    publicUrl: given.PUBLIC_URL,
     mail: mail && {
       url: mail.SMTP_URL,
+      linkBase: mail.PUBLIC_URL,
       from: mail.MAIL_FROM ?? `SkinScan <no-reply@${new URL(mail.PUBLIC_URL).hostname}>`,
     },
     s3: s3 && {

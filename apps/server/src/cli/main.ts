@@ -16,6 +16,12 @@ program
   .argument('<source>', 'a CSV, TSV or JSONL file, gzipped or not, as a path or a URL; or "sample"')
   .action(async (source: string) => (await import('./import.ts')).importCommand(source));
 
+program
+  .command('signin-link')
+  .description('print a sign-in link, for when no mail server is set')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./signin-link.ts')).printSignInLink(email));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { Kysely } from 'kysely';
+import { Kysely, PostgresAdapter } from 'kysely';
 import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { migrate } from './migrations.ts';
@@ -18,6 +18,8 @@ export type Database = Kysely<Tables>;
 
 export const usesPostgres = ({ databaseUrl }: Settings) =>
   databaseUrl !== undefined && databaseUrl !== 'memory';
+
+export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 async function chooseDialect({ databaseUrl, dataDir }: Settings, log: Log) {
   if (databaseUrl === undefined) return sqliteDialect(join(dataDir, 'skinscan.db'));

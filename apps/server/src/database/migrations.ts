@@ -1,11 +1,13 @@
 import { Migrator, type Migration } from 'kysely/migration';
 import { authTables } from '../features/auth/tables.ts';
+import { limitTables } from '../limits/tables.ts';
 import { OperatorError } from '../operator-error.ts';
 import type { Database } from './database.ts';
 
 /** Run in order of name. Once released, a migration is never edited or renamed: add another. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-auth': authTables,
+  '001-limits': limitTables,
 };
 
 export async function migrate(db: Database) {

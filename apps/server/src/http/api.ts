@@ -4,42 +4,38 @@ import type { Context } from '../context.ts';
 import { ApiError, notFound } from './api-error.ts';
 import { clientAddress } from './client-address.ts';
 import { readJson, validate } from './input.ts';
+import {
+  COMPRESS_FROM_BYTES,
+  errorResponse,
+  gzippedResponse,
+  jsonResponse,
+  withApiHeaders,
+} from './responses.ts';
 import { METHODS, type Api, type Caller, type Route, type RouteSpec } from './route.ts';
 
-export type Authenticate = (accessToken: string | undefined) => Promise<Caller>;
+export interface Guards {
+  /** Throws a 401 unless the token belongs to a live session. */
+  authenticate(accessToken: string | undefined): Promise<Caller>;
+  /** Throws a 429 if this user or address is sending too much. */
+  admit(client: string): unknown;
+}
+
 type Handler = (input: Record<string, unknown>) => unknown;
 
-function json(status: number, value: unknown, requestId: string, more?: Record<string, string>) {
-  const headers = {
-    'content-type': 'application/json',
-    'cache-control': 'no-store',
-    'x-content-type-options': 'nosniff',
-    'x-request-id': requestId,
-    ...more,
-  };
-  return new Response(value === undefined ? null : JSON.stringify(value), { status, headers });
-}
-
-function withApiHeaders(response: Response, requestId: string) {
-  const { headers } = response;
-  if (!headers.has('cache-control')) headers.set('cache-control', 'no-store');
-  headers.set('x-content-type-options', 'nosniff');
-  headers.set('x-request-id', requestId);
-  return response;
-}
-
-function refusal({ status, code, message, retryAfterSeconds }: ApiError, requestId: string) {
-  return json(status, { error: { code, message } }, requestId, {
-    ...(status === 401 && { 'www-authenticate': 'Bearer' }),
-    ...(retryAfterSeconds !== undefined && { 'retry-after': String(retryAfterSeconds) }),
-  });
+function respond(c: HonoContext, spec: RouteSpec, result: unknown, requestId: string) {
+  if (result instanceof Response) return withApiHeaders(result, requestId);
+  if (!spec.response) return jsonResponse(204, null, requestId);
+  const json = JSON.stringify(result);
+  const compress =
+    json.length >= COMPRESS_FROM_BYTES && /\bgzip\b(?!;q=0(,|$))/.test(c.req.header('accept-encoding') ?? '');
+  return (compress ? gzippedResponse : jsonResponse)(spec.status ?? 200, json, requestId);
 }
 
 /** Each route is one Hono handler with no middleware chain, which keeps a barcode look-up cheap. */
-export function mountApi(hono: Hono, { log, settings }: Context, authenticate: Authenticate): Api {
+export function mountApi(hono: Hono, { log, settings }: Context, { authenticate, admit }: Guards): Api {
   const routes: Route[] = [];
 
-  async function identify(c: HonoContext, { auth }: RouteSpec) {
+  function identify(c: HonoContext, { auth }: RouteSpec) {
     if (auth === 'none') return undefined;
     const token = c.req.header('authorization')?.replace(/^bearer +/i, '');
     return auth === 'optional' && token === undefined ? undefined : authenticate(token);
@@ -48,25 +44,23 @@ export function mountApi(hono: Hono, { log, settings }: Context, authenticate: A
   const serve = (route: string, spec: RouteSpec, handler: Handler) => async (c: HonoContext) => {
     const started = performance.now();
     const requestId = randomUUID();
+    const address = () => clientAddress(c, settings.trustedProxies);
     let response: Response;
     try {
+      const caller = await identify(c, spec);
+      await admit(caller?.userId ?? address());
       const result = await handler({
-        caller: await identify(c, spec),
+        caller,
         params: spec.params && validate(spec.params, c.req.param()),
         query: spec.query && validate(spec.query, c.req.query()),
         body: spec.body && validate(spec.body, await readJson(c.req, spec.maxBodyBytes)),
         request: c.req,
-        address: () => clientAddress(c, settings.trustedProxies),
+        address,
       });
-      if (result instanceof Response) response = withApiHeaders(result, requestId);
-      else if (spec.response) response = json(spec.status ?? 200, result, requestId);
-      else response = json(204, undefined, requestId);
+      response = await respond(c, spec, result, requestId);
     } catch (err) {
       if (!(err instanceof ApiError)) log.error({ requestId, route, err }, 'request failed');
-      response = refusal(
-        err instanceof ApiError ? err : new ApiError(500, 'server_error', 'Something went wrong. Try again.'),
-        requestId,
-      );
+      response = errorResponse(err, requestId);
     }
     // The route's pattern, never the URL: that holds barcodes and search text.
     log.info(
@@ -97,4 +91,4 @@ export function mountApi(hono: Hono, { log, settings }: Context, authenticate: A
   return api;
 }
 
-export const unknownRoute = () => refusal(notFound('Route'), randomUUID());
+export const unknownRoute = () => errorResponse(notFound('Route'), randomUUID());

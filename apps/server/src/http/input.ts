@@ -49,5 +49,6 @@ export function validate(schema: Type, value: unknown): unknown {
   // arktype quotes what it was given, which may be a password.
   const message = (result.issues[0]?.message ?? '').replace(/ \(was .*/s, '').slice(0, 300);
   const field = result.issues[0]?.propString.slice(0, 100);
-  throw invalid(field && !message.includes(field) ? `${message} (${field})` : message);
+  // A schema's own wording is a sentence for the user. arktype's is a fragment, such as "must be a string".
+  throw invalid(/^[A-Z]/.test(message) ? message : `${field || 'The body'} ${message}`);
 }

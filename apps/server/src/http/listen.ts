@@ -8,6 +8,9 @@ import { OperatorError } from '../operator-error.ts';
 
 const SHUTDOWN_GRACE_MS = 25_000;
 
+export const httpOrigin = (host: string, port: number) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+
 /** Serves until the context closes, and then lets requests in flight finish. Returns the address. */
 export async function listen(hono: Hono, { settings: { host, port }, onClose }: Context): Promise<string> {
   // Longer than the 60 seconds for which common proxies keep an idle connection.
@@ -24,5 +27,5 @@ export async function listen(hono: Hono, { settings: { host, port }, onClose }: 
     clearInterval(sweep);
     clearTimeout(deadline);
   });
-  return `http://${host.includes(':') ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
+  return httpOrigin(host, (server.address() as AddressInfo).port);
 }

@@ -19,6 +19,7 @@ export async function createTestStorage() {
   const name = `test${randomUUID().replaceAll('-', '')}`;
   const env: Record<string, string> = {
     DATA_DIR: await mkdtemp(join(tmpdir(), 'skinscan-')),
+    DATABASE_URL: '',
     HOST: '127.0.0.1',
     PORT: '0',
     CATALOGUE_SOURCE: 'sample',
@@ -30,12 +31,10 @@ export async function createTestStorage() {
     env.DATABASE_URL = new URL(`/${name}`, TEST_DATABASE_URL).href;
   }
 
-  return {
-    env,
-    async remove() {
-      await rm(env.DATA_DIR!, { recursive: true, force: true });
-      if (TEST_DATABASE_URL)
-        await administer(TEST_DATABASE_URL, `drop database if exists ${name} with (force)`);
-    },
-  };
+  async function remove() {
+    await rm(env.DATA_DIR!, { recursive: true, force: true });
+    if (TEST_DATABASE_URL)
+      await administer(TEST_DATABASE_URL, `drop database if exists ${name} with (force)`);
+  }
+  return { env, remove, [Symbol.asyncDispose]: remove };
 }

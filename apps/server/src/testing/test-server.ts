@@ -17,7 +17,12 @@ export async function startTestServer({ env, now = () => new Date() }: TestServe
   const logs: string[] = [];
   let skippedMs = 0;
   const server = await startServer(
-    readSettings({ DATABASE_URL: 'memory', LOG_LEVEL: 'warn', ...storage.env, ...env }),
+    readSettings({
+      ...storage.env,
+      DATABASE_URL: storage.env.DATABASE_URL || 'memory',
+      LOG_LEVEL: 'warn',
+      ...env,
+    }),
     {
       now: () => new Date(now().getTime() + skippedMs),
       logTo: { write: (line) => void logs.push(line) },

@@ -12,6 +12,12 @@ import { signedOut, withUserLock, type UserRow } from './users.ts';
 /** How many replies to one refresh token can be lost or overtaken before the oldest stops working. */
 const MAX_SUCCESSORS = 10;
 
+const MAX_SESSIONS = 100;
+const IDLE_SESSION_MS = 365 * 24 * 60 * 60 * 1000;
+
+export const endSessions = (trx: Database, userId: string, { except = '' } = {}) =>
+  trx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', except).execute();
+
 export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
   const accessTokens = createAccessTokens(signingKey, now);
   const sessionExists = db.selectFrom('sessions').select('id').where('id', '=', '').compile();
@@ -33,8 +39,22 @@ export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
   const sessionOf = (trx: Database, hash: string) =>
     trx.selectFrom('refreshTokens').select('sessionId').where('hash', '=', hash);
 
+  async function assertLive({ userId, sessionId }: Caller, trx: Database) {
+    const { rows } = await trx.executeQuery({ ...sessionExists, parameters: [sessionId] });
+    if (rows.length === 0) throw await signedOut(trx, userId);
+  }
+
   return {
+    assertLive,
+
     async start(trx: Database, user: UserRow, by: 'password' | 'link'): Promise<Tokens> {
+      const ofUser = trx.selectFrom('sessions').select('id').where('userId', '=', user.id);
+      await trx
+        .deleteFrom('sessions')
+        .where('userId', '=', user.id)
+        .where('id', 'not in', ofUser.orderBy('refreshedAt', 'desc').limit(MAX_SESSIONS - 1))
+        .execute();
+
       const id = randomUUID();
       const refreshedAt = now().toISOString();
       const linkedAt = by === 'link' ? refreshedAt : null;
@@ -46,8 +66,7 @@ export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
     async authenticate(accessToken: string | undefined): Promise<Caller> {
       const caller = accessToken && (await accessTokens.verify(accessToken));
       if (!caller) throw new ApiError(401, 'invalid_token', 'Sign in to continue');
-      const { rows } = await db.executeQuery({ ...sessionExists, parameters: [caller.sessionId] });
-      if (rows.length === 0) throw await signedOut(db, caller.userId);
+      await assertLive(caller, db);
       return caller;
     },
 
@@ -58,8 +77,16 @@ export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
       const hash = digest(refreshToken);
 
       return withUserLock(db, userId, async (trx, user) => {
-        const { sessionId } = (await sessionOf(trx, hash).executeTakeFirst()) ?? {};
-        if (!sessionId) throw await signedOut(trx, userId);
+        // Updating first holds the session against a sign-out until the new token is in.
+        const session = await trx
+          .updateTable('sessions')
+          .set({ refreshedAt: now().toISOString() })
+          .where('id', 'in', sessionOf(trx, hash))
+          .returning('id')
+          .executeTakeFirst();
+        if (!session) throw await signedOut(trx, userId);
+        const sessionId = session.id;
+
         const successors = trx
           .selectFrom('refreshTokens')
           .select('hash')
@@ -73,14 +100,16 @@ export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
           .where('hash', '!=', hash)
           .where('hash', 'not in', successors)
           .execute();
-        await trx
-          .updateTable('sessions')
-          .set({ refreshedAt: now().toISOString() })
-          .where('id', '=', sessionId)
-          .execute();
+
         return issue(trx, user, sessionId, hash);
       });
     },
+
+    removeIdle: () =>
+      db
+        .deleteFrom('sessions')
+        .where('refreshedAt', '<', new Date(now().getTime() - IDLE_SESSION_MS).toISOString())
+        .execute(),
 
     async signOut(refreshToken: string) {
       await db

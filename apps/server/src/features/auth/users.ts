@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Database, Tables } from '../../database/database.ts';
+import { isPostgres, type Database, type Tables } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { removeLinks } from './link-store.ts';
 import { digest } from './secrets.ts';
 
 export type UserRow = Tables['users'];
@@ -31,6 +32,13 @@ export async function signedOut(db: Database, userId: string): Promise<ApiError>
     : new ApiError(401, 'signed_out', 'Sign in again');
 }
 
+/** Reads a user and holds their row until the transaction ends. */
+export function lockUser(trx: Database, by: 'id' | 'email', value: string) {
+  const query = trx.selectFrom('users').selectAll().where(by, '=', value);
+  // A SQLite transaction already holds the only write lock.
+  return (isPostgres(trx) ? query.forUpdate() : query).executeTakeFirst();
+}
+
 /**
  * Runs `work` in a transaction that no other writer of this user's rows overlaps, on any instance.
  * A user who was deleted meanwhile gets a 401.
@@ -41,10 +49,7 @@ export function withUserLock<Result>(
   work: (trx: Database, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const query = trx.selectFrom('users').selectAll().where('id', '=', userId);
-    // A SQLite transaction already holds the only write lock.
-    const rowLocks = trx.getExecutor().adapter.supportsMultipleConnections;
-    const user = await (rowLocks ? query.forUpdate() : query).executeTakeFirst();
+    const user = await lockUser(trx, 'id', userId);
     if (!user) throw await signedOut(trx, userId);
     return work(trx, user);
   });
@@ -54,7 +59,7 @@ export function withUserLock<Result>(
 export async function eraseUser(trx: Database, userId: string) {
   const user = await trx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
   if (!user) return;
-  await trx.deleteFrom('signInLinks').where('email', '=', user.email).execute();
+  await removeLinks(trx, user.email);
   await trx
     .insertInto('tombstones')
     .values({ userIdHash: digest(userId) })

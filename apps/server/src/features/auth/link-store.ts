@@ -1,0 +1,35 @@
+import type { Database } from '../../database/database.ts';
+import { MINUTE } from '../../limits/limiter.ts';
+import { digest, randomToken } from './secrets.ts';
+
+export const LINK_MINUTES = 15;
+
+/** Stores a new link and returns it. The token is in the fragment, which reaches no server's or proxy's log. */
+export async function createLink(
+  db: Database,
+  { email, codeHash, baseUrl, now }: { email: string; codeHash: string | null; baseUrl: string; now: Date },
+) {
+  const token = randomToken();
+  const expiresAt = new Date(now.getTime() + LINK_MINUTES * MINUTE).toISOString();
+  await db
+    .insertInto('signInLinks')
+    .values({ tokenHash: digest(token), email, codeHash, expiresAt })
+    .execute();
+  return `${baseUrl}/link#token=${token}`;
+}
+
+export type LinkMatch = { tokenHash: string } | { email: string; codeHash: string };
+
+export const findLink = (db: Database, match: LinkMatch, now: Date) =>
+  db
+    .selectFrom('signInLinks')
+    .select('email')
+    .where((where) => where.and(match))
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirst();
+
+export const removeLinks = (db: Database, email: string) =>
+  db.deleteFrom('signInLinks').where('email', '=', email).execute();
+
+export const removeExpiredLinks = (db: Database, now: Date) =>
+  db.deleteFrom('signInLinks').where('expiresAt', '<=', now.toISOString()).execute();
