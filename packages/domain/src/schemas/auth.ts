@@ -18,7 +18,7 @@ export const SignUp = type({ email: Email, password: NewPassword });
 export const SignIn = type({ email: Email, password: requiredText(200, 'Enter your password') });
 export type Credentials = typeof SignIn.infer;
 
-export const RefreshRequest = type({ refreshToken: text(200) });
+export const RefreshRequest = type({ refreshToken: text(2000) });
 
 export const LINK_CODE_LENGTH = 6;
 export const LinkRequest = type({ email: Email });
