@@ -3,7 +3,7 @@ import { toWords } from '@skinscan/domain/products/words';
 /** The same for `L’Oréal`, `LOREAL` and `l-oreal`, and for a brand with or without its company suffix. */
 const brandKey = (brand: string) => toWords(brand).join('');
 
-const COMPANY_SUFFIX = /(\s+(norge|gmbh|ltd|inc|llc|plc|a\/?s|ab|s\.a|& co|kg)\.?)+$/i;
+const COMPANY_SUFFIX = /(\s+(norge|gmbh( & co\.? ?kg)?|ltd|inc|llc|plc|a\/?s|s\.a)\.?)+$/i;
 
 /** Groups that own brands. The source lists them first, but they are not what the pack says. */
 const OWNER =

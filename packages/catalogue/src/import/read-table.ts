@@ -9,6 +9,11 @@ const LINE_ENDS = ['\r\n', '\n', '\r'];
 const MAX_LINES_ABOVE_HEADER = 20;
 const MAX_ROW_BYTES = 2_000_000;
 
+const UNDECODABLE = '\ufffd';
+
+const notUtf8 = (what: string) =>
+  new ImportError(`${what} is not UTF-8 text. Save the table as "CSV UTF-8".`);
+
 const simplify = (heading: string) => heading.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 function columnOf(headings: readonly string[], field: Field): number {
@@ -34,8 +39,9 @@ function findHeader(head: string) {
       return { line: index + 1, delimiter, headings };
     }
   }
+  if (head.includes(UNDECODABLE) || head.includes('\0')) throw notUtf8('The file');
   throw new ImportError(
-    'No header row was found. A table needs the columns barcode, name and ingredientsText, and may have brand and imageUrl.',
+    'No header row was found. A table needs the columns barcode, name and ingredientsText, and may have brand and imageUrl. JSON needs one product to a line.',
   );
 }
 
@@ -51,6 +57,7 @@ export async function* readTable(head: string, bytes: Readable): AsyncGenerator<
     record_delimiter: LINE_ENDS,
     quote: isExport ? false : '"',
     relax_quotes: true,
+    ltrim: !isExport,
     relax_column_count: true,
     max_record_size: MAX_ROW_BYTES,
     from_line: headerLine + 1,
@@ -65,6 +72,15 @@ export async function* readTable(head: string, bytes: Readable): AsyncGenerator<
     line++;
     if (cells.every((cell) => cell.trim() === '')) continue;
     endsShort = cells.length < headings.length;
+    if (!isExport && cells.some((cell) => cell.includes(UNDECODABLE))) throw notUtf8(`Row ${line}`);
+    // The extra cells are usually the rest of a list of ingredients, and a list cut short could hide an allergen.
+    if (cells.slice(headings.length).some((cell) => cell.trim() !== '')) {
+      yield {
+        line,
+        reason: 'The row has more cells than the header. Put quotes around text that holds commas',
+      };
+      continue;
+    }
     const read = (field: Field) => {
       const cell = cells[columns.get(field) ?? -1] ?? '';
       return isExport ? unquote(cell) : cell;

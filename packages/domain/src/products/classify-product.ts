@@ -1,5 +1,7 @@
 import type { ProductKind } from '../schemas/product.ts';
-import { fold } from './words.ts';
+import { compositionOf } from './composition.ts';
+import * as words from './kind-words.ts';
+import { fold, splitFolded } from './words.ts';
 
 export interface ProductClues {
   name: string;
@@ -8,20 +10,56 @@ export interface ProductClues {
   ingredientsText?: string;
 }
 
-const KINDS: [ProductKind, RegExp][] = [
-  ['not skincare', /shamp|hair|cheveux|tooth|dent|deo|mascara|foundation|parfum/],
-  ['sunscreen', /sun|solaire|spf/],
-  ['lip', /\blip\b|levres/],
-  ['body', /body|corps|hand|mains|shower|douche/],
-  ['cleanser', /clean|wash|nettoy|micell|demaq/],
-  ['eye care', /\beye|yeux/],
-  ['mask', /mask|masque/],
-  ['toner', /toner|toni[cq]/],
-  ['serum', /serum/],
-  ['moisturiser', /cream|crem[ae]|moistur|lotion/],
-];
+const spaced = (text: string) => ` ${splitFolded(fold(text)).join(' ')} `.replace(words.DISTRACTIONS, '');
 
-export function classifyProduct({ name, categories = '' }: ProductClues): ProductKind {
-  const text = fold(`${name} ${categories}`);
-  return KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'not skincare';
+const firstMatch = (kinds: typeof words.KIND_WORDS, text: string) =>
+  kinds.find(([, pattern]) => pattern.test(text))?.[0];
+
+/** The kind that a name, or a list of categories, states outright. */
+function statedKind(text: string): ProductKind | undefined {
+  if (words.MAKE_UP_REMOVER.test(text) && !words.SHAMPOO.test(text)) return 'cleanser';
+  if (words.NOT_SKINCARE.test(text)) return 'not skincare';
+  if (words.SHOWER.test(text) || words.SOAP.test(text)) return 'cleanser';
+  const kind = firstMatch(words.KIND_WORDS, text);
+  if (kind) return kind;
+  if (words.SUN_FACTOR.test(text) && !words.DAY_CREAM.test(text)) return 'sunscreen';
+  return words.BODY.test(text) && !words.FACE.test(text) ? 'body' : undefined;
+}
+
+/**
+ * Goes by the name, then the categories, then the brand, and checks the answer against the ingredients.
+ * Whatever washes skin is a cleanser, shower gel and soap included. In doubt it answers 'not skincare',
+ * since that only keeps a product out of recommendations.
+ */
+export function classifyProduct({
+  name,
+  brand = '',
+  categories = '',
+  ingredientsText = '',
+}: ProductClues): ProductKind {
+  const composition = compositionOf(ingredientsText);
+  const [title, shelf, maker] = [spaced(name), spaced(categories), spaced(brand)];
+  const [byName, byShelf] = [statedKind(title), statedKind(shelf)];
+  const namesSkin = words.FACE.test(title) || words.BODY.test(title);
+
+  if (byName === 'not skincare' || (composition.isOtherProduct && byName !== 'sunscreen'))
+    return 'not skincare';
+  const soundsOtherwise =
+    byShelf === 'not skincare' || words.NOT_SKINCARE.test(maker) || composition.conditionsHair;
+  // Hair care has masks, serums and creams too.
+  const couldBeHairCare = !byName || ['mask', 'serum', 'toner'].includes(byName);
+  if (soundsOtherwise && couldBeHairCare && !namesSkin) return 'not skincare';
+
+  const stated = byName ?? (byShelf === 'not skincare' ? undefined : byShelf);
+  if (!stated && words.PROBABLY_NOT_SKINCARE.test(title + shelf)) return 'not skincare';
+  // A foaming product that does not say what it washes is as likely to be a shampoo.
+  if (composition.foams && !stated && !namesSkin) return 'not skincare';
+  if (composition.foams && (!stated || stated === 'body')) return 'cleanser';
+  if (stated) return stated;
+
+  if (words.DAY_CREAM.test(title) && words.SUN_FACTOR.test(title)) return 'moisturiser';
+  if (composition.likelyKind === 'sunscreen' && !words.DAY_CREAM.test(title)) return 'sunscreen';
+  const byTexture = firstMatch(words.TEXTURES, title) ?? firstMatch(words.TEXTURES, shelf);
+  if (byTexture && words.FACE.test(title + shelf)) return 'moisturiser';
+  return byTexture ?? composition.likelyKind;
 }

@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { hasSharedData, sharedData } from '../testing/shared-data.ts';
+import { classifyProduct } from './classify-product.ts';
+
+test.each([
+  ['Gel nettoyant purifiant', 'cleanser'],
+  ['Démaquillant yeux waterproof', 'cleanser'],
+  ['Eye make-up remover', 'cleanser'],
+  ['Gel douche parfum vanille', 'cleanser'],
+  ['Flüssigseife', 'cleanser'],
+  ['Tónico facial', 'toner'],
+  ['Sérum Vitamine C', 'serum'],
+  ['Crème visage sans parfum', 'moisturiser'],
+  ['Crème hydratante visage et corps', 'moisturiser'],
+  ['Tagescreme LSF 15', 'moisturiser'],
+  ['Крем для лица', 'moisturiser'],
+  ['The Body Shop Vitamin E Cream', 'moisturiser'],
+  ['Sérum contour des yeux', 'eye care'],
+  ['Tuchmaske', 'mask'],
+  ['Gesichtssonnencreme', 'sunscreen'],
+  ['Body lotion SPF50+', 'sunscreen'],
+  ['Lip balm SPF 30', 'lip'],
+  ['Handcreme Urea', 'body'],
+  ['Lait après-soleil', 'body'],
+  ['Shampooing crème', 'not skincare'],
+  ['Micellar shampoo', 'not skincare'],
+  ['Masque cheveux secs', 'not skincare'],
+  ['Kräuter Zahncreme', 'not skincare'],
+  ['Déo crème 48h', 'not skincare'],
+  ['Rouge à lèvres hydratant', 'not skincare'],
+  ['Serum foundation SPF 20', 'not skincare'],
+  ['Eau de toilette', 'not skincare'],
+  ['Huile essentielle de lavande', 'not skincare'],
+  ['Original', 'not skincare'],
+])('%s is %s', (name, kind) => {
+  expect(classifyProduct({ name })).toBe(kind);
+});
+
+test.each([
+  ['Repair Mask', 'Aqua, Cetearyl Alcohol, Behentrimonium Chloride, Amodimethicone', 'not skincare'],
+  ['Soft Cream', 'Aqua, Aluminum Chlorohydrate, Cetearyl Alcohol', 'not skincare'],
+  ['Crème vanille', 'Lait écrémé, sucre, amidon', 'not skincare'],
+  ['Extra Doux', 'Aqua, Sodium Laureth Sulfate, Glycerin', 'not skincare'],
+  ['Gel mains', 'Aqua, Sodium Laureth Sulfate, Glycerin', 'cleanser'],
+  ['Kids Protect', 'Aqua, Octocrylene, Homosalate, Glycerin', 'sunscreen'],
+  ['Cicalm', 'Aqua, Glycerin, Cetearyl Alcohol, Panthenol', 'moisturiser'],
+])('%s with %s is %s', (name, ingredientsText, kind) => {
+  expect(classifyProduct({ name, ingredientsText })).toBe(kind);
+});
+
+test('categories and brand decide where the name does not', () => {
+  expect(classifyProduct({ name: 'Lipikar', categories: 'Non food products, Laits pour le corps' })).toBe(
+    'body',
+  );
+  expect(classifyProduct({ name: 'Masque nutrition', brand: 'Garnier, Fructis' })).toBe('not skincare');
+});
+
+test.skipIf(!hasSharedData)(
+  'real hair, oral and make-up products are told apart without their categories',
+  () => {
+    const others = readFileSync(sharedData('obf-products.jsonl'), 'utf8')
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line))
+      .filter((row) =>
+        /shampo|hair|cheveux|toothpaste|dentifrice|deodor|déodor|maquillage|makeup|parfums/i.test(
+          row.categories ?? '',
+        ),
+      );
+    const taken = others.filter(
+      (row) =>
+        classifyProduct({
+          name: row.product_name ?? '',
+          brand: row.brands,
+          ingredientsText: row.ingredients_text,
+        }) !== 'not skincare',
+    );
+    expect(others.length).toBeGreaterThan(300);
+    expect(taken.length / others.length).toBeLessThan(0.04);
+  },
+);
