@@ -2,6 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import { openDatabase, type Database } from './database/database.ts';
 import { createLog, type Log } from './log.ts';
+import { OperatorError } from './operator-error.ts';
 import type { Settings } from './settings.ts';
 
 /** What every feature is built from. */
@@ -22,7 +23,9 @@ export interface ContextOptions {
 
 /** Opens the data folder and the database, migrated to this version. */
 export async function openContext(settings: Settings, options: ContextOptions = {}): Promise<Context> {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Could not make the folder ${settings.dataDir} (${code}). Change DATA_DIR.`);
+  });
   const log = createLog(settings, options.logTo);
   const db = await openDatabase(settings, log);
   const resources = new AsyncDisposableStack();

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { Kysely, PostgresAdapter } from 'kysely';
 import type { Log } from '../log.ts';
+import { OperatorError } from '../operator-error.ts';
 import type { Settings } from '../settings.ts';
 import { migrate } from './migrations.ts';
 import { sqliteDialect } from './sqlite.ts';
@@ -35,6 +36,13 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
     return db;
   } catch (error) {
     await db.destroy();
-    throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    if (/previously executed migration .* is missing/.test(message)) {
+      throw new OperatorError('The database was written by a newer version of SkinScan. Upgrade this one.');
+    }
+    const setting = usesPostgres(settings) ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new OperatorError(`Could not open the database (${message || code}). Check ${setting}.`, {
+      cause: error,
+    });
   }
 }

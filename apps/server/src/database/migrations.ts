@@ -1,7 +1,6 @@
 import { Migrator, type Migration } from 'kysely/migration';
 import { authTables } from '../features/auth/tables.ts';
 import { limitTables } from '../limits/tables.ts';
-import { OperatorError } from '../operator-error.ts';
 import type { Database } from './database.ts';
 
 /** Run in order of name. Once released, a migration is never edited or renamed: add another. */
@@ -17,5 +16,5 @@ export async function migrate(db: Database) {
     allowUnorderedMigrations: true,
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new OperatorError(`Could not open the database: ${String(error)}`, { cause: error });
+  if (error) throw error;
 }

@@ -5,6 +5,7 @@ import { ApiError, notFound } from './api-error.ts';
 import { clientAddress } from './client-address.ts';
 import { readJson, validate } from './input.ts';
 import {
+  acceptsGzip,
   COMPRESS_FROM_BYTES,
   errorResponse,
   gzippedResponse,
@@ -26,8 +27,7 @@ function respond(c: HonoContext, spec: RouteSpec, result: unknown, requestId: st
   if (result instanceof Response) return withApiHeaders(result, requestId);
   if (!spec.response) return jsonResponse(204, null, requestId);
   const json = JSON.stringify(result);
-  const compress =
-    json.length >= COMPRESS_FROM_BYTES && /\bgzip\b(?!;q=0(,|$))/.test(c.req.header('accept-encoding') ?? '');
+  const compress = json.length >= COMPRESS_FROM_BYTES && acceptsGzip(c.req);
   return (compress ? gzippedResponse : jsonResponse)(spec.status ?? 200, json, requestId);
 }
 

@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import type { HonoRequest } from 'hono';
 import { ApiError } from './api-error.ts';
 
 /** Under this, a reply fits in the first packets anyway. */
@@ -22,6 +23,9 @@ export function jsonResponse(
   };
   return new Response(body, { status, headers });
 }
+
+export const acceptsGzip = (request: HonoRequest) =>
+  /(^|,) *gzip *(,|$|; *q=(?!0(\.0*)? *(,|$)))/i.test(request.header('accept-encoding') ?? '');
 
 export async function gzippedResponse(status: number, json: string, requestId: string) {
   const body = await promisify(gzip)(json, { level: 3 });

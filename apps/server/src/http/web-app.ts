@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
+import { Hono, type Context as HonoContext, type MiddlewareHandler } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import type { Settings } from '../settings.ts';
@@ -31,20 +31,37 @@ const pageHeaders = ({ publicUrl }: Settings) =>
     xFrameOptions: 'DENY',
   });
 
+/** Lets a browser ask whether a file has changed, which matters for the megabytes of wasm. */
+function tagFile(path: string, c: HonoContext) {
+  const { size, mtimeMs } = statSync(path);
+  c.header('etag', `W/"${size}-${mtimeMs}"`);
+}
+
+const caching: MiddlewareHandler = async (c, next) => {
+  await next();
+  const tag = c.res.headers.get('etag');
+  if (tag && c.req.header('if-none-match')?.includes(tag)) {
+    await c.res.body?.cancel();
+    c.res = new Response(null, { status: 304 });
+  }
+  const isPage = c.res.headers.get('content-type')?.startsWith('text/html');
+  const immutable = tag && !isPage && HASHED_NAME.test(c.req.path);
+  c.header('cache-control', immutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+};
+
+const isScreen = ({ req }: HonoContext) =>
+  !FILE_NAME.test(req.path) || req.header('accept')?.includes('text/html');
+
 /** The app's web build. A path that names no file is one of the app's screens, and gets index.html. */
 export function webApp(settings: Settings): Hono {
-  const root = settings.webDir;
   const web = new Hono().use(pageHeaders(settings));
-  if (!existsSync(root))
+  if (!existsSync(settings.webDir)) {
     return web.get('*', (c) => c.text('The web app is not built. Run `npm start`.', 404));
+  }
 
-  const index = serveStatic({ root, path: 'index.html' });
+  const files = { root: settings.webDir, precompressed: true, onFound: tagFile };
+  const index = serveStatic({ ...files, path: 'index.html' });
   return web
-    .use(compress(), async (c, next) => {
-      await next();
-      const immutable = c.res.ok && HASHED_NAME.test(c.req.path) && FILE_NAME.test(c.req.path);
-      c.header('cache-control', immutable ? 'public, max-age=31536000, immutable' : 'no-cache');
-    })
-    .get('*', serveStatic({ root, precompressed: true }))
-    .get('*', (c, next) => (FILE_NAME.test(c.req.path) ? next() : index(c, next)));
+    .use(compress(), caching)
+    .get('*', serveStatic(files), (c, next) => (isScreen(c) ? index(c, next) : next()));
 }

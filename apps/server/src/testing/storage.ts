@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { AwsClient } from 'aws4fetch';
+import type { Environment } from '../settings.ts';
 
 async function administer(url: string, statement: string) {
   const { default: pg } = await import('pg');
@@ -10,12 +12,24 @@ async function administer(url: string, statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
+async function bucket(method: 'PUT' | 'DELETE', env: Record<string, string>) {
+  const s3 = new AwsClient({
+    accessKeyId: env.S3_ACCESS_KEY_ID!,
+    secretAccessKey: env.S3_SECRET_ACCESS_KEY!,
+    service: 's3',
+    region: 'us-east-1',
+  });
+  const response = await s3.fetch(`${env.S3_ENDPOINT}/${env.S3_BUCKET}`, { method });
+  const answer = await response.text();
+  if (!response.ok) throw new Error(`${method} of the test bucket failed: ${answer}`);
+}
+
 /**
  * Settings for empty storage that several servers can share: SQLite and disk in a scratch folder,
- * or a new PostgreSQL database when TEST_DATABASE_URL is set.
+ * or a new PostgreSQL database and S3 bucket under scripts/test-scale-out.sh.
  */
-export async function createTestStorage() {
-  const { TEST_DATABASE_URL } = process.env;
+export async function createTestStorage(services: Environment = process.env) {
+  const { TEST_DATABASE_URL, TEST_S3_ENDPOINT } = services;
   const name = `test${randomUUID().replaceAll('-', '')}`;
   const env: Record<string, string> = {
     DATA_DIR: await mkdtemp(join(tmpdir(), 'skinscan-')),
@@ -31,7 +45,16 @@ export async function createTestStorage() {
     env.DATABASE_URL = new URL(`/${name}`, TEST_DATABASE_URL).href;
   }
 
+  if (TEST_S3_ENDPOINT) {
+    env.S3_ENDPOINT = TEST_S3_ENDPOINT;
+    env.S3_BUCKET = name;
+    env.S3_ACCESS_KEY_ID = services.TEST_S3_ACCESS_KEY_ID!;
+    env.S3_SECRET_ACCESS_KEY = services.TEST_S3_SECRET_ACCESS_KEY!;
+    await bucket('PUT', env);
+  }
+
   async function remove() {
+    if (TEST_S3_ENDPOINT) await bucket('DELETE', env);
     await rm(env.DATA_DIR!, { recursive: true, force: true });
     if (TEST_DATABASE_URL)
       await administer(TEST_DATABASE_URL, `drop database if exists ${name} with (force)`);
