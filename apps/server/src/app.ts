@@ -6,6 +6,7 @@ import { catalogueRoutes } from './features/catalogue/routes.ts';
 import { createCatalogueService } from './features/catalogue/service.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { productRoutes } from './features/products/routes.ts';
+import { mountRecords } from './features/records/mount.ts';
 import { mountApi, unknownRoute } from './http/api.ts';
 import { webApp } from './http/web-app.ts';
 import type { Job } from './jobs.ts';
@@ -25,11 +26,12 @@ export async function createApp(context: Context) {
   const catalogue = await createCatalogueService(context);
   jobs.push(catalogue.job);
   catalogueRoutes(api, catalogue);
+  const records = mountRecords(api, context, catalogue);
   productRoutes(api, catalogue);
 
   healthRoutes(api, context, () => catalogue.current().info);
 
   const web = webApp(context.settings);
   hono.notFound((c) => (/^\/api(\/|$)/.test(c.req.path) ? unknownRoute() : web.fetch(c.req.raw, c.env)));
-  return { hono, jobs, services: { auth, catalogue } };
+  return { hono, jobs, services: { auth, catalogue, records } };
 }

@@ -2,9 +2,12 @@ import type { Sql } from '@skinscan/catalogue/sql';
 import type { Databases } from './ports.ts';
 import { PRODUCT_CACHE_TABLES } from './products/product-cache.ts';
 import { SCAN_TABLES } from './products/scans.ts';
+import { SYNC_TABLES } from './sync/storage.ts';
 
 /** Step n takes a database from version n to n + 1. A released step never changes: add another. */
-const MIGRATIONS: readonly (readonly string[])[] = [[...PRODUCT_CACHE_TABLES, ...SCAN_TABLES]];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  [...PRODUCT_CACHE_TABLES, ...SCAN_TABLES, ...SYNC_TABLES],
+];
 
 export const userDatabaseName = (userId: string) => `user-${userId}.db`;
 

@@ -1,0 +1,53 @@
+import type { Sql } from '@skinscan/catalogue/sql';
+import { MAX_COMMANDS_PER_SYNC, SyncAnswer } from '@skinscan/domain/schemas/sync';
+import type { Api, RequestOptions } from '../api.ts';
+import type { Notify } from '../notices.ts';
+import { takeBatch } from './batch.ts';
+import { offerRecords } from './recovery.ts';
+import type { Replica, Unsent } from './replica.ts';
+
+function asSent({ id, command }: Unsent): unknown {
+  try {
+    return { ...JSON.parse(command), id };
+  } catch {
+    return { id };
+  }
+}
+
+/** Talks to the server until the outbox is empty and the phone is up to date. Rejects at the first failure. */
+export async function exchange(
+  { sql, api, replica, notify }: { sql: Sql; api: Api; replica: Replica; notify: Notify },
+  options: RequestOptions,
+) {
+  for (let recoveries = 0; ;) {
+    const position = replica.position();
+    // Always from the front, so a batch holds every command whose reply may have been lost.
+    const batch = takeBatch(replica.outbox(), 0, MAX_COMMANDS_PER_SYNC, ({ command }) => command.length);
+    const json = { ...position, commands: batch.map(asSent) };
+    const answer = await api.json('post', 'sync', SyncAnswer, { ...options, json });
+
+    if (answer.status === 'unchanged') return;
+
+    if (answer.status === 'restored') {
+      if (recoveries++ > 0) throw new Error('The server was restored again.');
+      await offerRecords(sql, api, options);
+      await replica.receive({ position: { epoch: answer.epoch, since: { state: 0, history: 0 } } });
+      continue;
+    }
+
+    const { epoch, since, state, history, refused, hasMoreHistory } = answer;
+    if (hasMoreHistory && batch.length > 0) {
+      // The batch's own ticks and photos are on the last page. It stays in the outbox, and so on screen, until then.
+      await replica.receive({
+        position: { epoch, since: { ...since, state: position.since.state } },
+        history,
+      });
+      continue;
+    }
+
+    await replica.receive({ position: { epoch, since }, state, history, settled: batch.map(({ id }) => id) });
+    for (const message of new Set(refused.map((refusal) => refusal.message)))
+      notify({ tone: 'error', message: `A change was not synced. ${message}` });
+    if (!hasMoreHistory && replica.outbox().length === 0) return;
+  }
+}

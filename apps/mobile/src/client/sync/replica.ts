@@ -1,0 +1,144 @@
+import type { Sql } from '@skinscan/catalogue/sql';
+import { apply, applyTo, parseCommand } from '@skinscan/domain/commands/apply';
+import type { Command, Refusal } from '@skinscan/domain/commands/command';
+import { Draft, withChanges } from '@skinscan/domain/commands/draft';
+import type { HistoryEffect } from '@skinscan/domain/commands/history';
+import { invalid } from '@skinscan/domain/commands/refusals';
+import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
+import { STATE_KINDS, type Change, type StateKind, type WireRecord } from '@skinscan/domain/schemas/sync';
+import equal from 'fast-deep-equal';
+import { createStore } from 'zustand/vanilla';
+import type { RecordsView } from '../records.ts';
+import { MAX_BATCH_CHARS } from './batch.ts';
+import { keepIdentity } from './keep-identity.ts';
+import * as storage from './storage.ts';
+
+/** `parsed` is null for a command that this app cannot read. It is still sent, for the server to judge. */
+export interface Unsent extends storage.OutboxRow {
+  parsed: Command | null;
+}
+
+export interface Received {
+  position: storage.Position;
+  state?: readonly WireRecord[];
+  history?: readonly WireRecord[];
+  /** The commands that the server has dealt with. */
+  settled?: readonly string[];
+}
+
+function readCommand(json: string) {
+  try {
+    return parseCommand(JSON.parse(json));
+  } catch {
+    return parseCommand(null);
+  }
+}
+
+async function readState(sql: Sql): Promise<UserState> {
+  const draft = new Draft(EMPTY_STATE);
+  for (const kind of STATE_KINDS) for (const row of await storage.readRows(sql, kind)) draft.put(kind, row);
+  return draft.state;
+}
+
+/** A newer server may send kinds that this app does not know. They wait on disk for the app's update. */
+const knownChanges = (records: readonly WireRecord[]) =>
+  records.filter(({ kind }) => STATE_KINDS.includes(kind as StateKind)) as unknown as Change<StateKind>[];
+
+function replay(snapshot: UserState, outbox: readonly Unsent[]) {
+  const draft = new Draft(snapshot);
+  const effects = outbox.flatMap(({ parsed }) =>
+    parsed ? applyTo(draft, parsed, { merging: true }).effects : [],
+  );
+  return { state: draft.state, effects };
+}
+
+/** The phone's copy: the server's last snapshot and the outbox. Memory changes only after the disk has. */
+export async function openReplica(sql: Sql) {
+  let position = await storage.readPosition(sql);
+  let snapshot = await readState(sql);
+  let outbox = (await storage.readOutbox(sql)).map((row): Unsent => {
+    const result = readCommand(row.command);
+    return { ...row, parsed: 'command' in result ? result.command : null };
+  });
+  const opening = replay(snapshot, outbox);
+  let unsentEffects = opening.effects;
+
+  const store = createStore<RecordsView>(() => ({
+    state: opening.state,
+    hasSynced: position.epoch !== null,
+    status: 'syncing',
+    unsent: outbox.length,
+    historyVersion: 0,
+  }));
+
+  let last: Promise<unknown> = Promise.resolve();
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = last.then(work);
+    last = result.catch(() => undefined);
+    return result;
+  }
+
+  function show(state: UserState, historyChanged: boolean) {
+    store.setState(({ historyVersion }) => ({
+      state,
+      hasSynced: position.epoch !== null,
+      unsent: outbox.length,
+      historyVersion: historyVersion + Number(historyChanged),
+    }));
+  }
+
+  return {
+    store,
+    position: () => position,
+    outbox: (): readonly Unsent[] => outbox,
+
+    /** Runs between writes, so that an edit is always in just one of the tables and the unsent effects. */
+    read: <Result>(query: (unsent: readonly HistoryEffect[]) => Promise<Result>) =>
+      inTurn(() => query(unsentEffects)),
+
+    async add(
+      command: Command,
+      checkEffects: (effects: HistoryEffect[], unsent: readonly HistoryEffect[]) => Promise<Refusal | null>,
+    ): Promise<Refusal | null> {
+      // Checked in the form in which it is stored and sent, where a field set to undefined is absent.
+      const row = { id: command.id, command: JSON.stringify(command) };
+      if (row.command.length > MAX_BATCH_CHARS) return invalid('That change is too large to save.');
+      const result = readCommand(row.command);
+      if ('refusal' in result) return result.refusal;
+
+      return inTurn(async () => {
+        const outcome = apply(store.getState().state, result.command);
+        const refusal = outcome.refusal ?? (await checkEffects(outcome.effects, unsentEffects));
+        if (refusal) return refusal;
+        await sql.write([storage.addToOutbox(row)]);
+        outbox.push({ ...row, parsed: result.command });
+        unsentEffects.push(...outcome.effects);
+        show(outcome.state, outcome.effects.length > 0);
+        return null;
+      });
+    },
+
+    receive: ({ position: reached, state = [], history = [], settled = [] }: Received) =>
+      inTurn(async () => {
+        await sql.write([
+          ...[...state, ...history].map(storage.writeRecord),
+          ...settled.map(storage.removeFromOutbox),
+          storage.writePosition(reached),
+        ]);
+        const done = new Set(settled);
+        position = reached;
+        snapshot = withChanges(snapshot, knownChanges(state));
+        outbox = outbox.filter(({ id }) => !done.has(id));
+
+        const replayed = replay(snapshot, outbox);
+        const historyChanged = history.length > 0 || !equal(replayed.effects, unsentEffects);
+        unsentEffects = replayed.effects;
+        show(keepIdentity(store.getState().state, replayed.state), historyChanged);
+      }),
+
+    /** Resolves when every read and write asked for so far has ended. */
+    idle: () => inTurn(async () => undefined),
+  };
+}
+
+export type Replica = Awaited<ReturnType<typeof openReplica>>;

@@ -1,0 +1,93 @@
+import { Draft } from '@skinscan/domain/commands/draft';
+import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
+import { ROWS, STATE_KINDS, type Change, type Kind, type RowOf } from '@skinscan/domain/schemas/sync';
+import type { Kysely } from 'kysely';
+import type { Database, Tables } from '../../database/database.ts';
+import { chunks } from './chunks.ts';
+
+const TABLE_OF: Record<Kind, keyof Tables> = {
+  profile: 'skinProfiles',
+  avoided: 'avoidedIngredients',
+  lists: 'collectionLists',
+  ownProducts: 'ownProducts',
+  copies: 'productCopies',
+  saved: 'savedProducts',
+  notes: 'productNotes',
+  steps: 'routineSteps',
+  dismissedAdvice: 'dismissedAdvice',
+  ticks: 'routineTicks',
+  routineChanges: 'routineChanges',
+  photos: 'progressPhotos',
+};
+
+const JSON_COLUMNS = new Set(['concerns', 'preferences', 'pregnancyCaution', 'isDefault', 'sample', 'days']);
+
+type Fields = Record<string, unknown>;
+
+/** The tables above, seen as what they have in common. */
+const asRecordTables = (db: Database) => db as unknown as Kysely<{ records: Fields }>;
+const tableOf = (kind: Kind) => TABLE_OF[kind] as 'records';
+const fieldsOf = (kind: Kind): string[] => ROWS[kind].props.map(({ key }) => key);
+
+function encode(fields: readonly string[], userId: string, row: Fields): Fields {
+  const stored: Fields = { userId };
+  for (const field of fields) {
+    const value = row[field] ?? null;
+    stored[field] = value !== null && JSON_COLUMNS.has(field) ? JSON.stringify(value) : value;
+  }
+  return stored;
+}
+
+function decode<K extends Kind>(stored: Fields): RowOf<K> {
+  const row: Fields = {};
+  for (const field in stored) {
+    const value = stored[field];
+    if (value !== null && field !== 'userId')
+      row[field] = JSON_COLUMNS.has(field) ? JSON.parse(value as string) : value;
+  }
+  return row as RowOf<K>;
+}
+
+/** A user's records of one kind: all of them, or those with these ids. In no particular order. */
+export async function readRows<K extends Kind>(
+  db: Database,
+  userId: string,
+  kind: K,
+  ids?: readonly string[],
+): Promise<RowOf<K>[]> {
+  const all = asRecordTables(db).selectFrom(tableOf(kind)).selectAll().where('userId', '=', userId);
+  const queries = ids ? [...chunks(ids)].map((some) => all.where('id', 'in', some)) : [all];
+  const rows: RowOf<K>[] = [];
+  for (const query of queries) for (const stored of await query.execute()) rows.push(decode<K>(stored));
+  return rows;
+}
+
+/**
+ * Call it in a transaction. Copies are most of a state's bytes, so `productIds` narrows them to those
+ * products and the ones in a routine: all that commands on those products can read.
+ */
+export async function readState(
+  trx: Database,
+  userId: string,
+  productIds?: readonly string[],
+): Promise<UserState> {
+  const draft = new Draft(EMPTY_STATE);
+  for (const kind of STATE_KINDS)
+    if (kind !== 'copies') for (const row of await readRows(trx, userId, kind)) draft.put(kind, row);
+  const inRoutines = Object.values(draft.state.steps).map((step) => step.productId);
+  const wanted = productIds && [...new Set([...productIds, ...inRoutines])];
+  for (const copy of await readRows(trx, userId, 'copies', wanted)) draft.put('copies', copy);
+  return draft.state;
+}
+
+/** Writes the tables alone. Phones learn only of what goes through the journal. */
+export async function writeRows(trx: Database, userId: string, kind: Kind, changes: readonly Change[]) {
+  const db = asRecordTables(trx);
+  const fields = fieldsOf(kind);
+  for (const some of chunks(changes)) {
+    const ids = some.map(({ id }) => id);
+    await db.deleteFrom(tableOf(kind)).where('userId', '=', userId).where('id', 'in', ids).execute();
+    const rows = some.flatMap(({ row }) => (row ? [encode(fields, userId, row)] : []));
+    if (rows.length > 0) await db.insertInto(tableOf(kind)).values(rows).execute();
+  }
+}

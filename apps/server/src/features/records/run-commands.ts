@@ -1,0 +1,111 @@
+import { applyTo, needsState } from '@skinscan/domain/commands/apply';
+import type { Command, Edit, Refusal } from '@skinscan/domain/commands/command';
+import { Draft } from '@skinscan/domain/commands/draft';
+import { applyToPhoto, type PhotoEffect } from '@skinscan/domain/commands/history';
+import { LIMITS } from '@skinscan/domain/commands/limits';
+import { tooMany } from '@skinscan/domain/commands/refusals';
+import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
+import type { ProgressPhoto } from '@skinscan/domain/schemas/history';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { isDeepStrictEqual } from 'node:util';
+import type { Database } from '../../database/database.ts';
+import { commit, readHead, wasDeleted, type Write } from './journal.ts';
+import { readRows, readState } from './rows.ts';
+
+export interface Run {
+  trx: Database;
+  userId: string;
+  now: Date;
+  /** See `ApplyOptions`. */
+  merging: boolean;
+  findInCatalogue(productId: string): Promise<Product | null>;
+}
+
+const ACCOUNT_FULL: Refusal = { code: 'limit', message: 'This account cannot hold any more records.' };
+
+const productIdsOf = (edit: Edit) =>
+  'product' in edit ? [edit.product.id] : 'productId' in edit ? [edit.productId] : [];
+
+/** The server's catalogue has products that the phone's lacks, so it may know a fallback that the phone did not. */
+async function withFallback({ findInCatalogue }: Run, command: Command): Promise<Command> {
+  const { edit } = command;
+  if (edit.type !== 'product.delete' || edit.fallback) return command;
+  return { ...command, edit: { ...edit, fallback: (await findInCatalogue(edit.productId)) ?? undefined } };
+}
+
+/** The photos that a run of commands touches, read as they are needed. */
+function openPhotos({ trx, userId }: Run) {
+  const written = new Map<string, ProgressPhoto | null>();
+  let added = 0;
+
+  async function stored(id: string) {
+    const [photo] = await readRows(trx, userId, 'photos', [id]);
+    return photo ?? ((await wasDeleted(trx, userId, 'photos', id)) ? null : undefined);
+  }
+
+  async function isFull() {
+    const { count } = await trx
+      .selectFrom('progressPhotos')
+      .select(({ fn }) => fn.countAll<number>().as('count'))
+      .where('userId', '=', userId)
+      .executeTakeFirstOrThrow();
+    return count + added >= LIMITS.photos;
+  }
+
+  return {
+    writes: () => [...written].map(([id, row]): Write => ({ kind: 'photos', id, row })),
+    async apply(effect: PhotoEffect): Promise<Refusal | null> {
+      const current = written.has(effect.id) ? written.get(effect.id) : await stored(effect.id);
+      const result = applyToPhoto(current, effect);
+      if ('refusal' in result) return result.refusal;
+      if (effect.op === 'add' && (await isFull())) return tooMany(LIMITS.photos, 'photos');
+      added += Number(!current) - Number(!result.photo);
+      written.set(effect.id, result.photo);
+      return null;
+    },
+  };
+}
+
+const answersOf = ({ profile }: UserState) => profile && { ...profile, avoidList: null, updatedAt: null };
+
+/** A change to the avoid list only re-dates the profile. After a restore, that must not outrank newer answers. */
+function stateWrites(before: UserState, draft: Draft): Write[] {
+  const sameAnswers = isDeepStrictEqual(answersOf(before), answersOf(draft.state));
+  return draft.changes.map((change) =>
+    change.kind === 'profile' && sameAnswers ? { ...change, stamp: 'keep' } : change,
+  );
+}
+
+/** Applies commands in order and stores the result. Call it under the user's lock. */
+export async function runCommands(run: Run, commands: readonly Command[]) {
+  const { trx, userId, now, merging } = run;
+  const edits = commands.map(({ edit }) => edit);
+  const before = edits.some(needsState)
+    ? await readState(trx, userId, edits.flatMap(productIdsOf))
+    : EMPTY_STATE;
+  const isFull = (await readHead(trx, userId)).records >= LIMITS.records;
+
+  const draft = new Draft(before);
+  const photos = openPhotos(run);
+  const history: Write[] = [];
+  const refusals = new Map<string, Refusal>();
+
+  async function runOne(command: Command): Promise<Refusal | null> {
+    const { refusal, effects } = applyTo(draft, await withFallback(run, command), {
+      merging,
+      now: now.toISOString(),
+    });
+    for (const effect of effects) {
+      if (effect.kind === 'photos') return photos.apply(effect);
+      history.push(effect);
+    }
+    return refusal;
+  }
+
+  for (const command of commands) {
+    const refusal = isFull ? ACCOUNT_FULL : await runOne(command);
+    if (refusal) refusals.set(command.id, refusal);
+  }
+  await commit(trx, userId, [...stateWrites(before, draft), ...history, ...photos.writes()], now);
+  return { state: draft.state, refusals };
+}

@@ -1,0 +1,72 @@
+import type { Edit } from '@skinscan/domain/commands/command';
+import type { UserState } from '@skinscan/domain/commands/state';
+import type { Product } from '@skinscan/domain/schemas/product';
+import type { Kind } from '@skinscan/domain/schemas/sync';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/database.ts';
+import { ApiError, notFound } from '../../http/api-error.ts';
+import type { Caller } from '../../http/route.ts';
+import { withUserLock } from '../auth/users.ts';
+import { wasDeleted } from './journal.ts';
+import { readRows, readState } from './rows.ts';
+import { runCommands, type Run } from './run-commands.ts';
+
+const STATUS_OF: Record<string, number> = { not_found: 404, duplicate: 409, default_list: 409, limit: 409 };
+
+function openEditor(run: Run) {
+  const { trx, userId, now } = run;
+  const find = async <K extends Kind>(kind: K, id: string) => (await readRows(trx, userId, kind, [id])).at(0);
+
+  return {
+    find,
+    wasDeleted: (kind: Kind, id: string) => wasDeleted(trx, userId, kind, id),
+    state: () => readState(trx, userId, []),
+
+    /** The catalogue's record comes first, because it is the one to keep a copy of. */
+    async product(id: string): Promise<Product> {
+      const product =
+        (await run.findInCatalogue(id)) ?? (await find('ownProducts', id)) ?? (await find('copies', id));
+      if (!product) throw notFound('Product');
+      return product;
+    },
+
+    /** Resolves to the new state, with only the copies that the edit could read. A refusal is an ApiError. */
+    async edit(edit: Edit): Promise<UserState> {
+      const id = randomUUID();
+      const { state, refusals } = await runCommands(run, [{ id, at: now.toISOString(), edit }]);
+      const refusal = refusals.get(id);
+      if (refusal) throw new ApiError(STATUS_OF[refusal.code] ?? 400, refusal.code, refusal.message);
+      return state;
+    },
+  };
+}
+
+export type Editor = ReturnType<typeof openEditor>;
+
+/** A user's records, for the REST routes. They edit through the same commands as a phone's outbox. */
+export function createRecordsService({ db, now }: Context, findInCatalogue: Run['findInCatalogue']) {
+  const locked = <Result>({ userId }: Caller, work: (trx: Database) => Promise<Result>) =>
+    withUserLock(db, userId, work);
+
+  return {
+    rows: <K extends Kind>({ userId }: Caller, kind: K, ids?: readonly string[]) =>
+      readRows(db, userId, kind, ids),
+    /** `productIds` narrows the copies, as in `readState`. */
+    state: (caller: Caller, productIds?: readonly string[]) =>
+      locked(caller, (trx) => readState(trx, caller.userId, productIds)),
+    /** Everything that `work` reads and edits is one transaction. */
+    change: <Result>(caller: Caller, work: (editor: Editor) => Promise<Result>) =>
+      locked(caller, (trx) =>
+        work(openEditor({ trx, userId: caller.userId, now: now(), merging: false, findInCatalogue })),
+      ),
+  };
+}
+
+export type RecordsService = ReturnType<typeof createRecordsService>;
+
+/** Another user's record is as absent as one that never was. */
+export function found<Row>(row: Row | null | undefined, what: string): Row {
+  if (!row) throw notFound(what);
+  return row;
+}

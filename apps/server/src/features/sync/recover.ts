@@ -1,0 +1,123 @@
+import { Draft } from '@skinscan/domain/commands/draft';
+import { LIMITS } from '@skinscan/domain/commands/limits';
+import { repair } from '@skinscan/domain/commands/repair';
+import { isInUse } from '@skinscan/domain/commands/rules/copies';
+import { bumpProfileVersion } from '@skinscan/domain/commands/rules/profile';
+import type { TableName } from '@skinscan/domain/commands/state';
+import { DEFAULT_LISTS, savedId } from '@skinscan/domain/schemas/records';
+import {
+  KINDS,
+  ROWS,
+  isStateKind,
+  type Kind,
+  type StampedChange,
+  type StateKind,
+  type WireRecord,
+} from '@skinscan/domain/schemas/sync';
+import type { Database } from '../../database/database.ts';
+import { commit, readEntries, readHead, type Entry, type Write } from '../records/journal.ts';
+import { readRows, readState } from '../records/rows.ts';
+
+/** The year 2112 in microseconds. Versions count on from the highest stamp, and must stay exact. */
+const MAX_STAMP = 2 ** 52;
+
+/** Twice the limits: until its deletions arrive, a table holds the backup's rows and the phone's. */
+const MOST_ROWS: Record<TableName, number> = {
+  avoided: 2 * LIMITS.mergedAvoidEntries,
+  lists: 2 * LIMITS.lists,
+  ownProducts: 2 * LIMITS.ownProducts,
+  copies: 2 * (LIMITS.saved + LIMITS.notes),
+  saved: 2 * LIMITS.saved,
+  notes: 2 * LIMITS.notes,
+  steps: 4 * LIMITS.stepsPerRoutine,
+  dismissedAdvice: 2 * LIMITS.dismissedAdvice,
+};
+
+/** No command brings one of these back by editing it, so its deletion beats an edit made since the restore. */
+const DELETE_BEATS_EDIT = new Set<Kind>(['lists', 'steps', 'photos']);
+
+function isSound(record: WireRecord): record is StampedChange {
+  const change = record as StampedChange;
+  if (!KINDS.includes(change.kind) || change.stamp > MAX_STAMP) return false;
+  if (change.kind === 'lists' && (Object.hasOwn(DEFAULT_LISTS, change.id) || change.row?.isDefault))
+    return false;
+  if (!change.row) return change.kind !== 'profile';
+  if (!ROWS[change.kind].allows(change.row) || change.row.id !== change.id) return false;
+  return change.kind !== 'saved' || change.id === savedId(change.row.listId, change.row.productId);
+}
+
+function isNewer({ kind, row, stamp }: StampedChange, held: Entry | undefined): boolean {
+  if (!held) return true;
+  // The server may have dropped a copy that the phone's newer entries still need.
+  if (kind === 'copies' && row && held.born === null) return true;
+  return stamp > (!row && DELETE_BEATS_EDIT.has(kind) ? (held.born ?? held.stamp) : held.stamp);
+}
+
+async function newerRecords(trx: Database, userId: string, offered: StampedChange[]) {
+  const held = new Map<Kind, Map<string, Entry>>();
+  for (const [kind, ofKind] of Map.groupBy(offered, (record) => record.kind))
+    held.set(
+      kind,
+      await readEntries(
+        trx,
+        userId,
+        kind,
+        ofKind.map(({ id }) => id),
+      ),
+    );
+  return offered.filter((record) => isNewer(record, held.get(record.kind)?.get(record.id)));
+}
+
+async function mergeState(
+  trx: Database,
+  userId: string,
+  records: StampedChange<StateKind>[],
+  now: string,
+): Promise<Write[]> {
+  if (records.length === 0) return [];
+  const before = await readState(trx, userId);
+  const merged = new Draft(before);
+  const taken = records.filter((record) => {
+    const { kind, id, row } = record;
+    if (kind === 'copies' && !row && isInUse(merged.state, id)) return false;
+    if (kind !== 'profile' && row && !merged.state[kind][id] && merged.size(kind) >= MOST_ROWS[kind])
+      return false;
+    merged.write(record);
+    return true;
+  });
+
+  const mended = new Draft(merged.state);
+  repair(mended, now);
+  if (before.profile && merged.state.profile !== before.profile) bumpProfileVersion(mended, now);
+  const profileStamp = taken.findLast(({ kind }) => kind === 'profile')?.stamp ?? 'keep';
+  return [
+    ...taken,
+    ...mended.changes.map((change): Write =>
+      change.kind === 'profile' ? { ...change, stamp: profileStamp } : change,
+    ),
+  ];
+}
+
+/** Whether the file is here is for this server to say. A photo that it lacks is pending, so its phone sends it again. */
+async function mergeHistory(trx: Database, userId: string, records: StampedChange[]): Promise<Write[]> {
+  const photoIds = records.filter(({ kind }) => kind === 'photos').map(({ id }) => id);
+  const photos = new Map((await readRows(trx, userId, 'photos', photoIds)).map((photo) => [photo.id, photo]));
+  return records.map((record) =>
+    record.kind === 'photos' && record.row
+      ? { ...record, row: { ...record.row, uploadState: photos.get(record.id)?.uploadState ?? 'pending' } }
+      : record,
+  );
+}
+
+/** Takes from a phone each record that is newer than the server's own. Call it under the user's lock. */
+export async function recover(trx: Database, userId: string, offered: readonly WireRecord[], now: Date) {
+  if ((await readHead(trx, userId)).records >= LIMITS.records) return;
+  const newer = await newerRecords(trx, userId, offered.filter(isSound));
+  const state = newer.filter(({ kind }) => isStateKind(kind)) as StampedChange<StateKind>[];
+  const history = newer.filter(({ kind }) => !isStateKind(kind));
+  const writes = [
+    ...(await mergeState(trx, userId, state, now.toISOString())),
+    ...(await mergeHistory(trx, userId, history)),
+  ];
+  await commit(trx, userId, writes, now);
+}

@@ -1,0 +1,83 @@
+import { parseCommand } from '@skinscan/domain/commands/apply';
+import type { Command } from '@skinscan/domain/commands/command';
+import {
+  HISTORY_PAGE_SIZE,
+  type RecoveryRequest,
+  type SyncAnswer,
+  type SyncRequest,
+} from '@skinscan/domain/schemas/sync';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/database.ts';
+import type { Caller } from '../../http/route.ts';
+import { withUserLock } from '../auth/users.ts';
+import { changesSince, readHead } from '../records/journal.ts';
+import { runCommands, type Run } from '../records/run-commands.ts';
+import { readEpoch } from './epoch.ts';
+import { readReceipts, writeReceipts, type Receipts } from './receipts.ts';
+import { recover } from './recover.ts';
+
+/** Applies each command that has no receipt yet. The receipts are in the same transaction, so a retry is harmless. */
+async function settle(run: Run, sent: SyncRequest['commands']): Promise<Receipts> {
+  const known = await readReceipts(
+    run.trx,
+    run.userId,
+    sent.map(({ id }) => id),
+  );
+  const fresh: Receipts = new Map();
+  const commands: Command[] = [];
+  for (const input of sent) {
+    if (known.has(input.id) || fresh.has(input.id)) continue;
+    const parsed = parseCommand(input);
+    fresh.set(input.id, 'refusal' in parsed ? parsed.refusal : null);
+    if ('command' in parsed) commands.push(parsed.command);
+  }
+  if (commands.length > 0)
+    for (const [id, refusal] of (await runCommands(run, commands)).refusals) fresh.set(id, refusal);
+  await writeReceipts(run.trx, run.userId, fresh);
+  return new Map([...known, ...fresh]);
+}
+
+export function createSyncService({ db, now }: Context, findInCatalogue: Run['findInCatalogue']) {
+  async function isUpToDate(userId: string, { epoch, since }: SyncRequest) {
+    const { version } = await readHead(db, userId);
+    return since.state === version && since.history === version && epoch === (await readEpoch(db));
+  }
+
+  async function answer(trx: Database, userId: string, request: SyncRequest): Promise<SyncAnswer> {
+    const { since } = request;
+    const epoch = await readEpoch(trx);
+    // A phone that is ahead of the server shows that the database was put back by hand, in the same epoch.
+    const isAhead = Math.max(since.state, since.history) > (await readHead(trx, userId)).version;
+    if (isAhead || (request.epoch ?? epoch) !== epoch) return { status: 'restored', epoch };
+
+    const receipts = await settle(
+      { trx, userId, now: now(), merging: true, findInCatalogue },
+      request.commands,
+    );
+    const { version } = await readHead(trx, userId);
+    const state = await changesSince(trx, userId, 'state', since.state);
+    const history = await changesSince(trx, userId, 'history', since.history, HISTORY_PAGE_SIZE);
+    return {
+      status: 'changed',
+      epoch,
+      since: { state: version, history: history.reached ?? version },
+      refused: [...receipts].flatMap(([id, refusal]) => (refusal ? [{ id, ...refusal }] : [])),
+      state: state.changes,
+      history: history.changes,
+      hasMoreHistory: history.reached !== undefined,
+    };
+  }
+
+  return {
+    async sync({ userId }: Caller, request: SyncRequest): Promise<SyncAnswer> {
+      // Most requests only ask for news, and need no lock.
+      if (request.commands.length === 0 && (await isUpToDate(userId, request)))
+        return { status: 'unchanged' };
+      return withUserLock(db, userId, (trx) => answer(trx, userId, request));
+    },
+    recover: ({ userId }: Caller, { records }: RecoveryRequest) =>
+      withUserLock(db, userId, (trx) => recover(trx, userId, records, now())),
+  };
+}
+
+export type SyncService = ReturnType<typeof createSyncService>;
