@@ -6,6 +6,7 @@ import { catalogueRoutes } from './features/catalogue/routes.ts';
 import { createCatalogueService } from './features/catalogue/service.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { productRoutes } from './features/products/routes.ts';
+import { createProductsService } from './features/products/service.ts';
 import { mountRecords } from './features/records/mount.ts';
 import { mountApi, unknownRoute } from './http/api.ts';
 import { webApp } from './http/web-app.ts';
@@ -27,7 +28,7 @@ export async function createApp(context: Context) {
   jobs.push(catalogue.job);
   catalogueRoutes(api, catalogue);
   const records = mountRecords(api, context, catalogue);
-  productRoutes(api, catalogue);
+  productRoutes(api, createProductsService(catalogue, records));
 
   healthRoutes(api, context, () => catalogue.current().info);
 

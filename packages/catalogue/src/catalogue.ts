@@ -36,7 +36,7 @@ export interface Catalogue {
   find(keys: readonly string[]): Promise<Product | null>;
   findMany(ids: readonly string[]): Promise<Product[]>;
   /** Pages start at 1. */
-  search(query: string, page: number): Promise<SearchPage>;
+  search(query: string, page: number, pageSize?: number): Promise<SearchPage>;
   /** Skincare with no banner, best first, one size of each, scored from its text by the running rule table. */
   best(query: BestQuery): Promise<ScoredProduct[]>;
   similar(product: Product, limit: number): Promise<SimilarProduct[]>;

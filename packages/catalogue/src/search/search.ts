@@ -7,7 +7,7 @@ import type { SqlValue } from '../sql.ts';
 import { planQueries } from './plan.ts';
 
 /** Results end here, so that a page costs little however many products match. */
-export const MAX_SEARCH_PAGES = 500;
+const MAX_RESULTS = 5000;
 
 // Rows are stored best first, so nothing is scored or sorted, and each query stops at its limit.
 const BY_TITLE = 'SELECT rank FROM titles WHERE hash = ? ORDER BY rank LIMIT ?';
@@ -30,12 +30,17 @@ export function createSearch(file: CatalogueFile) {
     return [...ranks];
   }
 
-  return async function search(query: string, page: number): Promise<SearchPage> {
+  return async function search(
+    query: string,
+    page: number,
+    pageSize = SEARCH_PAGE_SIZE,
+  ): Promise<SearchPage> {
     const words = queryWords(query);
-    if (words.length === 0 || page < 1 || page > MAX_SEARCH_PAGES) return { items: [], page, hasMore: false };
-    const end = page * SEARCH_PAGE_SIZE;
+    const start = (page - 1) * pageSize;
+    if (words.length === 0 || start < 0 || start >= MAX_RESULTS) return { items: [], page, hasMore: false };
+    const end = Math.min(start + pageSize, MAX_RESULTS);
     const ranks = await bestRanks(words, end + 1);
-    const items = await file.productsAt(ranks.slice(end - SEARCH_PAGE_SIZE, end));
-    return { items, page, hasMore: ranks.length > end && page < MAX_SEARCH_PAGES };
+    const items = await file.productsAt(ranks.slice(start, end));
+    return { items, page, hasMore: ranks.length > end && end < MAX_RESULTS };
   };
 }

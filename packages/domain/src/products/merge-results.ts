@@ -14,7 +14,7 @@ export function mergeResults(query: string, page: SearchPage, others: readonly P
       const rank = matchProduct(query, product);
       return rank === null ? [] : [{ product, rank }];
     })
-    .sort((a, b) => a.rank - b.rank);
+    .sort((a, b) => a.rank - b.rank || (a.product.id < b.product.id ? -1 : 1));
   const matched = new Set(matches.map(({ product }) => product.id));
 
   const waiting = page.page === 1 ? matches : [];

@@ -1,9 +1,12 @@
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
+import { exportOf } from '@skinscan/catalogue/testing/mock-export';
+import { useScratch } from '@skinscan/catalogue/testing/scratch';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/test-server.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
+const { file, load } = useScratch();
 const ana = await server.signUp();
 
 test('a barcode finds its product, with the ingredients normalised', async () => {
@@ -52,4 +55,53 @@ test('search answers with a page', async () => {
   const { body } = await ana.get('/products/search?q=retinl%20ser');
   expect(body).toMatchObject({ items: [{ name: 'Retinol Night Serum' }], page: 1, hasMore: false });
   expect(body.items[0].ingredients).toContain('retinol');
+});
+
+test("a user's own product overlays the catalogue for them alone", async () => {
+  const bea = await server.signUp();
+  await bea.post('/products', {
+    barcode: '3600000000017',
+    name: 'Gentle Cream, new formula',
+    ingredientsText: 'Aqua, Urea',
+  });
+  await bea.post('/products', {
+    barcode: '4006381333931',
+    name: 'Homemade balm',
+    ingredientsText: 'Cera Alba',
+  });
+  const mine = { source: 'user', ownerId: bea.user.id, ingredients: ['aqua', 'urea'] };
+
+  expect((await bea.get('/products/barcode/3600000000017')).body).toMatchObject(mine);
+  expect((await bea.get('/products/search?q=gentle')).body.items).toMatchObject([mine]);
+  expect((await bea.get('/products/search?q=gentle%20hydrating')).body.items).toMatchObject([mine]);
+  expect((await bea.get('/products/search?q=homemad')).body.items).toHaveLength(1);
+
+  expect((await ana.get('/products/barcode/3600000000017')).body.source).toBe('catalogue');
+  expect((await ana.get('/products/barcode/4006381333931')).status).toBe(404);
+  expect((await ana.get('/products/search?q=homemad')).body.items).toEqual([]);
+});
+
+test('pages stay at 20 with no repeats when own products are merged in', async () => {
+  const { dataDir } = await load(file(exportOf(50)));
+  await using shop = await startTestServer({ env: { DATA_DIR: dataDir } });
+  const bea = await shop.signUp();
+  for (const draft of [
+    { barcode: '4000000000045', name: 'Cream' },
+    { name: 'My cream' },
+    { name: 'Creamy night balm' },
+  ]) {
+    expect((await bea.post('/products', { ...draft, ingredientsText: 'Aqua' })).status).toBe(201);
+  }
+  const pages = await Promise.all(
+    [1, 2, 3, 4].map(async (page) => (await bea.get(`/products/search?q=cream&page=${page}`)).body),
+  );
+  expect(pages.map(({ items, hasMore }) => [items.length, hasMore])).toEqual([
+    [20, true],
+    [20, true],
+    [12, false],
+    [0, false],
+  ]);
+  const items = pages.flatMap((page) => page.items);
+  expect(new Set(items.map(({ id }) => id)).size).toBe(52);
+  expect([items[0].name, items.at(-1).name]).toEqual(['Cream', 'Creamy night balm']);
 });

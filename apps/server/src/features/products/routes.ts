@@ -3,8 +3,8 @@ import { MIN_QUERY_LENGTH } from '@skinscan/domain/schemas/product';
 import { type } from 'arktype';
 import { ApiError, notFound } from '../../http/api-error.ts';
 import type { Api } from '../../http/route.ts';
-import type { CatalogueService } from '../catalogue/service.ts';
 import { ApiProduct, ApiSearchPage, toApiProduct } from './api-product.ts';
+import type { ProductsService } from './service.ts';
 
 const SearchQuery = type({
   q: type.string.narrow(
@@ -15,14 +15,14 @@ const SearchQuery = type({
   'page?': type(/^[1-9]\d{0,8}$/).describe('a whole number from 1'),
 });
 
-export function productRoutes(api: Api, catalogue: CatalogueService) {
+export function productRoutes(api: Api, products: ProductsService) {
   api.get(
     '/products/barcode/:code',
     { summary: 'The product with this barcode', params: type({ code: 'string' }), response: ApiProduct },
     async ({ caller, params }) => {
       const barcode = parseBarcode(params.code);
       if (!barcode) throw new ApiError(400, 'invalid_request', NOT_A_BARCODE);
-      const product = await catalogue.current().find(barcode.keys);
+      const product = await products.find(caller, barcode.keys);
       if (!product) throw notFound('Product');
       return toApiProduct(caller, product);
     },
@@ -32,7 +32,7 @@ export function productRoutes(api: Api, catalogue: CatalogueService) {
     '/products/search',
     { summary: 'Products by name and brand, best match first', query: SearchQuery, response: ApiSearchPage },
     async ({ caller, query }) => {
-      const page = await catalogue.current().search(query.q, Number(query.page ?? 1));
+      const page = await products.search(caller, query.q, Number(query.page ?? 1));
       return { ...page, items: page.items.map((product) => toApiProduct(caller, product)) };
     },
   );
