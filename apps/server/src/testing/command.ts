@@ -26,15 +26,21 @@ export const runCommand = (args: string[], env: Environment) =>
     );
   });
 
-/** Starts `skinscan serve` as a process of its own. */
-export async function spawnServer(env: Environment) {
-  const child = spawn(process.execPath, [...SKINSCAN, 'serve'], { env: environment(env) });
+/** Starts `skinscan serve`, or another `script`, as a process of its own. `logTo` is a file descriptor. */
+export async function spawnServer(
+  env: Environment,
+  { script, logTo }: { script?: string; logTo?: number } = {},
+) {
+  const child = spawn(process.execPath, script ? [script] : [...SKINSCAN, 'serve'], {
+    env: environment(env),
+    stdio: ['ignore', 'pipe', logTo ?? 'pipe'],
+  });
   const exited = once(child, 'close').then(([status]) => status as number | null);
   let stderr = '';
-  child.stderr.on('data', (chunk) => (stderr += chunk));
+  child.stderr?.on('data', (chunk) => (stderr += chunk));
 
   const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
+    createInterface(child.stdout!).on('line', (line) => {
       const address = /running at (\S+)/.exec(line)?.[1];
       if (address) resolve(address);
     });

@@ -5,7 +5,7 @@ import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../http/route.ts';
 import { MINUTE, type Limiter } from '../../limits/limiter.ts';
 import { signUps, wrongCurrentPasswords, wrongPasswords } from './guess-limits.ts';
-import { endSessions, type Sessions } from './sessions.ts';
+import { areLive, endSessions, type Sessions } from './sessions.ts';
 import { findUserByEmail, insertUser, lockUser, normaliseEmail, signedOut, withUserLock } from './users.ts';
 
 const RECENT_LINK_MS = 30 * MINUTE;
@@ -74,7 +74,8 @@ export function createPasswords({ db, now }: Context, sessions: Sessions, limite
       await confirmOwner(caller, currentPassword);
       const passwordHash = await hashPassword(password);
       await withUserLock(db, caller.userId, async (trx) => {
-        await sessions.assertLive(caller, trx);
+        const [isLive] = await areLive(trx, [caller.sessionId]);
+        if (!isLive) throw await signedOut(trx, caller.userId);
         await trx.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
         await endSessions(trx, caller.userId, { except: caller.sessionId });
       });

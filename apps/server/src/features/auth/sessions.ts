@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@skinscan/domain/schemas/auth';
 import { Uuid } from '@skinscan/domain/schemas/text';
 import type { Context } from '../../context.ts';
+import { batched } from '../../database/batched.ts';
 import type { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../http/route.ts';
@@ -18,9 +19,15 @@ const IDLE_SESSION_MS = 365 * 24 * 60 * 60 * 1000;
 export const endSessions = (trx: Database, userId: string, { except = '' } = {}) =>
   trx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', except).execute();
 
+export async function areLive(db: Database, sessionIds: string[]) {
+  const rows = await db.selectFrom('sessions').select('id').where('id', 'in', sessionIds).execute();
+  const live = new Set(rows.map(({ id }) => id));
+  return sessionIds.map((id) => live.has(id));
+}
+
 export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
   const accessTokens = createAccessTokens(signingKey, now);
-  const sessionExists = db.selectFrom('sessions').select('id').where('id', '=', '').compile();
+  const isLive = batched((ids: string[]) => areLive(db, ids));
 
   async function issue(trx: Database, user: UserRow, sessionId: string, parentHash: string | null) {
     // It names the user, so that a refresh can find the tombstone once the session is gone.
@@ -39,14 +46,7 @@ export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
   const sessionOf = (trx: Database, hash: string) =>
     trx.selectFrom('refreshTokens').select('sessionId').where('hash', '=', hash);
 
-  async function assertLive({ userId, sessionId }: Caller, trx: Database) {
-    const { rows } = await trx.executeQuery({ ...sessionExists, parameters: [sessionId] });
-    if (rows.length === 0) throw await signedOut(trx, userId);
-  }
-
   return {
-    assertLive,
-
     async start(trx: Database, user: UserRow, by: 'password' | 'link'): Promise<Tokens> {
       const ofUser = trx.selectFrom('sessions').select('id').where('userId', '=', user.id);
       await trx
@@ -66,7 +66,7 @@ export function createSessions({ db, now }: Context, signingKey: Uint8Array) {
     async authenticate(accessToken: string | undefined): Promise<Caller> {
       const caller = accessToken && (await accessTokens.verify(accessToken));
       if (!caller) throw new ApiError(401, 'invalid_token', 'Sign in to continue');
-      await assertLive(caller, db);
+      if (!(await isLive(caller.sessionId))) throw await signedOut(db, caller.userId);
       return caller;
     },
 

@@ -1,0 +1,25 @@
+const MAX_BATCH = 128;
+
+/**
+ * Turns the reads that one turn of the event loop asks for into one query, which under load costs
+ * far less than a query each. Nothing is cached: every read runs after it was asked for. Not for
+ * use inside a transaction. `readMany` answers in the order of its keys.
+ */
+export function batched<Key, Value>(readMany: (keys: Key[]) => Promise<Value[]>) {
+  let open: { keys: Key[]; values: Promise<Value[]> } | undefined;
+
+  function begin() {
+    const keys: Key[] = [];
+    const values = new Promise((resolve) => setImmediate(resolve)).then(() => {
+      if (open?.keys === keys) open = undefined;
+      return readMany(keys);
+    });
+    return { keys, values };
+  }
+
+  return (key: Key): Promise<Value> => {
+    if (!open || open.keys.length === MAX_BATCH) open = begin();
+    const index = open.keys.push(key) - 1;
+    return open.values.then((values) => values[index] as Value);
+  };
+}
