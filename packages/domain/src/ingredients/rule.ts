@@ -21,6 +21,8 @@ export type Tag =
   | 'dose_dependent'
   /** A vitamin ester that usually protects the formula, and makes no routine conflict. */
   | 'trace_ester'
+  /** From wheat, barley or rye. */
+  | 'gluten'
   | 'known_allergen'
   | 'pregnancy_caution'
   | 'banned_in_eu';

@@ -1,3 +1,4 @@
+import { MAX_AVOID_LENGTH } from '../../schemas/profile.ts';
 import type { Evidence, Group, IngredientRule, Role, Tag, Weights } from '../rule.ts';
 
 /** Points never come without the sentence and the grade that explain them. */
@@ -15,7 +16,9 @@ export interface Traits {
   note?: string;
 }
 
-const MAX_NAME_LENGTH = 40;
+export const BANNED_IN_EU =
+  'Not allowed in the EU today, so this may be old stock, an old label or an import.';
+
 const NONE: readonly never[] = [];
 const NO_WEIGHTS: Weights = {};
 
@@ -28,7 +31,8 @@ const MARKS: Record<string, { tag?: Tag; group?: Group }> = {
   nut: { group: 'tree nuts' },
   silicone: { group: 'silicones' },
   soy: { group: 'soy' },
-  wheat: { group: 'wheat' },
+  wheat: { group: 'wheat', tag: 'gluten' },
+  gluten: { tag: 'gluten' },
 };
 
 function ruleFrom(line: string, traits: Traits): IngredientRule {
@@ -44,7 +48,7 @@ function ruleFrom(line: string, traits: Traits): IngredientRule {
   }
   return {
     key: inci.toLowerCase(),
-    name: names.find((name) => name.length <= MAX_NAME_LENGTH) ?? inci,
+    name: names.find((name) => name.length <= MAX_AVOID_LENGTH) ?? inci,
     aliases: names,
     role: traits.role,
     tags,

@@ -35,7 +35,7 @@ export const GROUPS: Record<Group, AvoidWords> = {
     'Soy',
     'soya, soja, soybean, soybeans, soy bean, soya bean, soya beans, glycine soja, glycine max',
   ),
-  wheat: known('Wheat', 'gluten, triticum, triticum vulgare'),
+  wheat: known('Wheat', 'triticum, triticum vulgare'),
   'chemical UV filters': known(
     'Chemical UV filters',
     'chemical uv filter, chemical filters, chemical filter, chemical sunscreens, chemical sunscreen, organic uv filters',
@@ -52,6 +52,7 @@ export const TAG_WORDS: Partial<Record<Tag, AvoidWords>> = {
     'Exfoliating acids',
     'exfoliating acid, exfoliants, exfoliant, chemical exfoliants, acids, aha, ahas, aha/bha, bhas, pha, phas, hydroxy acids, alpha hydroxy acids, alpha hydroxy acid',
   ),
+  gluten: known('Gluten', 'gluten grains'),
   vitamin_c: known('Vitamin C', 'vit c, vitamin c derivatives'),
   animal_derived: known('Animal ingredients', 'animal, animal derived, animal products'),
   comedogenic: known('Pore-clogging ingredients', 'comedogenic, comedogenic ingredients, pore clogging'),

@@ -1,0 +1,269 @@
+import { define, type Effect, type Traits } from './define.ts';
+
+const scented: Effect = {
+  weights: { sensitive: -3, sensitivity: -1, redness: -1 },
+  reason: 'A concentrated plant scent that can irritate the skin or cause allergy.',
+  evidence: 'some',
+};
+const harsh: Effect = {
+  weights: { sensitive: -4, dry: -1, normal: -1, sensitivity: -3, redness: -3 },
+  reason: 'A pungent essential oil that often stings or flushes reactive skin.',
+  evidence: 'some',
+};
+const citrus: Effect = {
+  weights: { sensitive: -3, sensitivity: -1, redness: -1, hyperpigmentation: -1 },
+  reason: 'A citrus oil that can irritate and, unless purified, may mark skin in sunlight.',
+  evidence: 'some',
+};
+
+const oil = { role: 'fragrance', tags: ['fragrance', 'essential_oil'], effect: scented } satisfies Traits;
+/** Those that EU labels must declare as allergens. */
+const declared = {
+  ...oil,
+  tags: [...oil.tags, 'known_allergen'],
+  groups: ['fragrance allergens'],
+} satisfies Traits;
+
+// By plant and part: the seed or fruit oil of the same plant is often a plain carrier oil.
+export const ESSENTIAL_OILS = [
+  ...define(
+    { ...oil, tags: [...oil.tags, 'undisclosed_fragrance'] },
+    `
+Essential Oil Blend | Essential Oils | Essential Oil | Natural Essential Oils | Huiles Essentielles | Huile Essentielle | Ätherische Öle | Aceites Esenciales
+`,
+  ),
+  ...define(
+    {
+      ...oil,
+      tags: [...oil.tags, 'known_allergen'],
+      effect: {
+        weights: { oily: 1, acne: 3, sensitive: -3, sensitivity: -2, redness: -1 },
+        reason: 'Helps mild acne, but can irritate and causes allergy as it ages.',
+        evidence: 'some',
+      },
+    },
+    `
+Melaleuca Alternifolia Leaf Oil | Melaleuca Alternifolia Oil | Melaleuca Alternifolia Flower/Leaf/Stem Oil | Tea Tree Oil | Tea Tree Leaf Oil | Huile Essentielle d'Arbre à Thé | Huile Essentielle de Tea Tree | Teebaumöl | Aceite de Árbol de Té
+`,
+  ),
+  ...define(
+    declared,
+    `
+Lavandula Angustifolia Oil | Lavandula Angustifolia Flower Oil | Lavandula Angustifolia Herb Oil | Lavandula Angustifolia Flower/Leaf/Stem Oil | Lavandula Officinalis Flower Oil | Lavandula Officinalis Oil | Lavandula Oil | Lavender Oil | Lavender Flower Oil | Lavender Essential Oil | Huile Essentielle de Lavande | Lavendelöl | Aceite de Lavanda
+Lavandula Hybrida Oil | Lavandula Hybrida Herb Oil | Lavandula Hybrida Grosso Herb Oil | Lavandula Hybrida Abrial Herb Oil | Lavandula Intermedia Oil | Lavandula Intermedia Flower/Leaf/Stem Oil | Lavandin Oil | Huile Essentielle de Lavandin
+Cananga Odorata Flower Oil | Cananga Odorata Oil | Cananga Odorata Leaf Oil | Ylang Ylang Oil | Ylang Ylang Flower Oil | Huile Essentielle d'Ylang-Ylang
+Cedrus Atlantica Bark Oil | Cedrus Atlantica Wood Oil | Cedrus Atlantica Oil | Atlas Cedarwood Oil | Cedarwood Oil
+Citrus Aurantium Amara Flower Oil | Citrus Aurantium Flower Oil | Citrus Aurantium Dulcis Flower Oil | Neroli Oil | Orange Flower Oil | Bitter Orange Flower Oil
+Citrus Aurantium Dulcis Peel Oil | Citrus Aurantium Dulcis Oil | Citrus Sinensis Peel Oil | Citrus Sinensis Oil | Citrus Sinensis Peel Oil Expressed | Citrus Aurantium Dulcis Peel Oil Expressed | Orange Oil | Orange Peel Oil | Sweet Orange Oil | Huile Essentielle d'Orange Douce | Orangenöl
+Cymbopogon Schoenanthus Oil | Cymbopogon Flexuosus Oil | Cymbopogon Flexuosus Herb Oil | Cymbopogon Flexuosus Leaf Oil | Cymbopogon Citratus Leaf Oil | Cymbopogon Citratus Oil | Lemongrass Oil
+Jasminum Officinale Oil | Jasminum Officinale Flower Oil | Jasminum Grandiflorum Flower Oil | Jasmine Oil
+Juniperus Virginiana Oil | Juniperus Virginiana Wood Oil | Virginia Cedarwood Oil
+Laurus Nobilis Leaf Oil | Laurus Nobilis Oil | Bay Laurel Oil | Laurel Leaf Oil
+Myroxylon Pereirae Oil | Myroxylon Balsamum Pereirae Balsam Oil | Balsam of Peru Oil | Peru Balsam Oil
+Pelargonium Graveolens Flower Oil | Pelargonium Graveolens Oil | Pelargonium Graveolens Leaf Oil | Pelargonium Graveolens Stem Leaf Oil | Pelargonium Roseum Leaf Oil | Pelargonium Asperum Oil | Geranium Oil | Rose Geranium Oil | Huile Essentielle de Géranium
+Pinus Mugo Leaf Oil | Pinus Mugo Twig Oil | Pinus Mugo Pumilio Twig Leaf Oil | Pinus Pumilio Branch/Leaf Oil | Dwarf Pine Oil
+Pinus Pumila Twig Leaf Oil
+Pogostemon Cablin Oil | Pogostemon Cablin Leaf Oil | Patchouli Oil
+Rosa Damascena Flower Oil | Rosa Damascena Oil | Rose Flower Oil | Rose Oil | Rose Otto | Rose Essential Oil | Rosenöl
+Rosa Centifolia Flower Oil | Cabbage Rose Oil
+Rosa Alba Flower Oil
+Rosa Canina Flower Oil
+Rosa Gallica Flower Oil
+Rosa Moschata Flower Oil | Rosa Moschata Oil
+Rosa Rugosa Flower Oil
+Santalum Album Oil | Santalum Album Wood Oil | Sandalwood Oil
+`,
+  ),
+  ...define(
+    { ...declared, effect: citrus },
+    `
+Citrus Aurantium Bergamia Peel Oil | Citrus Aurantium Bergamia Fruit Oil | Citrus Aurantium Bergamia Oil | Citrus Bergamia Peel Oil | Citrus Bergamia Peel Oil Expressed | Bergamot Oil | Bergamot Fruit Oil
+Citrus Aurantium Amara Peel Oil | Citrus Aurantium Peel Oil | Citrus Aurantium Amara Oil | Bitter Orange Oil | Bitter Orange Peel Oil
+Citrus Limon Peel Oil | Citrus Limon Oil | Citrus Limon Fruit Oil | Citrus Medica Limonum Peel Oil | Citrus Medica Limonum Oil | Citrus Limonum Peel Oil | Lemon Oil | Lemon Peel Oil | Huile Essentielle de Citron | Zitronenöl
+`,
+  ),
+  ...define(
+    { ...declared, effect: harsh },
+    `
+Mentha Piperita Oil | Mentha Piperita Leaf Oil | Mentha Piperita Herb Oil | Mentha Piperita Flower/Leaf/Stem Oil | Peppermint Oil | Peppermint Leaf Oil | Huile Essentielle de Menthe Poivrée | Pfefferminzöl | Aceite de Menta
+Mentha Viridis Leaf Oil | Mentha Spicata Herb Oil | Mentha Spicata Oil | Mentha Spicata Flower/Leaf/Stem Oil | Mentha Spicata Crispa Herb Oil | Spearmint Oil | Spearmint Leaf Oil
+Eucalyptus Globulus Leaf Oil | Eucalyptus Globulus Oil | Eucalyptus Globulus Leaf/Twig Oil | Eucalyptus Oil | Eucalyptus Leaf Oil | Huile Essentielle d'Eucalyptus | Eukalyptusöl
+Eugenia Caryophyllus Bud Oil | Eugenia Caryophyllus Flower Oil | Eugenia Caryophyllus Leaf Oil | Eugenia Caryophyllus Stem Oil | Eugenia Caryophyllus Oil | Syzygium Aromaticum Bud Oil | Clove Oil | Clove Bud Oil | Clove Leaf Oil
+Cinnamomum Cassia Leaf Oil | Cinnamomum Cassia Oil | Cinnamomum Cassia Bark Oil | Cassia Cinnamon Oil
+Cinnamomum Zeylanicum Bark Oil | Cinnamomum Zeylanicum Leaf Oil | Cinnamon Oil | Cinnamon Bark Oil | Cinnamon Leaf Oil
+`,
+  ),
+  ...define(
+    { ...oil, effect: citrus },
+    `
+Citrus Aurantifolia Oil | Citrus Aurantifolia Peel Oil | Citrus Aurantifolia Fruit Oil | Citrus Latifolia Peel Oil | Lime Oil | Lime Peel Oil
+Citrus Grandis Peel Oil | Citrus Paradisi Peel Oil | Citrus Grandis Oil | Citrus Paradisi Oil | Grapefruit Oil | Grapefruit Peel Oil
+Citrus Medica Peel Oil | Citrus Medica Vulgaris Peel Oil | Citron Peel Oil
+Citrus Hystrix Peel Oil | Citrus Hystrix Leaf Oil | Makrut Lime Oil
+`,
+  ),
+  ...define(
+    { ...oil, effect: harsh },
+    `
+Mentha Arvensis Leaf Oil | Mentha Arvensis Herb Oil | Mentha Arvensis Oil | Mentha Arvensis Leaf/Stem Oil | Cornmint Oil | Wild Mint Oil | Mint Oil
+Mentha Pulegium Oil | Mentha Pulegium Herb Oil | Pennyroyal Oil
+Cinnamomum Camphora Bark Oil | Cinnamomum Camphora Oil | Cinnamomum Camphora Leaf Oil | Cinnamomum Camphora Wood Oil | Camphor Oil | Ravintsara Oil
+Gaultheria Procumbens Leaf Oil | Gaultheria Fragrantissima Leaf Oil | Wintergreen Oil
+Betula Lenta Bark Oil | Sweet Birch Oil
+Origanum Vulgare Oil | Origanum Vulgare Leaf Oil | Origanum Compactum Oil | Origanum Heracleoticum Flower Oil | Oregano Oil
+Thymus Vulgaris Oil | Thymus Vulgaris Flower/Leaf Oil | Thymus Vulgaris Leaf Oil | Thymus Zygis Oil | Thymus Zygis Flower Oil | Thymus Serpillum Oil | Thymus Saturejoides Oil | Thyme Oil
+Satureja Montana Oil | Satureja Hortensis Oil | Savory Oil
+Pimenta Acris Leaf Oil | Pimenta Racemosa Leaf/Fruit Oil | West Indian Bay Oil
+Pimenta Officinalis Fruit Oil | Pimenta Officinalis Leaf Oil | Allspice Oil
+Piper Nigrum Fruit Oil | Piper Nigrum Seed Oil | Black Pepper Oil
+Eucalyptus Radiata Leaf Oil | Eucalyptus Radiata Flower/Leaf/Stem Oil | Eucalyptus Radiata Leaf/Stem Oil
+Eucalyptus Smithii Leaf Oil
+`,
+  ),
+  ...define(
+    oil,
+    `
+Abies Alba Leaf Oil | Abies Alba Needle Oil | Abies Alba Cone Oil | Abies Pectinata Oil | Silver Fir Oil
+Abies Balsamea Needle Oil | Balsam Fir Oil
+Abies Sibirica Oil | Abies Sibirica Needle Oil | Siberian Fir Oil | Fir Needle Oil
+Achillea Millefolium Oil | Yarrow Oil
+Acorus Calamus Root Oil
+Agonis Fragrans Branch/Leaf Oil
+Alpinia Speciosa Leaf Oil | Alpinia Zerumbet Leaf Oil
+Amyris Balsamifera Bark Oil | Amyris Oil
+Anethum Graveolens Herb Oil | Anethum Graveolens Seed Oil | Dill Oil
+Angelica Archangelica Root Oil | Angelica Archangelica Seed Oil | Angelica Root Oil
+Aniba Rosaeodora Wood Oil | Aniba Rosodora Wood Oil | Rosewood Oil
+Anthemis Nobilis Flower Oil | Anthemis Nobilis Oil | Chamaemelum Nobile Flower Oil | Roman Chamomile Oil
+Apium Graveolens Seed Oil | Celery Seed Oil
+Aquilaria Agallocha Oil | Aquilaria Agallocha Wood Oil | Agarwood Oil | Oud Oil
+Artemisia Absinthium Oil | Artemisia Absinthium Herb Oil | Wormwood Oil
+Artemisia Annua Oil | Artemisia Annua Herb Oil
+Artemisia Dracunculus Oil | Tarragon Oil
+Artemisia Herba-Alba Oil | Artemisia Herba-Alba Herb Oil
+Artemisia Pallens Flower Oil | Artemisia Pallens Herb Oil | Davana Oil
+Artemisia Vulgaris Oil | Artemisia Argyi Leaf Oil | Artemisia Princeps Leaf Oil | Mugwort Oil
+Backhousia Citriodora Leaf Oil | Lemon Myrtle Oil
+Barosma Betulina Leaf Oil | Buchu Oil
+Betula Alba Oil | Birch Tar Oil
+Boswellia Carterii Oil | Boswellia Carterii Gum Oil | Boswellia Sacra Resin Oil | Boswellia Serrata Oil | Boswellia Neglecta Resin Oil | Boswellia Frereana Resin Oil | Frankincense Oil | Olibanum Oil
+Bulnesia Sarmientoi Wood Oil | Guaiacum Officinale Wood Oil | Guaiacwood Oil
+Bursera Graveolens Wood Oil | Palo Santo Oil
+Callitris Intratropica Wood Oil | Blue Cypress Oil
+Canarium Luzonicum Gum Oil | Canarium Commune Gum Oil | Elemi Oil
+Cannabis Sativa Flower/Leaf/Stem Oil
+Carum Carvi Fruit Oil | Carum Carvi Seed Oil | Caraway Oil
+Carum Petroselinum Seed Oil | Petroselinum Crispum Seed Oil | Parsley Seed Oil
+Cedrus Deodara Wood Oil | Himalayan Cedarwood Oil
+Chamaecyparis Obtusa Oil | Chamaecyparis Obtusa Leaf Oil | Chamaecyparis Obtusa Wood Oil | Hinoki Oil
+Chamomilla Recutita Flower Oil | Chamomilla Recutita Oil | Matricaria Recutita Flower Oil | Chamomile Oil | German Chamomile Oil
+Cinnamomum Camphora Linalooliferum Wood Oil | Cinnamomum Camphora Linalooliferum Leaf Oil | Ho Wood Oil
+Cinnamosma Fragrans Leaf Oil
+Cistus Ladaniferus Oil | Cistus Ladaniferus Leaf Oil | Labdanum Oil
+Citrus Aurantium Amara Leaf/Twig Oil | Citrus Aurantium Amara Leaf Oil | Citrus Aurantium Leaf Oil | Petitgrain Oil
+Citrus Aurantium Bergamia Leaf Oil | Bergamot Leaf Oil
+Citrus Clementina Peel Oil | Clementine Oil
+Citrus Junos Peel Oil | Citrus Junos Fruit Oil | Yuzu Oil
+Citrus Limon Leaf Oil | Lemon Leaf Oil
+Citrus Nobilis Peel Oil | Citrus Nobilis Oil | Citrus Reticulata Peel Oil | Citrus Reticulata Oil | Citrus Unshiu Peel Oil | Mandarin Oil | Mandarin Orange Peel Oil
+Citrus Reticulata Leaf Oil | Citrus Nobilis Leaf Oil | Mandarin Leaf Oil
+Citrus Tangerina Peel Oil | Tangerine Oil | Tangerine Peel Oil
+Coleus Forskohlii Root Oil
+Commiphora Myrrha Oil | Commiphora Myrrha Gum Oil | Myrrh Oil
+Copaifera Officinalis Resin Oil | Copaifera Officinalis Resin | Copaifera Reticulata Balsam Oil | Copaifera Langsdorffii Resin Oil | Copaiba Oil
+Coriandrum Sativum Fruit Oil | Coriandrum Sativum Seed Oil | Coriandrum Sativum Oil | Coriandrum Sativum Herb Oil | Coriander Oil | Coriander Seed Oil
+Cuminum Cyminum Seed Oil | Cuminum Cyminum Fruit Oil | Cumin Oil
+Cupressus Sempervirens Oil | Cupressus Sempervirens Leaf Oil | Cupressus Sempervirens Branch/Leaf Oil | Cupressus Sempervirens Leaf/Nut/Stem Oil | Cypress Oil
+Cupressus Funebris Wood Oil
+Curcuma Longa Root Oil | Curcuma Longa Rhizome Oil | Curcuma Aromatica Root Oil | Turmeric Oil
+Cymbopogon Martini Oil | Cymbopogon Martini Herb Oil | Cymbopogon Martinii Oil | Palmarosa Oil | Huile Essentielle de Palmarosa
+Cymbopogon Nardus Oil | Cymbopogon Nardus Herb Oil | Cymbopogon Winterianus Herb Oil | Cymbopogon Winterianus Oil | Citronella Oil
+Cyperus Scariosus Root Oil | Cypriol Oil
+Daucus Carota Sativa Seed Oil | Daucus Carota Fruit Oil | Carrot Seed Oil
+Dipterocarpus Turbinatus Balsam Oil | Gurjun Balsam Oil
+Dipteryx Odorata Seed Oil | Tonka Bean Oil
+Elettaria Cardamomum Seed Oil | Elettaria Cardamomum Fruit Oil | Elettaria Cardamomum Oil | Cardamom Oil | Cardamom Seed Oil
+Eriocephalus Punctulatus Oil | Cape Chamomile Oil
+Eucalyptus Citriodora Oil | Eucalyptus Citriodora Leaf/Twig Oil | Lemon Eucalyptus Oil
+Eucalyptus Staigeriana Branch/Leaf Oil
+Ferula Galbaniflua Resin Oil | Galbanum Oil
+Foeniculum Vulgare Oil | Foeniculum Vulgare Fruit Oil | Foeniculum Vulgare Seed Oil | Foeniculum Vulgare Dulce Fruit Oil | Fennel Oil | Fennel Seed Oil
+Gardenia Florida Oil
+Geranium Maculatum Oil | Geranium Macrorrhizum Herb Oil
+Helichrysum Italicum Flower Oil | Helichrysum Italicum Flower/Leaf/Stem Oil | Helichrysum Angustifolium Flower Oil | Helichrysum Stoechas Flower Oil | Helichrysum Oil | Immortelle Oil
+Hibiscus Abelmoschus Seed Oil | Ambrette Seed Oil
+Humulus Lupulus Oil | Humulus Lupulus Cone Oil | Hops Oil
+Hyssopus Officinalis Leaf Oil | Hyssopus Officinalis Herb Oil | Hyssop Oil
+Illicium Verum Fruit/Seed Oil | Illicium Verum Fruit Oil | Illicium Verum Oil | Star Anise Oil
+Iris Pallida Root Oil | Iris Germanica Florentina Root Oil | Orris Oil
+Jasminum Sambac Flower Oil | Arabian Jasmine Oil
+Juniperus Communis Fruit Oil | Juniperus Communis Oil | Juniperus Communis Wood Oil | Juniper Berry Oil | Juniper Oil
+Juniperus Mexicana Oil | Juniperus Mexicana Wood Oil | Texas Cedarwood Oil
+Juniperus Oxycedrus Wood Oil | Cade Oil
+Kunzea Ericoides Leaf Oil | Kunzea Ambigua Branch/Leaf/Twig Oil | Kanuka Oil
+Lavandula Latifolia Herb Oil | Lavandula Spica Flower Oil | Lavandula Spica Herb Oil | Spike Lavender Oil
+Ledum Groenlandicum Oil
+Leptospermum Petersonii Oil | Lemon Tea Tree Oil
+Leptospermum Scoparium Branch/Leaf Oil | Leptospermum Scoparium Oil | Manuka Oil
+Levisticum Officinale Oil | Levisticum Officinale Root Oil | Lovage Oil
+Lippia Citriodora Oil | Lippia Citriodora Leaf Oil | Lippia Citriodora Flower/Leaf/Stem Oil | Lemon Verbena Oil
+Liquidambar Styraciflua Oil | Liquidambar Orientalis Balsam Oil | Storax Oil
+Litsea Cubeba Fruit Oil | Litsea Cubeba Oil | May Chang Oil
+Melaleuca Ericifolia Leaf Oil | Rosalina Oil
+Melaleuca Leucadendron Cajaput Oil | Melaleuca Leucadendron Cajuputi Leaf Oil | Cajeput Oil
+Melaleuca Viridiflora Leaf Oil | Melaleuca Quinquenervia Oil | Melaleuca Quinquenervia Leaf Oil | Niaouli Oil
+Melissa Officinalis Leaf Oil | Melissa Officinalis Flower/Leaf/Stem Oil | Lemon Balm Oil
+Mentha Citrata Oil | Mentha Citrata Herb Oil | Mentha Aquatica Leaf Oil | Bergamot Mint Oil
+Michelia Alba Leaf Oil | Michelia Alba Flower Oil | Michelia Champaca Flower Oil | Magnolia Oil
+Monarda Didyma Oil
+Myristica Fragrans Kernel Oil | Myristica Fragrans Fruit Oil | Myristica Fragrans Oil | Nutmeg Oil
+Myrocarpus Fastigiatus Oil | Myrocarpus Fastigiatus Wood Oil | Cabreuva Oil
+Myroxylon Balsamum Balsam Oil
+Myrtus Communis Oil | Myrtus Communis Leaf Oil | Myrtle Oil
+Narcissus Jonquilla Flower Oil
+Nardostachys Jatamansi Oil | Nardostachys Jatamansi Root Oil | Spikenard Oil
+Nepeta Cataria Oil
+Nymphaea Caerulea Flower Oil | Blue Lotus Oil
+Ocimum Basilicum Oil | Ocimum Basilicum Herb Oil | Basil Oil
+Ocimum Sanctum Leaf Oil | Ocimum Tenuiflorum Oil | Holy Basil Oil
+Opoponax Oil
+Origanum Majorana Leaf Oil | Origanum Majorana Flower Oil | Origanum Majorana Herb Oil | Marjoram Oil
+Ormenis Multicaulis Oil | Ormenis Multicaulis Flower Oil | Moroccan Chamomile Oil
+Osmanthus Fragrans Flower Oil
+Perilla Frutescens Leaf Oil
+Picea Abies Leaf Oil | Picea Excelsa Leaf Oil | Norway Spruce Oil
+Picea Mariana Leaf Oil | Picea Mariana Branch/Leaf Oil | Black Spruce Oil
+Pimpinella Anisum Fruit Oil | Pimpinella Anisum Seed Oil | Anise Oil | Aniseed Oil
+Pinus Cembra Twig Leaf Oil | Pinus Cembra Leaf/Twig Oil
+Pinus Palustris Oil | Pinus Palustris Twig Leaf Oil
+Pinus Pinaster Twig Leaf Oil | Pinus Pinaster Leaf/Twig Oil
+Pinus Sylvestris Leaf Oil | Pinus Sylvestris Twig Leaf Oil | Pine Oil | Pine Needle Oil
+Pistacia Lentiscus Gum Oil | Pistacia Lentiscus Leaf Oil | Mastic Oil
+Plumeria Alba Flower Oil | Frangipani Oil
+Polianthes Tuberosa Flower Oil | Tuberose Oil
+Prunus Amygdalus Amara Kernel Oil | Bitter Almond Oil @nut
+Pseudotsuga Menziesii Branch/Leaf Oil | Douglas Fir Oil
+Ravensara Aromatica Leaf Oil | Ravensara Oil
+Rosmarinus Officinalis Leaf Oil | Rosmarinus Officinalis Oil | Rosmarinus Officinalis Flower Oil | Rosmarinus Officinalis Leaf/Stem Oil | Salvia Rosmarinus Leaf Oil | Rosemary Oil | Rosemary Leaf Oil | Huile Essentielle de Romarin | Rosmarinöl | Aceite de Romero
+Ruta Graveolens Oil | Ruta Graveolens Herb Oil
+Salvia Lavandulifolia Herb Oil | Salvia Lavandulifolia Leaf Oil | Salvia Lavandulaefolia Leaf Oil | Spanish Sage Oil
+Salvia Officinalis Oil | Salvia Officinalis Leaf Oil | Sage Oil | Salbeiöl
+Salvia Sclarea Oil | Salvia Sclarea Flower Oil | Salvia Sclarea Flower/Leaf/Stem Oil | Clary Sage Oil | Clary Oil
+Santalum Spicata Wood Oil | Santalum Spicatum Wood Oil | Fusanus Spicatus Wood Oil | Australian Sandalwood Oil
+Santalum Austrocaledonicum Wood Oil | Santalum Paniculatum Wood Oil | Pacific Sandalwood Oil
+Schinus Terebinthifolia Fruit Oil | Schinus Molle Oil | Pink Pepper Oil
+Styrax Benzoin Resin Oil | Styrax Tonkinensis Resin Oil | Benzoin Oil
+Tagetes Minuta Flower Oil | Tagetes Patula Flower Oil | Tagetes Oil
+Tanacetum Annuum Flower Oil | Tanacetum Annuum Flower/Leaf/Stem Oil | Blue Tansy Oil
+Thuja Occidentalis Leaf Oil | Thuja Plicata Leaf Oil | Cedar Leaf Oil
+Thujopsis Dolabrata Wood Oil | Thujopsis Dolabrata Branch Oil | Hiba Oil
+Thymus Mastichina Herb Oil | Thymus Mastichina Flower Oil
+Tsuga Canadensis Leaf Oil | Tsuga Canadensis Oil
+Valeriana Officinalis Root Oil | Valerian Oil
+Vetiveria Zizanoides Root Oil | Vetiveria Zizanioides Root Oil | Vetiver Oil
+Viola Odorata Oil | Violet Leaf Oil
+Zanthoxylum Alatum Fruit Oil | Zanthoxylum Bungeanum Fruit Oil
+Zingiber Officinale Root Oil | Zingiber Cassumunar Root Oil | Ginger Oil | Ginger Root Oil
+`,
+  ),
+];

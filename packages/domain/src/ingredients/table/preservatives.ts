@@ -1,0 +1,278 @@
+import { BANNED_IN_EU, define } from './define.ts';
+
+export const PRESERVATIVES = [
+  ...define(
+    { role: 'preservative', note: 'Limited to 1% in the EU. Despite its name, it does not dry the skin.' },
+    `
+Phenoxyethanol | 2-Phenoxyethanol | Fenoxietanol
+`,
+  ),
+  ...define(
+    {
+      role: 'preservative',
+      groups: ['parabens'],
+      note: 'A well-studied preservative that seldom causes allergy.',
+    },
+    `
+Methylparaben | Methyl Hydroxybenzoate | Methyl Parahydroxybenzoate | Parahydroxybenzoate de Méthyle | Metilparabeno
+Ethylparaben | Ethyl Hydroxybenzoate | Etilparabeno
+Propylparaben | Propyl Hydroxybenzoate | Propyl Parahydroxybenzoate | Parahydroxybenzoate de Propyle | Propilparabeno
+Butylparaben | Butilparabeno
+Sodium Methylparaben
+Sodium Ethylparaben
+Sodium Propylparaben
+Sodium Butylparaben
+Sodium Paraben
+Potassium Methylparaben
+Potassium Ethylparaben
+Potassium Propylparaben
+Potassium Butylparaben
+Potassium Paraben
+Calcium Paraben
+4-Hydroxybenzoic Acid
+Hexamidine Paraben
+Hexamidine Diparaben
+`,
+  ),
+  ...define(
+    { role: 'preservative', groups: ['parabens'], tags: ['banned_in_eu'], note: BANNED_IN_EU },
+    `
+Isobutylparaben | Sodium Isobutylparaben
+Isopropylparaben
+Benzylparaben
+Phenylparaben
+Pentylparaben
+`,
+  ),
+  ...define(
+    {
+      role: 'preservative',
+      groups: ['isothiazolinones'],
+      tags: ['known_allergen'],
+      note: 'The EU allows it only in products that are rinsed off.',
+      effect: {
+        weights: {
+          sensitive: -6,
+          dry: -2,
+          normal: -2,
+          combination: -2,
+          oily: -2,
+          sensitivity: -4,
+          redness: -2,
+        },
+        reason: 'One of the preservatives that most often cause allergy.',
+        evidence: 'strong',
+      },
+    },
+    `
+Methylisothiazolinone | Metilisotiazolinona | MIT
+Methylchloroisothiazolinone | Chloromethylisothiazolinone | Metilcloroisotiazolinona | MCI | CMIT
+`,
+  ),
+  ...define(
+    {
+      role: 'preservative',
+      groups: ['isothiazolinones'],
+      tags: ['known_allergen'],
+      effect: {
+        weights: { sensitive: -6, sensitivity: -4 },
+        reason: 'An industrial preservative that often causes allergy.',
+        evidence: 'strong',
+      },
+    },
+    `
+Benzisothiazolinone
+Octylisothiazolinone
+`,
+  ),
+  ...define(
+    {
+      role: 'preservative',
+      groups: ['formaldehyde releasers'],
+      tags: ['known_allergen'],
+      effect: {
+        weights: { sensitive: -4, sensitivity: -3, redness: -1 },
+        reason: 'Works by releasing traces of formaldehyde, which some people are allergic to.',
+        evidence: 'strong',
+      },
+    },
+    `
+DMDM Hydantoin | DMDM Hydantoïne
+Imidazolidinyl Urea
+Diazolidinyl Urea
+2-Bromo-2-Nitropropane-1,3-Diol | Bronopol
+5-Bromo-5-Nitro-1,3-Dioxane | Bronidox
+Sodium Hydroxymethylglycinate
+Methenamine
+Benzylhemiformal
+Dimethyl Oxazolidine
+7-Ethylbicyclooxazolidine
+MDM Hydantoin
+Polyoxymethylene Urea
+`,
+  ),
+  ...define(
+    {
+      role: 'preservative',
+      groups: ['formaldehyde releasers'],
+      tags: ['known_allergen', 'banned_in_eu'],
+      note: BANNED_IN_EU,
+      effect: {
+        weights: {
+          sensitive: -7,
+          dry: -2,
+          normal: -2,
+          combination: -2,
+          oily: -2,
+          sensitivity: -4,
+          redness: -2,
+        },
+        reason: 'A source of formaldehyde, and a frequent cause of allergy.',
+        evidence: 'strong',
+      },
+    },
+    `
+Formaldehyde | Formalin | Methylene Glycol | Paraformaldehyde
+Quaternium-15
+`,
+  ),
+  ...define(
+    {
+      role: 'film former',
+      groups: ['formaldehyde releasers'],
+      tags: ['known_allergen'],
+      note: 'A nail varnish resin that can hold traces of formaldehyde.',
+    },
+    `
+Tosylamide/Formaldehyde Resin
+`,
+  ),
+  ...define(
+    {
+      role: 'preservative',
+      tags: ['known_allergen'],
+      effect: {
+        weights: { sensitive: -2, sensitivity: -1 },
+        reason: 'A preservative that sometimes irritates or causes allergy.',
+        evidence: 'some',
+      },
+    },
+    `
+Iodopropynyl Butylcarbamate | IPBC
+Benzalkonium Chloride | Benzalkonium Bromide | Benzalkonium Saccharinate | Chlorure de Benzalkonium
+Methyldibromo Glutaronitrile
+Glutaral | Glutaraldehyde
+Thimerosal | Thiomersal
+p-Chloro-m-Cresol | Chlorocresol
+`,
+  ),
+  ...define(
+    { role: 'preservative', tags: ['banned_in_eu'], note: BANNED_IN_EU },
+    `
+Zinc Pyrithione | Pyrithione Zinc
+Chloroacetamide @allergen
+`,
+  ),
+  ...define(
+    { role: 'preservative' },
+    `
+Sodium Benzoate | Benzoate de Sodium | Natriumbenzoat | Benzoato de Sodio | Benzoato Sódico | E211
+Benzoic Acid | Acide Benzoïque | Benzoesäure | Ácido Benzoico
+Ammonium Benzoate
+Potassium Benzoate
+Calcium Benzoate
+Magnesium Benzoate
+MEA-Benzoate
+Butyl Benzoate
+Ethyl Benzoate
+Isobutyl Benzoate
+Isopropyl Benzoate
+Phenyl Benzoate
+Propyl Benzoate
+Potassium Sorbate | Sorbate de Potassium | Kaliumsorbat | Sorbato de Potasio | Sorbato Potásico | E202
+Sorbic Acid | Acide Sorbique | Sorbinsäure
+Calcium Sorbate
+Sodium Sorbate
+Dehydroacetic Acid | Acide Déhydroacétique
+Sodium Dehydroacetate
+Propionic Acid
+Ammonium Propionate
+Calcium Propionate
+Magnesium Propionate
+Potassium Propionate
+Sodium Propionate
+Sodium Salicylate
+Calcium Salicylate
+Magnesium Salicylate
+Potassium Salicylate
+MEA-Salicylate
+TEA-Salicylate
+Formic Acid
+Sodium Formate
+Undecylenic Acid
+Potassium Undecylenate
+Sodium Undecylenate
+Calcium Undecylenate
+MEA-Undecylenate
+TEA-Undecylenate
+Sodium Sulfite | Sodium Sulphite @allergen
+Sodium Bisulfite @allergen
+Sodium Metabisulfite | Sodium Metabisulphite @allergen
+Potassium Metabisulfite @allergen
+Potassium Sulfite | Potassium Hydrogen Sulfite @allergen
+Ammonium Sulfite | Ammonium Bisulfite @allergen
+Chlorphenesin
+Chlorhexidine | Chlorhexidine Digluconate | Chlorhexidine Gluconate | Chlorhexidine Diacetate | Chlorhexidine Dihydrochloride @allergen
+Polyaminopropyl Biguanide | Polyhexanide | PHMB
+Hexamidine | Hexamidine Diisethionate
+Dibromohexamidine Isethionate
+Hexetidine
+Benzethonium Chloride
+Cetylpyridinium Chloride
+Didecyldimonium Chloride
+o-Cymen-5-ol | Isopropyl Methylphenol
+o-Phenylphenol
+Chlorobutanol
+Chloroxylenol
+Bromochlorophene
+Dichlorobenzyl Alcohol
+Phenoxyisopropanol
+Triclosan
+Triclocarban
+Climbazole
+Piroctone Olamine
+Phenyl Mercuric Acetate
+Phenyl Mercuric Benzoate
+Silver Chloride
+Silver Citrate
+Hydroxyethoxyphenyl Butanone
+Ethyl Lauroyl Arginate HCl
+Ethylhexylglycerin | Ethylhexylglycerine | Octoxyglycerin | Etilhexilglicerina
+Hexylglycerin
+Methylheptylglycerin
+Caprylyl Glyceryl Ether
+Caprylyl Glycol | 1,2-Octanediol
+Decylene Glycol
+Caprylhydroxamic Acid
+Glyceryl Caprylate
+Glyceryl Undecylenate
+Sorbitan Caprylate
+Levulinic Acid
+Sodium Levulinate
+p-Anisic Acid | Anisic Acid
+Sodium Anisate
+Tropolone
+Hinokitiol
+Polylysine
+Leuconostoc/Radish Root Ferment Filtrate | Radish Root Ferment Filtrate
+`,
+  ),
+  ...define(
+    { role: 'preservative', note: 'Helps to preserve the formula, and has a faint floral or fruity smell.' },
+    `
+Phenethyl Alcohol | Phenylethyl Alcohol
+Phenylpropanol
+Raspberry Ketone
+`,
+  ),
+];

@@ -1,0 +1,108 @@
+import { BANNED_IN_EU, define, type Effect, type Traits } from './define.ts';
+
+// A sunscreen blends several filters, so the credit goes to those that cover UVA.
+const uva: Effect = {
+  weights: { aging: 2, hyperpigmentation: 2 },
+  reason: 'Filters the UVA light that ages skin and darkens marks.',
+  evidence: 'strong',
+};
+const chemical = { role: 'UV filter', groups: ['chemical UV filters'] } satisfies Traits;
+
+export const UV_FILTERS = [
+  ...define(
+    {
+      role: 'UV filter',
+      tags: ['soothing'],
+      effect: {
+        weights: { sensitive: 2, redness: 1, aging: 2, hyperpigmentation: 2 },
+        reason: 'A mineral that screens UVA and UVB light and is kind to reactive skin.',
+        evidence: 'strong',
+      },
+    },
+    `
+Zinc Oxide | CI 77947 | Oxyde de Zinc | Zinkoxid | Óxido de Zinc
+`,
+  ),
+  ...define(
+    { role: 'UV filter', note: 'A mineral sun filter, also used as a white pigment.' },
+    `
+Titanium Dioxide | CI 77891 | Dioxyde de Titane | Titandioxid | Dióxido de Titanio | E171
+`,
+  ),
+  ...define(
+    { ...chemical, effect: uva },
+    `
+Butyl Methoxydibenzoylmethane | Avobenzone | Avobenzona
+Bis-Ethylhexyloxyphenol Methoxyphenyl Triazine | Bemotrizinol | Tinosorb S
+Methylene Bis-Benzotriazolyl Tetramethylbutylphenol | Bisoctrizole | Tinosorb M
+Diethylamino Hydroxybenzoyl Hexyl Benzoate | Uvinul A Plus
+Terephthalylidene Dicamphor Sulfonic Acid | Ecamsule | Mexoryl SX
+Drometrizole Trisiloxane | Mexoryl XL @silicone
+Disodium Phenyl Dibenzimidazole Tetrasulfonate | Bisdisulizole Disodium
+Methoxypropylamino Cyclohexenylidene Ethoxyethylcyanoacetate | Mexoryl 400
+Phenylene Bis-Diphenyltriazine | TriAsorB
+Tris-Biphenyl Triazine
+Bis-(Diethylaminohydroxybenzoyl Benzoyl) Piperazine | HAA299
+`,
+  ),
+  ...define(
+    {
+      ...chemical,
+      tags: ['known_allergen'],
+      effect: {
+        weights: { sensitive: -2, sensitivity: -2 },
+        reason: 'The sun filter that most often causes allergy.',
+        evidence: 'strong',
+      },
+    },
+    `
+Benzophenone-3 | Oxybenzone | Oxibenzona
+`,
+  ),
+  ...define(
+    { ...chemical, tags: ['banned_in_eu'], note: BANNED_IN_EU },
+    `
+4-Methylbenzylidene Camphor | Enzacamene
+3-Benzylidene Camphor
+PABA | Aminobenzoic Acid @allergen
+`,
+  ),
+  ...define(
+    chemical,
+    `
+Octocrylene | Octocrilene | Octocrileno @allergen
+Homosalate | Homosalato
+Ethylhexyl Salicylate | Octisalate | Octyl Salicylate
+Ethylhexyl Methoxycinnamate | Octinoxate | Octyl Methoxycinnamate
+Ethylhexyl Triazone | Octyl Triazone
+Diethylhexyl Butamido Triazone | Iscotrizinol
+Phenylbenzimidazole Sulfonic Acid | Ensulizole | Sodium Phenylbenzimidazole Sulfonate
+Isoamyl p-Methoxycinnamate | Amiloxate
+Ethylhexyl Dimethyl PABA | Padimate O
+PEG-25 PABA
+Polysilicone-15 @silicone
+Benzophenone-1
+Benzophenone-2
+Benzophenone-4 | Sulisobenzone @allergen
+Benzophenone-5
+Benzophenone-8 | Dioxybenzone
+Menthyl Anthranilate | Meradimate
+Cinoxate
+Camphor Benzalkonium Methosulfate
+Benzylidene Camphor Sulfonic Acid
+Polyacrylamidomethyl Benzylidene Camphor
+`,
+  ),
+  ...define(
+    { role: 'formula aid', note: 'Protects the formula from light.' },
+    `
+Ethylhexyl Methoxycrylene
+Diethylhexyl 2,6-Naphthalate
+Benzotriazolyl Dodecyl p-Cresol
+Sodium Benzotriazolyl Butylphenol Sulfonate | Tinogard HS
+Bumetrizole
+Polyester-8
+Etocrylene
+`,
+  ),
+];
