@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import { classifyProduct } from '../../../products/classify-product.ts';
+import type { Concern, SkinType } from '../../../schemas/profile.ts';
+import { scoreReading } from '../../../scoring/score-reading.ts';
+import type { ScoringProfile } from '../../../scoring/score.ts';
+import { sharedData } from '../../../testing/shared-data.ts';
+import { readLabel } from '../../read-label.ts';
+import type { LabelReading } from '../../reading.ts';
+
+export const profileOf = (skinType: SkinType, ...concerns: Concern[]): ScoringProfile => ({
+  skinType,
+  concerns,
+  preferences: { fragranceFree: false, alcoholFree: false, vegan: false, noEssentialOils: false },
+  avoidList: [],
+});
+
+export const TYPICAL_PROFILES = [
+  profileOf('oily', 'acne', 'large pores'),
+  profileOf('dry', 'dryness', 'aging'),
+  profileOf('combination', 'oiliness', 'dullness'),
+  profileOf('normal', 'aging', 'hyperpigmentation'),
+  profileOf('sensitive', 'sensitivity', 'redness'),
+];
+
+/** The weights were set on the catalogue and the even lines of the retail lists, never the odd ones. */
+const SOURCES = {
+  catalogue: { file: 'obf-products.jsonl', takes: () => true },
+  'retail-tuned': { file: 'retail-lists.jsonl', takes: (line: number) => line % 2 === 0 },
+  'retail-unseen': { file: 'retail-lists.jsonl', takes: (line: number) => line % 2 === 1 },
+};
+
+export interface RealProduct {
+  name: string;
+  reading: LabelReading;
+}
+
+/** The skincare products of a source that get a score. */
+export function realSkincare(source: keyof typeof SOURCES): RealProduct[] {
+  const { file, takes } = SOURCES[source];
+  return readFileSync(sharedData(file), 'utf8')
+    .trim()
+    .split('\n')
+    .filter((_, line) => takes(line))
+    .map((line) => JSON.parse(line) as Record<string, string | undefined>)
+    .flatMap(({ product_name: name = '', brands: brand, categories, ingredients_text: ingredientsText }) =>
+      ingredientsText && classifyProduct({ name, brand, categories, ingredientsText }) !== 'not skincare'
+        ? [{ name, reading: readLabel(ingredientsText) }]
+        : [],
+    )
+    .filter(({ reading }) => reading.recognised > 0);
+}
+
+/** The percentages of products that score 100, and that fall in the fullest band. */
+export function scoreSpread(products: readonly RealProduct[], profile: ScoringProfile) {
+  const scores = products.map(({ reading }) => scoreReading(reading, profile));
+  const percent = (count: number) => (100 * count) / scores.length;
+  const inBand = (band: string) => scores.filter((score) => score.band === band).length;
+  return {
+    perfect: percent(scores.filter(({ value }) => value === 100).length),
+    fullestBand: percent(Math.max(...['good', 'fair', 'poor'].map(inBand))),
+  };
+}
