@@ -4,6 +4,8 @@ import type { Sql, SqlValue, Statement } from './sql.ts';
 /** The Sql port for Node. */
 export function openSqlite(path: string, options: { readonly?: boolean } = {}): Sql {
   const db = new Database(path, options);
+  // A reader that keeps its shared lock saves system calls on every query, and still admits other readers.
+  if (options.readonly) db.pragma('locking_mode = EXCLUSIVE');
   const prepared = new Map<string, Database.Statement>();
 
   function execute(sql: string, params: readonly SqlValue[] = []) {

@@ -51,5 +51,11 @@ export async function spawnServer(
     child.kill(signal);
     return exited;
   }
-  return { url, stop, stderr: () => stderr, [Symbol.asyncDispose]: async () => void (await stop('SIGKILL')) };
+  return {
+    url,
+    pid: child.pid!,
+    stop,
+    stderr: () => stderr,
+    [Symbol.asyncDispose]: async () => void (await stop('SIGKILL')),
+  };
 }

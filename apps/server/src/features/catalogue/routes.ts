@@ -1,10 +1,9 @@
 import { openAsBlob } from 'node:fs';
+import { acceptsGzip } from '../../http/responses.ts';
 import type { Api } from '../../http/route.ts';
 import type { CatalogueService } from './service.ts';
 
 const PACK_TYPE = 'application/vnd.sqlite3';
-
-const acceptsGzip = (header = '') => /(^|,) *gzip *(,|$|; *q=(?!0(\.0*)? *(,|$)))/i.test(header);
 
 export function catalogueRoutes(api: Api, catalogue: CatalogueService) {
   api.get(
@@ -20,7 +19,7 @@ export function catalogueRoutes(api: Api, catalogue: CatalogueService) {
       if (request.header('if-none-match')?.includes(`"${info.version}"`)) {
         return new Response(null, { status: 304, headers });
       }
-      const gzip = acceptsGzip(request.header('accept-encoding'));
+      const gzip = acceptsGzip(request);
       const file = await openAsBlob(gzip ? packGzipPath : packPath);
       headers.set('content-type', PACK_TYPE);
       headers.set('content-length', String(file.size));
