@@ -17,6 +17,16 @@ program
   .action(async (source: string) => (await import('./import.ts')).importCommand(source));
 
 program
+  .command('score')
+  .description('score a list of ingredients')
+  .argument('[label]', 'the list as printed; read from standard input if left out')
+  .option('--profile <file>', 'a skin profile in JSON (default: normal skin, no concerns)')
+  .option('--jsonl', 'read {"ingredientsText", "profile"?} a line from standard input, and write JSON lines')
+  .action(async (label: string | undefined, options: { profile?: string; jsonl?: boolean }) =>
+    (await import('./score.ts')).scoreCommand(label, options),
+  );
+
+program
   .command('signin-link')
   .description('print a sign-in link, for when no mail server is set')
   .argument('<email>')

@@ -1,27 +1,18 @@
 import { MAX_AVOID_LENGTH } from '../schemas/profile.ts';
-import { dictionary, namesOf, ruleNamed } from './dictionary.ts';
-import { hasWords, lookupKey, normaliseName } from './normalise-name.ts';
+import { type AvoidTarget, broadTargets, CUT_SHORT, resolveAvoidEntry } from './avoid-target.ts';
+import { knownNames, ruleNamed } from './dictionary.ts';
+import { lazy } from './lazy.ts';
+import { joinWords, normaliseName } from './normalise-name.ts';
 import type { LabelEntry } from './reading.ts';
-import type { IngredientRule } from './rule.ts';
+import { indexSpellings, nearSpellings } from './spelling.ts';
 
-/** What an entry of the avoid list names. */
-export interface AvoidTarget {
-  /** `source` is a plant or animal; `unknown` matches whole words of a listed name. */
-  kind: 'ingredient' | 'group' | 'source' | 'unknown';
-  /** Equal for two entries that name the same thing. */
-  id: string;
-  /** For display, and storable as an entry itself. */
-  name: string;
-  matchesRule: (rule: IngredientRule) => boolean;
-  /** Whether an entry's printed words, normalised, name it whatever rule they were given. */
-  matchesWords: (words: string) => boolean;
-}
+export { type AvoidTarget, resolveAvoidEntry };
 
 export interface AvoidSuggestion {
   /** What to show and to store. */
   name: string;
   kind: Exclude<AvoidTarget['kind'], 'unknown'>;
-  /** The other name that the typing matched, such as "vitamin B3" for Niacinamide. */
+  /** The other name that the typing matched, such as "Vitamin B3" for Niacinamide. */
   alias?: string;
 }
 
@@ -31,39 +22,86 @@ export interface GroupSuggestion {
   replaces: string[];
 }
 
-export function resolveAvoidEntry(text: string): AvoidTarget {
-  const named = ruleNamed(text);
-  if (named) {
-    const matchesRule = (rule: IngredientRule) => rule.key === named.key;
-    return { kind: 'ingredient', id: named.key, name: named.name, matchesRule, matchesWords: () => false };
-  }
-  const phrase = normaliseName(text);
-  const matchesWords = (words: string) => phrase !== '' && hasWords(words, phrase);
-  const matchesRule = (rule: IngredientRule) => rule.groups.some((group) => normaliseName(group) === phrase);
-  return { kind: 'unknown', id: phrase, name: text.trim(), matchesRule, matchesWords };
-}
-
 export const sameAvoidEntry = (a: string, b: string): boolean =>
   resolveAvoidEntry(a).id === resolveAvoidEntry(b).id;
 
-/** What "Avoid this" stores for an entry of a label. */
-export const avoidEntryFor = (entry: Pick<LabelEntry, 'name' | 'rule'>): string =>
-  (entry.rule?.name ?? entry.name).slice(0, MAX_AVOID_LENGTH);
+/** What "Avoid this" stores for an entry of a label, recognised or not. */
+export function avoidEntryFor({ name, rule }: Pick<LabelEntry, 'name' | 'rule'>): string {
+  // A repaired name is stored as it should be spelt. Half a surrogate pair cannot be stored at all.
+  const storable = (text: string) => text.replace(/[\0\ud800-\udfff]/gu, '').trim();
+  const whole = storable(rule?.name ?? name);
+  if (whole.length <= MAX_AVOID_LENGTH) return whole;
+  return storable(whole.slice(0, MAX_AVOID_LENGTH - CUT_SHORT.length)) + CUT_SHORT;
+}
 
+interface Suggestible {
+  words: string;
+  key: string;
+  suggestion: AvoidSuggestion;
+}
+
+const suggestibles = lazy((): readonly Suggestible[] => {
+  const entry = (kind: AvoidSuggestion['kind'], name: string, alias: string, words: string): Suggestible => ({
+    words,
+    key: joinWords(words),
+    suggestion: alias.toLowerCase() === name.toLowerCase() ? { name, kind } : { name, kind, alias },
+  });
+  const broad = broadTargets().flatMap(({ target: { kind, name }, words }) =>
+    words.map((word) => entry(kind === 'source' ? kind : 'group', name, word, normaliseName(word))),
+  );
+  // A word that stands for a group always means the group, so its ingredient is not offered under it.
+  const taken = new Set(broad.map(({ key }) => key));
+  const named = knownNames()
+    .map(({ alias, words, rule }) => entry('ingredient', rule.name, alias, words))
+    .filter(({ key }) => !taken.has(key));
+  return [...broad, ...named];
+});
+
+const spellingIndex = lazy(() => indexSpellings(new Set(suggestibles().map(({ key }) => key))));
+
+/** Names and groups for what has been typed so far: by their start, by a later word, then by near spelling. */
 export function suggestAvoidEntries(typed: string, limit = 8): AvoidSuggestion[] {
-  const start = lookupKey(typed);
-  if (start === '') return [];
-  return [...new Set(dictionary().values())]
-    .filter((rule) => namesOf(rule).some((name) => lookupKey(name).startsWith(start)))
-    .slice(0, limit)
-    .map(({ name }) => ({ name, kind: 'ingredient' }));
+  const words = normaliseName(typed.slice(0, MAX_AVOID_LENGTH));
+  const key = joinWords(words);
+  if (key === '') return [];
+
+  const order = ({ key: own, suggestion: { kind, alias } }: Suggestible) =>
+    own === key ? 0 : own.length + (kind === 'ingredient' ? 100 : 0) + (alias ? 10 : 0);
+  const where = (test: (each: Suggestible) => boolean) =>
+    suggestibles()
+      .filter(test)
+      .sort((a, b) => order(a) - order(b));
+  const laterWord = ` ${words}`;
+  const searches = [
+    () => where((each) => each.key.startsWith(key)),
+    () => where((each) => each.words.includes(laterWord)),
+    () =>
+      nearSpellings(key, spellingIndex(), Math.min(3, Math.floor(key.length / 4)))
+        .slice(0, limit)
+        .flatMap(({ spelling }) => where((each) => each.key === spelling)),
+  ];
+
+  const found = new Map<string, AvoidSuggestion>();
+  for (const search of searches) {
+    if (found.size >= limit) break;
+    for (const { suggestion } of search()) {
+      if (!found.has(suggestion.name)) found.set(suggestion.name, suggestion);
+    }
+  }
+  return [...found.values()].slice(0, limit);
 }
 
 /** The group that would free the most room in a full list, if any covers two entries or more. */
 export function suggestGroupFor(avoidList: readonly string[]): GroupSuggestion | null {
-  const groups = avoidList.flatMap((entry) => ruleNamed(entry)?.groups ?? []);
-  const [best] = groups
-    .map((name) => ({ name, replaces: avoidList.filter((entry) => ruleNamed(entry)?.groups.includes(name)) }))
-    .sort((a, b) => b.replaces.length - a.replaces.length);
-  return best && best.replaces.length > 1 ? best : null;
+  const ingredients = avoidList.flatMap((entry) => {
+    const { kind, name } = resolveAvoidEntry(entry);
+    const rule = kind === 'ingredient' ? ruleNamed(name) : null;
+    return rule ? [{ entry, rule }] : [];
+  });
+  let best: GroupSuggestion | null = null;
+  for (const { target } of broadTargets()) {
+    const replaces = ingredients.filter(({ rule }) => target.matchesRule(rule)).map(({ entry }) => entry);
+    if (replaces.length > (best?.replaces.length ?? 1)) best = { name: target.name, replaces };
+  }
+  return best;
 }

@@ -29,3 +29,6 @@ export const lookupKey = (name: string): string => joinWords(normaliseName(name)
 /** Whether normalised `words` hold the normalised `phrase` as whole words. */
 export const hasWords = (words: string, phrase: string): boolean =>
   words.includes(phrase) && ` ${words} `.includes(` ${phrase} `);
+
+/** A set of the words in a block of text. */
+export const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));

@@ -1,5 +1,9 @@
-import { ruleNamed } from './dictionary.ts';
+import { originRule } from './families/family.ts';
+import { matchName } from './match-name.ts';
 import type { IngredientRule } from './rule.ts';
 
 /** The rule whose `key` this is, whether the table lists it or a family rule made it. */
-export const ruleForKey = (key: string): IngredientRule | null => ruleNamed(key);
+export function ruleForKey(key: string): IngredientRule | null {
+  const rule = matchName(key)?.rule;
+  return rule?.key === key ? rule : (originRule(key) ?? rule ?? null);
+}

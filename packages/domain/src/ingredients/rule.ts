@@ -91,4 +91,6 @@ export interface IngredientRule {
   evidence?: Evidence;
   /** A fact worth knowing that moves no points. */
   note?: string;
+  /** On a family's rule: the key of the listed ingredient that it is another form of. */
+  like?: string;
 }

@@ -57,7 +57,7 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
     const spellings = [normaliseName(entry.name), normaliseName(entry.text)];
     for (const target of byWords) {
       const seen = findings.avoided.get(target)?.at(-1)?.entry === entry;
-      if (!seen && spellings.some(target.matchesWords)) {
+      if (!seen && spellings.some((words) => target.matchesWords(words, entry.rule))) {
         note(findings.avoided, target, { name: entry.name, entry });
       }
     }

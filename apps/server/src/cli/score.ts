@@ -1,0 +1,119 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { LabelTooLongError, readLabel } from '@skinscan/domain/ingredients/read-label';
+import { Concern, Preferences, ProfileAnswers } from '@skinscan/domain/schemas/profile';
+import { type PreparedProfile, prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import { scoreReading } from '@skinscan/domain/scoring/score-reading';
+import { type Type, type } from 'arktype';
+import { OperatorError } from '../operator-error.ts';
+import { userPath } from '../settings.ts';
+import { breakdownOf, recordOf } from './score-output.ts';
+
+// A misspelt key is refused, since ignoring "avoid" for "avoidList" would hide an allergen.
+const Profile = ProfileAnswers.merge({
+  concerns: Concern.array(),
+  preferences: Preferences.partial().onUndeclaredKey('reject'),
+  userId: 'string',
+  updatedAt: 'string',
+})
+  .partial()
+  .onUndeclaredKey('reject');
+
+const Line = type({ ingredientsText: 'string', 'profile?': Profile.or('null') });
+
+const NO_PREFERENCES = { fragranceFree: false, alcoholFree: false, vegan: false, noEssentialOils: false };
+
+const prepare = (given: typeof Profile.infer) =>
+  prepareProfile({
+    skinType: 'normal',
+    concerns: [],
+    avoidList: [],
+    ...given,
+    preferences: { ...NO_PREFERENCES, ...given.preferences },
+  });
+
+function parse<Schema extends Type<object>>(schema: Schema, json: string): Schema['infer'] {
+  const value = schema(JSON.parse(json));
+  if (value instanceof type.errors) throw new OperatorError(value.summary);
+  return value;
+}
+
+/** The message for a fault in the input. Anything else is a bug, and is thrown on. */
+function faultIn(place: string, error: unknown): string {
+  if (error instanceof SyntaxError) return `${place} is not JSON: ${error.message}`;
+  if (error instanceof OperatorError || error instanceof LabelTooLongError)
+    return `${place}: ${error.message}`;
+  if (error instanceof Error && 'code' in error) {
+    const undecodable = error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA';
+    return undecodable ? `${place} is not UTF-8 text. Save it as UTF-8.` : `${place}: ${error.message}`;
+  }
+  throw error;
+}
+
+async function* decode(bytes: AsyncIterable<Uint8Array>, place: string) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  try {
+    for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
+    yield decoder.decode();
+  } catch (error) {
+    throw new OperatorError(faultIn(place, error));
+  }
+}
+
+const readText = (bytes: AsyncIterable<Uint8Array>, place: string) => text(decode(bytes, place));
+
+function orFault<T>(place: string, work: () => T): T {
+  try {
+    return work();
+  } catch (error) {
+    throw new OperatorError(faultIn(place, error));
+  }
+}
+
+async function readProfile(file: string): Promise<PreparedProfile> {
+  const json = await readText(createReadStream(userPath(file)), file);
+  return orFault(file, () => prepare(parse(Profile, json)));
+}
+
+/** A bad line gets an error in its place, so that the output stays in step with the input. */
+async function* scoreLines(fallback: PreparedProfile) {
+  let number = 0;
+  const input = Readable.from(decode(process.stdin, 'Standard input'));
+  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    number++;
+    if (line.trim() === '') continue;
+    try {
+      const { ingredientsText, profile } = parse(Line, line);
+      const reading = readLabel(ingredientsText);
+      yield `${JSON.stringify(recordOf(reading, scoreReading(reading, profile ? prepare(profile) : fallback)))}\n`;
+    } catch (error) {
+      const message = faultIn(`Line ${number}`, error);
+      console.error(message);
+      process.exitCode = 1;
+      yield `${JSON.stringify({ error: { code: 'invalid_line', message } })}\n`;
+    }
+  }
+}
+
+export async function scoreCommand(
+  label: string | undefined,
+  options: { profile?: string; jsonl?: boolean },
+) {
+  const profile = options.profile ? await readProfile(options.profile) : prepare({});
+  if (options.jsonl) {
+    if (label !== undefined) throw new OperatorError('With --jsonl, give the labels on standard input.');
+    await pipeline(scoreLines(profile), process.stdout).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'EPIPE') throw error;
+    });
+    return;
+  }
+  if (label === undefined && process.stdin.isTTY) {
+    throw new OperatorError('Give a list of ingredients, such as: skinscan score "Aqua, Glycerin, Parfum"');
+  }
+  const printed = label ?? (await readText(process.stdin, 'Standard input'));
+  const reading = orFault('The label', () => readLabel(printed));
+  console.log(breakdownOf(reading, scoreReading(reading, profile)));
+}

@@ -1,0 +1,150 @@
+import { plantProducts, parsePlantName } from './families/plant-names.ts';
+import { lazy } from './lazy.ts';
+import { listedRule } from './match-name.ts';
+import { hasWords, joinWords, lookupKey, normaliseName } from './normalise-name.ts';
+import type { Group, IngredientRule, Tag } from './rule.ts';
+import { listSources, type Source, sourceFrom } from './sources.ts';
+import { type AvoidWords, GROUPS, TAG_WORDS } from './table/groups.ts';
+
+/** What an entry of the avoid list names. */
+export interface AvoidTarget {
+  /** `source` is a plant or animal; `unknown` matches whole words of a listed name. */
+  kind: 'ingredient' | 'group' | 'source' | 'unknown';
+  /** Equal for two entries that name the same thing. */
+  id: string;
+  /** For display, and storable as an entry itself. */
+  name: string;
+  matchesRule: (rule: IngredientRule) => boolean;
+  /** Whether an entry's printed words, normalised, name it. `rule` is what the entry was read as. */
+  matchesWords: (words: string, rule?: IngredientRule | null) => boolean;
+}
+
+/** Ends a name that was cut to fit the avoid list. */
+export const CUT_SHORT = '…';
+
+const never = () => false;
+
+function groupTarget({ name, words }: AvoidWords, matchesRule: AvoidTarget['matchesRule']): AvoidTarget {
+  const phrases = [name, ...words].map(normaliseName);
+  return {
+    kind: 'group',
+    id: `group:${name}`,
+    name,
+    matchesRule,
+    // A recognised entry has its groups already: magnesium sulfate is not one of the "sulfates".
+    matchesWords: (printed, rule) => !rule && phrases.some((phrase) => hasWords(printed, phrase)),
+  };
+}
+
+/** Where an ingredient comes from is often only in its brackets: `Glycerin (from Coconut)`. */
+const ORIGIN_GROUPS: readonly Group[] = ['coconut', 'soy', 'wheat', 'lanolin'];
+
+/** Words too broad to find a group in a name that could not be read: `nonyl alcohol`, `xyz acids`. */
+const BY_RULE_ONLY: readonly Tag[] = ['drying_alcohol', 'exfoliant_aha_bha'];
+
+function sourceTarget({ name, pattern }: Source): AvoidTarget {
+  const matchesWords = (words: string) => pattern.test(words);
+  return {
+    kind: 'source',
+    id: `source:${name.toLowerCase()}`,
+    name,
+    matchesRule: ({ key, name: shown }) =>
+      matchesWords(normaliseName(key)) || matchesWords(normaliseName(shown)),
+    matchesWords,
+  };
+}
+
+/** The groups and sources that have a name of their own, with the other words for each. */
+export const broadTargets = lazy((): readonly { target: AvoidTarget; words: readonly string[] }[] => {
+  const groups = (Object.entries(GROUPS) as [Group, AvoidWords][]).map(([group, known]) => {
+    const target = groupTarget(known, ({ groups }) => groups.includes(group));
+    if (ORIGIN_GROUPS.includes(group)) {
+      const { matchesWords } = target;
+      target.matchesWords = (words, rule) => matchesWords(words, rule) || hasWords(words, group);
+    }
+    return { target, words: [known.name, ...known.words] };
+  });
+  const tags = (Object.entries(TAG_WORDS) as [Tag, AvoidWords][]).map(([tag, known]) => {
+    const target = groupTarget(known, ({ tags }) => tags.includes(tag));
+    if (BY_RULE_ONLY.includes(tag)) target.matchesWords = never;
+    return { target, words: [known.name, ...known.words] };
+  });
+  const sources = listSources().map((source) => ({ target: sourceTarget(source), words: source.typed }));
+  return [...groups, ...tags, ...sources];
+});
+
+const broadByKey = lazy(
+  () =>
+    new Map(broadTargets().flatMap(({ target, words }) => words.map((word) => [lookupKey(word), target]))),
+);
+
+export function ingredientTarget(named: IngredientRule): AvoidTarget {
+  const plant = parsePlantName(normaliseName(named.key));
+  const start = plant?.source.split(' ', 1).join('') ?? '';
+  // Labels name a plant's parts loosely, so lavender oil is also lavender flower oil.
+  const isSameProduct = ({ key }: IngredientRule) => {
+    const other = plant && key.startsWith(start) ? parsePlantName(normaliseName(key)) : null;
+    return other !== null && other.source === plant?.source && other.form === plant.form;
+  };
+  return {
+    kind: 'ingredient',
+    id: `ingredient:${named.key}`,
+    name: named.name,
+    matchesRule: (rule) => rule.key === named.key || rule.like === named.key || isSameProduct(rule),
+    matchesWords: never,
+  };
+}
+
+/** A plant that the table has products of, under any of its names. */
+function plantTarget(text: string, words: string): AvoidTarget | null {
+  const species = new Set(
+    plantProducts()
+      .get(words)
+      ?.map((product) => product.species),
+  );
+  return species.size > 0 ? sourceTarget(sourceFrom([text], [...species])) : null;
+}
+
+function wordsTarget(text: string, phrase: string): AvoidTarget {
+  const key = joinWords(phrase);
+  const matchesWords = (words: string) => {
+    if (phrase === '') return false;
+    if (text.endsWith(CUT_SHORT)) return ` ${words}`.includes(` ${phrase}`);
+    return hasWords(words, phrase) || joinWords(words) === key;
+  };
+  return {
+    kind: 'unknown',
+    id: `words:${key || text}`,
+    name: text,
+    matchesRule: (rule) => matchesWords(normaliseName(rule.key)),
+    matchesWords,
+  };
+}
+
+/** Several things typed as one entry, such as "parabens, sulfates", match any of them. */
+function severalTarget(whole: AvoidTarget, text: string): AvoidTarget {
+  const names = text.split(/[;/]|,(?!\d)| (?:and|or|&) |[()]/i).filter((name) => /\p{L}{3}/u.test(name));
+  const targets =
+    names.length > 1 ? names.map(resolveAvoidEntry).filter(({ kind }) => kind !== 'unknown') : [];
+  const all = [whole, ...(targets.length === names.length || /[,;]/.test(text) ? targets : [])];
+  return {
+    ...whole,
+    matchesRule: (rule) => all.some((target) => target.matchesRule(rule)),
+    matchesWords: (words, rule) => all.some((target) => target.matchesWords(words, rule)),
+  };
+}
+
+export function resolveAvoidEntry(entry: string): AvoidTarget {
+  const text = entry.trim();
+  const words = normaliseName(text);
+  if (text.endsWith(CUT_SHORT) || words === '') return wordsTarget(text, words);
+  const broad = broadByKey().get(joinWords(words));
+  if (broad) return broad;
+
+  const rule = listedRule(words) ?? listedRule(normaliseName(text.replace(/\(.*\)/, ' ')));
+  if (rule) return ingredientTarget(rule);
+  const singular = words.replace(/s$/, '');
+  return (
+    plantTarget(text, words) ?? plantTarget(text, singular) ?? severalTarget(wordsTarget(text, words), text)
+  );
+}

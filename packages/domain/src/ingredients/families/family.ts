@@ -1,0 +1,44 @@
+import { normaliseName } from '../normalise-name.ts';
+import type { IngredientRule } from '../rule.ts';
+import { originsOf } from '../table/origins.ts';
+import { chemicalFamily } from './chemicals.ts';
+import { fermentFamily } from './ferments.ts';
+import { knownPlantFamily, unknownPlantFamily } from './plants.ts';
+
+/** What a family says of its members. */
+export type FamilyTraits = Pick<IngredientRule, 'role'> & Partial<IngredientRule>;
+
+function ruleFrom(name: string, traits: FamilyTraits): IngredientRule {
+  const key = name.toLowerCase();
+  const origins = originsOf(normaliseName(name));
+  return {
+    key,
+    name,
+    aliases: [name],
+    role: traits.role,
+    tags: [...new Set([...(traits.tags ?? []), ...origins.tags])],
+    groups: [...new Set([...(traits.groups ?? []), ...origins.groups])],
+    weights: traits.weights ?? {},
+    reason: traits.reason,
+    evidence: traits.evidence,
+    like: traits.like,
+  };
+}
+
+/** A rule for a name that is made only of words that we know. `words` is the name, normalised. */
+export function familyRule(name: string, words: string): IngredientRule | null {
+  const traits = fermentFamily(words) ?? knownPlantFamily(words) ?? chemicalFamily(words);
+  return traits && ruleFrom(name, traits);
+}
+
+/** A rule for what only looks like a plant's name. A misprint looks like one too, so try repairs first. */
+export function unknownPlantRule(name: string, words: string): IngredientRule | null {
+  const traits = unknownPlantFamily(words);
+  return traits && ruleFrom(name, traits);
+}
+
+/** What an unrecognised name still gives away, as an unheard-of paraben does. */
+export function originRule(name: string): IngredientRule | null {
+  const rule = ruleFrom(name, { role: 'formula aid' });
+  return rule.groups.length > 0 || rule.tags.some((tag) => tag !== 'maybe_animal') ? rule : null;
+}

@@ -1,0 +1,100 @@
+import { ruleWithWords } from '../dictionary.ts';
+import type { IngredientRule } from '../rule.ts';
+import type { FamilyTraits } from './family.ts';
+import {
+  genusOf,
+  isPlantWord,
+  isSeedPart,
+  looksLatin,
+  parsePlantName,
+  plantGenera,
+  type PlantName,
+  type PlantProduct,
+  plantProducts,
+} from './plant-names.ts';
+
+const MOST_SOURCE_WORDS = 6;
+
+const isEssential = ({ rule }: PlantProduct) => rule.tags.includes('essential_oil');
+
+/** A word that can belong to a plant's name, and so hides no other ingredient glued to it. */
+const isPlantNameWord = (word: string) =>
+  /^[a-z]+$/.test(word) && !isPlantWord(word) && (plantProducts().has(word) || !ruleWithWords(word));
+
+/** The listed products of a plant named in Latin, in English, or in both: `lavandula angustifolia lavender`. */
+function productsOf(source: string): readonly PlantProduct[] {
+  const products = plantProducts();
+  const exact = products.get(source);
+  if (exact) return exact;
+  const words = source.split(' ');
+  if (words.length > MOST_SOURCE_WORDS) return [];
+  for (let cut = words.length - 1; cut > 0; cut--) {
+    const [head, tail] = [words.slice(0, cut).join(' '), words.slice(cut).join(' ')];
+    const [first, second] = [products.get(head), products.get(tail)];
+    if (first && looksLatin(head) && (second || words.slice(cut).every(isPlantNameWord))) return first;
+    if (second && looksLatin(tail) && first) return second;
+  }
+  return [];
+}
+
+/** The listed ingredient that a name spells out another way, as `Rosa Canina Rosehip Fruit Oil` does. */
+export function listedPlant(words: string): IngredientRule | null {
+  const name = parsePlantName(words);
+  if (!name) return null;
+  const ending = name.ending.replace('essential ', '');
+  for (const { species } of productsOf(name.source)) {
+    const rule = ruleWithWords(`${species} ${ending}`);
+    if (rule && (!name.essential || rule.tags.includes('essential_oil'))) return rule;
+  }
+  return null;
+}
+
+/** The listed product that an unlisted one is most like. In doubt an oil is taken for the essential one. */
+function closest(name: PlantName, products: readonly PlantProduct[]): PlantProduct | undefined {
+  const alike = products.filter(({ form }) => form === name.form);
+  if (name.essential) return alike.find(isEssential);
+  if (name.parts.length === 0) return alike.find(isEssential) ?? alike[0];
+  const samePart = alike.filter(({ parts }) => parts.some((part) => name.parts.includes(part)));
+  if (name.form !== 'oil') return samePart[0];
+  if (!name.parts.every(isSeedPart)) return alike.find(isEssential) ?? samePart[0];
+  return samePart.find(isEssential) ?? samePart[0] ?? alike.find(({ parts }) => parts.every(isSeedPart));
+}
+
+/** Any essential oil of the table, to lend its weights to one that says what it is. */
+const typicalEssentialOil = () => ruleWithWords('lavandula angustifolia oil');
+
+function traitsOf(name: PlantName, relative: PlantProduct | undefined): FamilyTraits | null {
+  if (relative && isEssential(relative)) return relative.rule;
+  if (name.essential) return typicalEssentialOil();
+  if (!/^(oil|butter|wax|cera)$/.test(name.form)) return { role: 'plant extract' };
+  // Whether an unlisted oil is a scent cannot be told from its name, so it stays unrecognised.
+  const pressed = name.form !== 'oil' || relative || (name.parts.length > 0 && name.parts.every(isSeedPart));
+  return pressed ? { role: 'emollient' } : null;
+}
+
+/** An unlisted product of a plant that the table knows, or of a plant in the same genus. */
+export function knownPlantFamily(words: string): FamilyTraits | null {
+  const name = parsePlantName(words);
+  if (!name) return null;
+  const own = productsOf(name.source);
+  const sibling = closest(name, own);
+  if (sibling) return { ...sibling.rule, like: sibling.rule.key };
+
+  const cousins = plantGenera().get(genusOf(own[0]?.species ?? name.source)) ?? [];
+  if (own.length === 0 && (cousins.length === 0 || !isSpecies(name.source))) return null;
+  const traits = traitsOf(name, closest(name, cousins));
+  const groups = own[0]?.rule.groups.filter((group) => own.every(({ rule }) => rule.groups.includes(group)));
+  return traits && { ...traits, groups: [...(traits.groups ?? []), ...(groups ?? [])] };
+}
+
+function isSpecies(source: string) {
+  const [, ...epithets] = source.split(' ');
+  return epithets.length <= 3 && epithets.every(isPlantNameWord);
+}
+
+/** A plant that the table has never heard of, known only by the shape of its name. */
+export function unknownPlantFamily(words: string): FamilyTraits | null {
+  const name = parsePlantName(words);
+  if (!name || !looksLatin(name.source) || !name.source.split(' ').every(isPlantNameWord)) return null;
+  return name.parts.length > 0 || name.form === 'extract' ? traitsOf(name, undefined) : null;
+}

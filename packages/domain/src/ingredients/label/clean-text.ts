@@ -1,0 +1,40 @@
+import { decodeHTMLStrict } from 'entities/decode';
+
+const LINE_TAG = /<\/?(?:br|p|li|ul|ol|div|td|tr|h\d)\b[^<>]{0,200}>/gi;
+const INLINE_TAG = /<\/?(?:b|i|u|a|em|strong|span|font|sup)\b[^<>]{0,200}>/gi;
+const PLAIN = /^[ -%'-;=-~]*$/;
+
+/** `1. Aqua 2. Glycerin`: the numbers count up, which those in names do not. */
+function withoutNumbering(text: string): string {
+  if (!/(?:^|\s)1[.)] /.test(text) || !/\s2[.)] /.test(text)) return text;
+  let next = 1;
+  return text.replace(/(?:^|\s)(\d{1,3})[.)] /g, (found, number) => {
+    if (Number(number) !== next) return found;
+    next++;
+    return ', ';
+  });
+}
+
+export const cleanText = (text: string): string => withoutNumbering(withPlainMarks(text));
+
+/** Leaves one way to write each space, line break, dash, comma and footnote mark. */
+function withPlainMarks(text: string): string {
+  if (PLAIN.test(text)) return text.replace(/ {2,}/g, ' ');
+  // Shops' pages are often escaped twice.
+  return decodeHTMLStrict(decodeHTMLStrict(text))
+    .replace(LINE_TAG, '\n')
+    .replace(INLINE_TAG, '')
+    .replace(/[¹²³⁰⁴-⁹†‡°º˚]/g, '*')
+    .replace(/[®™©]/g, ' ')
+    .replace(/\p{M}{4,}/gu, '')
+    .normalize('NFKC')
+    .replace(/\r\n?|[\t\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[^\S\n]+|[\0-\t\v-\x1f]/g, ' ')
+    .replace(/ {2,}/g, ' ')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[、،‚•·∙⋅●○◦▪■□◆♦⚫・]/g, ',')
+    .replace(/。/g, '.')
+    .replace(/【/g, '[')
+    .replace(/】/g, ']');
+}

@@ -1,0 +1,44 @@
+import { BRACKETS } from './split-parts.ts';
+
+/** An entry's text, taken apart. */
+export interface PrintedName {
+  /** Without brackets, amounts and footnote marks. */
+  name: string;
+  brackets: { before: string; inside: string; after: string }[];
+  percent: number | null;
+}
+
+export const AMOUNT = String.raw`(?<![\d.,])(\d{1,7}(?:[.,]\d{1,4}){0,2}|\.\d{1,4}) ?(%|(?:pp[mb]|mg|mcg|ml|gm?|iu)\b)(?: ?[wv] ?\/ ?[wv]\b)?`;
+
+const AMOUNTS = new RegExp(AMOUNT, 'gi');
+const BRACKET_PAIRS = new RegExp(BRACKETS, 'g');
+const BARE = /^[a-z\d](?:[a-z ,/-]|\d(?! ?[gimp]))*$/i;
+const MARKS = /[*_"“”«»()[\]{}<>≤≥~^#=]+/g;
+const EDGES = /^[ '’+&/\\.,-]+|(?<![ '’+&/\\.,-])[ '’+&/\\.,-]+$/g;
+
+const tidy = (text: string) =>
+  text.replace(AMOUNTS, ' ').replace(MARKS, ' ').replace(/\s+/g, ' ').replace(EDGES, '');
+
+function percentIn(text: string): number | null {
+  const [amount, another] = text.matchAll(AMOUNTS);
+  if (!amount || another) return null;
+  const [, digits = '', unit = ''] = amount;
+  let percent = NaN;
+  if (unit === '%') percent = Number(digits.replace(',', '.'));
+  if (unit.toLowerCase() === 'ppm')
+    percent = Number(digits.replace(/,(?=\d{3})/g, '').replace(',', '.')) / 1e4;
+  return percent <= 100 ? percent : null;
+}
+
+export function printedName(text: string): PrintedName {
+  if (BARE.test(text)) return { name: text.replace(EDGES, ''), brackets: [], percent: null };
+  const outside = (part: string) => tidy(part.replace(BRACKET_PAIRS, ' '));
+  const brackets = [...text.matchAll(BRACKET_PAIRS)].map(({ 0: pair, index }) => ({
+    before: outside(text.slice(0, index)),
+    inside: pair.slice(1, -1),
+    after: outside(text.slice(index + pair.length)),
+  }));
+  // The percentage in `Extract (Aqua, Alcohol 20%)` is not the extract's.
+  const own = text.replace(BRACKET_PAIRS, (pair) => (/[a-z]{4}/i.test(pair) ? ' ' : pair));
+  return { name: outside(text), brackets, percent: /%|ppm/i.test(own) ? percentIn(own) : null };
+}

@@ -1,0 +1,177 @@
+import { dictionary } from '../dictionary.ts';
+import { isHead, isModifier, isNumber } from '../families/chemical-words.ts';
+import { isPlantWord } from '../families/plant-names.ts';
+import { lookupKey } from '../normalise-name.ts';
+import { respace } from '../repair.ts';
+import type { IngredientRule } from '../rule.ts';
+import { type Candidate, listedCandidate, matchEntry, matchUnlisted } from './match-entry.ts';
+import { AMOUNT } from './printed-name.ts';
+import { BRACKETS } from './split-parts.ts';
+import { CONTAINS, LINKS, PROSE, QUALIFIERS } from './vocabulary.ts';
+
+/** What stands before a word. A slash joins synonyms, and a link ("and", "&") stands for a comma. */
+type Gap = 'space' | 'hyphen' | 'slash' | 'link';
+
+interface Word {
+  key: string;
+  start: number;
+  /** Past any brackets, amount and footnote mark that follow the word. */
+  end: number;
+  gap: Gap;
+}
+
+/** A run of words that is one name, or that holds no name. */
+interface Run {
+  words: Word[];
+  rule: IngredientRule | null;
+}
+
+/** One of the entries that a part turned out to hold. */
+export interface Piece extends Candidate {
+  gap: Gap;
+}
+
+const WORDS = new RegExp(`${BRACKETS}|${AMOUNT}|\\*|([\\p{L}\\p{N}][\\p{L}\\p{N}\\p{M}'’]*)`, 'giu');
+const MOST_WORDS_IN_NAME = 10;
+
+function gapOf(between: string): Gap {
+  if (/[/\\]/.test(between)) return 'slash';
+  if (/[&+,]|- | -/.test(between)) return 'link';
+  return between === '-' ? 'hyphen' : 'space';
+}
+
+function wordsIn(text: string): Word[] {
+  const words: Word[] = [];
+  for (const { 0: token, 3: letters, index } of text.matchAll(WORDS)) {
+    const last = words.at(-1);
+    const end = index + token.length;
+    if (letters) {
+      const gap = last ? gapOf(text.slice(last.end, index)) : 'space';
+      words.push({ key: lookupKey(letters), start: last ? index : 0, end, gap });
+    } else if (last) last.end = end;
+  }
+  return words;
+}
+
+/** The longest listed name that starts at a word. */
+function nameAt(words: readonly Word[], start: number): Run | null {
+  const rules = dictionary();
+  let found: Run | null = null;
+  let key = '';
+  for (let end = start; end < start + MOST_WORDS_IN_NAME; end++) {
+    const word = words[end];
+    if (!word) break;
+    key += isDigit(key.at(-1)) && isDigit(word.key[0]) ? ` ${word.key}` : word.key;
+    const rule = rules.get(key);
+    if (rule) found = { words: words.slice(start, end + 1), rule };
+  }
+  return found;
+}
+
+const isDigit = (character = '') => character >= '0' && character <= '9';
+
+/** Listed names from left to right, longest first, and the unknown runs between them. */
+function runsIn(words: readonly Word[]): Run[] {
+  const runs: Run[] = [];
+  let linked = false;
+  for (let at = 0, word = words[0]; word; word = words[at]) {
+    const name = nameAt(words, at);
+    at += name?.words.length ?? 1;
+    if (!name && LINKS.has(word.key)) {
+      linked = true;
+      continue;
+    }
+    if (linked) word.gap = 'link';
+    linked = false;
+    const last = runs.at(-1);
+    if (name) runs.push(name);
+    else if (last && !last.rule && isTight(word)) last.words.push(word);
+    else runs.push({ words: [word], rule: null });
+  }
+  return runs;
+}
+
+const isTight = (word: Word | undefined) => word?.gap === 'space' || word?.gap === 'hyphen';
+
+/** Whether a listed name is only the end or the start of a longer name, as `alcohol` is in `nonyl alcohol`. */
+function belongTogether(left: Run, right: Run): boolean {
+  const [last, first] = [left.words.at(-1), right.words[0]];
+  if (!last || !first || !isTight(first)) return false;
+  if (!left.rule && !right.rule) return true;
+  if (left.rule && right.rule) return false;
+  if ((left.rule ?? right.rule)?.tags.includes('undisclosed_fragrance')) return false;
+  if (left.rule) {
+    return first.gap === 'hyphen' || isNumber(first.key) || isPlantWord(first.key) || isEnding(first.key);
+  }
+  if (PROSE.has(last.key) || CONTAINS.has(last.key) || QUALIFIERS.has(last.key)) return false;
+  if (left.words.every(({ key }) => /^\d+$/.test(key))) return false;
+  if (right.words.length === 1 && /^(?:alcohol|urea|water|betaine)$/.test(first.key)) return true;
+  const beforeNumber = isNumber(last.key) ? left.words.at(-2)?.key : last.key;
+  return first.gap === 'hyphen' || isModifier(beforeNumber ?? '') || /(?:yl|[sz]ed)$/.test(last.key);
+}
+
+const isEnding = (word: string) => isHead(word) || /(?:polymer|ate|ide)s?$/.test(word);
+
+const textOf = (text: string, words: readonly Word[]) => text.slice(words[0]?.start, words.at(-1)?.end);
+
+/** Joins runs that make one name: by their grammar, or because together they are a misprint or a family. */
+function joinRuns(text: string, runs: readonly Run[]): Run[] {
+  const joined: Run[] = [];
+  for (const run of runs) {
+    const last = joined.at(-1);
+    const oneUnknown = last && !(last.rule && run.rule) && run.words[0]?.gap !== 'link';
+    const short = last && last.words.length + run.words.length <= MOST_WORDS_IN_NAME;
+    const together =
+      last &&
+      (belongTogether(last, run) ||
+        (oneUnknown && short && matchEntry(textOf(text, [...last.words, ...run.words])).match));
+    if (last && together) {
+      last.words.push(...run.words);
+      last.rule = null;
+    } else joined.push({ words: [...run.words], rule: run.rule });
+  }
+  return joined;
+}
+
+/** An unknown run may still be two unlisted or misprinted names, or one and some prose. */
+function piecesOf(text: string, words: readonly Word[]): Piece[] {
+  const pieceOf = (some: readonly Word[]) => ({
+    ...matchEntry(textOf(text, some)),
+    gap: some[0]?.gap ?? 'space',
+  });
+  const whole = pieceOf(words);
+  if (whole.match || words.length > MOST_WORDS_IN_NAME * 2) return [whole];
+  for (let cut = Math.min(words.length - 1, MOST_WORDS_IN_NAME); cut > 0; cut--) {
+    const [last, next] = [words[cut - 1], words[cut]];
+    if (!last || next?.gap !== 'space' || isEnding(next.key) || isPlantWord(next.key)) continue;
+    if (!(isEnding(last.key) || isPlantWord(last.key) || isNumber(last.key) || PROSE.has(next.key))) continue;
+    const head = pieceOf(words.slice(0, cut));
+    if (head.match) return [head, ...piecesOf(text, words.slice(cut))];
+  }
+  return [whole];
+}
+
+/** The entries in a part that is not one listed name: synonyms, names with no comma between, or one rare name. */
+export function unglue(candidate: Candidate): Piece[] {
+  const { text } = candidate;
+  const runs = runsIn(wordsIn(text));
+  const allListed = runs.length > 1 && runs.every(({ rule }) => rule);
+  if (allListed && !/polymer\W*$/i.test(text)) {
+    return runs.map(({ words }) => ({
+      ...listedCandidate(textOf(text, words)),
+      gap: words[0]?.gap ?? 'space',
+    }));
+  }
+  const whole = matchUnlisted(candidate);
+  if (whole.match || runs.length === 0) return [{ ...whole, gap: 'space' }];
+  const pieces = joinRuns(text, runs).flatMap(({ words }) => piecesOf(text, words));
+  return pieces.flatMap((piece) => {
+    const spaced = piece.match ? piece.text : respace(piece.text);
+    const found = spaced === piece.text ? [] : unglue(listedCandidate(spaced));
+    return found.some(({ match }) => match) ? found : piece;
+  });
+}
+
+/** Every listed name in some text, whatever stands around it. */
+export const namesInside = (text: string): IngredientRule[] =>
+  runsIn(wordsIn(text)).flatMap(({ rule }) => rule ?? []);

@@ -1,0 +1,69 @@
+import { ruleWithWords } from './dictionary.ts';
+import { familyRule, unknownPlantRule } from './families/family.ts';
+import { listedPlant } from './families/plants.ts';
+import { QUALIFIERS } from './label/vocabulary.ts';
+import { normaliseName } from './normalise-name.ts';
+import type { MatchKind } from './reading.ts';
+import { repairName, repairWords } from './repair.ts';
+import type { IngredientRule } from './rule.ts';
+
+export interface Match {
+  kind: MatchKind;
+  rule: IngredientRule;
+}
+
+/** No ingredient's name is longer, so nothing longer is worth a closer look. */
+export const LONGEST_NAME = 160;
+
+const matchOf = (kind: MatchKind, rule: IngredientRule | null): Match | null => rule && { kind, rule };
+
+function withoutQualifiers(words: string): string {
+  const all = words.split(' ');
+  const isOwn = (word: string) => !QUALIFIERS.has(word);
+  return all.slice(Math.max(0, all.findIndex(isOwn)), all.findLastIndex(isOwn) + 1).join(' ');
+}
+
+/** Colours have many spellings of one name: `FD&C Red No. 40`, `C.I. 77891`, or just `77891` after another. */
+const plainColour = (words: string) =>
+  words
+    .replace(/^(?:c ?[il1] ?(?:no )?)?(\d{5})\b/, 'ci $1')
+    .replace(/^(?:f ?)?d (?:and )?c (?=[a-z]+ (?:no? )?\d)| no?(?= \d)| (?:al|alumini?um) (?=lake$)/g, ' ')
+    .trim();
+
+/** The listed ingredient that normalised words name, allowing for other ways to write it. */
+export function listedRule(words: string): IngredientRule | null {
+  const exact = ruleWithWords(words);
+  if (exact || words.length > LONGEST_NAME) return exact;
+  const plain = withoutQualifiers(words);
+  return (
+    (plain === words ? null : ruleWithWords(plain)) ??
+    (/\d/.test(plain) ? ruleWithWords(plainColour(plain)) : null) ??
+    listedPlant(plain)
+  );
+}
+
+/** A family's rule for a printed name. */
+export function matchFamily(name: string, words: string): Match | null {
+  if (words.length > LONGEST_NAME) return null;
+  return matchOf('family', familyRule(name, withoutQualifiers(words)));
+}
+
+/** The last resort: a misprint, or a plant that we know only by the shape of its name. */
+export function matchLoosely(name: string, words: string): Match | null {
+  if (words.length > LONGEST_NAME) return null;
+  const plain = withoutQualifiers(words);
+  const repaired = repairName(plain);
+  if (repaired) return { kind: 'repaired', rule: repaired };
+  const respelt = repairWords(plain);
+  return (
+    (respelt ? matchOf('repaired', listedRule(respelt) ?? familyRule(respelt, respelt)) : null) ??
+    matchOf('family', unknownPlantRule(name, plain))
+  );
+}
+
+/** The surest match for one printed name. */
+export function matchName(name: string): Match | null {
+  const words = normaliseName(name);
+  if (words === '') return null;
+  return matchOf('name', listedRule(words)) ?? matchFamily(name, words) ?? matchLoosely(name, words);
+}
