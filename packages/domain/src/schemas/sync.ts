@@ -15,7 +15,6 @@ import { Uuid, text } from './text.ts';
 
 export const MAX_SYNC_BYTES = 1024 * 1024;
 export const MAX_COMMANDS_PER_SYNC = 100;
-export const MAX_RECORDS_PER_RECOVERY = 500;
 export const HISTORY_PAGE_SIZE = 2_000;
 
 const STATE_ROWS = {
@@ -83,7 +82,5 @@ export const SyncAnswer = type.or(
 );
 export type SyncAnswer = typeof SyncAnswer.infer;
 
-export const RecoveryRequest = type({
-  records: WireRecord.array().atMostLength(MAX_RECORDS_PER_RECOVERY),
-});
+export const RecoveryRequest = type({ records: WireRecord.array() });
 export type RecoveryRequest = typeof RecoveryRequest.infer;

@@ -3,7 +3,8 @@ import { LIMITS } from '@skinscan/domain/commands/limits';
 import { repair } from '@skinscan/domain/commands/repair';
 import { isInUse } from '@skinscan/domain/commands/rules/copies';
 import { bumpProfileVersion } from '@skinscan/domain/commands/rules/profile';
-import type { TableName } from '@skinscan/domain/commands/state';
+import type { TableName, UserState } from '@skinscan/domain/commands/state';
+import type { Product } from '@skinscan/domain/schemas/product';
 import { DEFAULT_LISTS, savedId } from '@skinscan/domain/schemas/records';
 import {
   KINDS,
@@ -48,8 +49,6 @@ function isSound(record: WireRecord): record is StampedChange {
 
 function isNewer({ kind, row, stamp }: StampedChange, held: Entry | undefined): boolean {
   if (!held) return true;
-  // The server may have dropped a copy that the phone's newer entries still need.
-  if (kind === 'copies' && row && held.born === null) return true;
   return stamp > (!row && DELETE_BEATS_EDIT.has(kind) ? (held.born ?? held.stamp) : held.stamp);
 }
 
@@ -68,34 +67,38 @@ async function newerRecords(trx: Database, userId: string, offered: StampedChang
   return offered.filter((record) => isNewer(record, held.get(record.kind)?.get(record.id)));
 }
 
-async function mergeState(
-  trx: Database,
-  userId: string,
-  records: StampedChange<StateKind>[],
+function hasRoom(draft: Draft, { kind, id, row }: StampedChange<StateKind>) {
+  return kind === 'profile' || !row || id in draft.state[kind] || draft.size(kind) < MOST_ROWS[kind];
+}
+
+/** A saved entry or a note made since the restore may rely on a copy that the phone had dropped. */
+const dropsNeededCopy = ({ state }: Draft, { kind, id, row }: StampedChange<StateKind>) =>
+  kind === 'copies' && !row && !state.ownProducts[id] && isInUse(state, id);
+
+function mergeState(
+  before: UserState,
+  newer: StampedChange<StateKind>[],
+  spares: Product[],
   now: string,
-): Promise<Write[]> {
-  if (records.length === 0) return [];
-  const before = await readState(trx, userId);
+): Write[] {
   const merged = new Draft(before);
-  const taken = records.filter((record) => {
-    const { kind, id, row } = record;
-    if (kind === 'copies' && !row && isInUse(merged.state, id)) return false;
-    if (kind !== 'profile' && row && !merged.state[kind][id] && merged.size(kind) >= MOST_ROWS[kind])
-      return false;
+  const taken = new Map<string, StampedChange<StateKind>>();
+  for (const record of newer) {
+    if (!hasRoom(merged, record) || dropsNeededCopy(merged, record)) continue;
     merged.write(record);
-    return true;
-  });
+    taken.set(`${record.kind}/${record.id}`, record);
+  }
 
   const mended = new Draft(merged.state);
-  repair(mended, now);
+  repair(mended, spares, now);
   if (before.profile && merged.state.profile !== before.profile) bumpProfileVersion(mended, now);
-  const profileStamp = taken.findLast(({ kind }) => kind === 'profile')?.stamp ?? 'keep';
-  return [
-    ...taken,
-    ...mended.changes.map((change): Write =>
-      change.kind === 'profile' ? { ...change, stamp: profileStamp } : change,
-    ),
-  ];
+  // Housekeeping is no edit, and must not outrank what the next phone brings.
+  const mends = mended.changes.map((change): Write =>
+    change.kind === 'profile' || change.kind === 'copies'
+      ? { ...change, stamp: taken.get(`${change.kind}/${change.id}`)?.stamp ?? 'keep' }
+      : change,
+  );
+  return [...taken.values(), ...mends];
 }
 
 /** Whether the file is here is for this server to say. A photo that it lacks is pending, so its phone sends it again. */
@@ -112,12 +115,13 @@ async function mergeHistory(trx: Database, userId: string, records: StampedChang
 /** Takes from a phone each record that is newer than the server's own. Call it under the user's lock. */
 export async function recover(trx: Database, userId: string, offered: readonly WireRecord[], now: Date) {
   if ((await readHead(trx, userId)).records >= LIMITS.records) return;
-  const newer = await newerRecords(trx, userId, offered.filter(isSound));
+  const sound = offered.filter(isSound);
+  const newer = await newerRecords(trx, userId, sound);
   const state = newer.filter(({ kind }) => isStateKind(kind)) as StampedChange<StateKind>[];
   const history = newer.filter(({ kind }) => !isStateKind(kind));
-  const writes = [
-    ...(await mergeState(trx, userId, state, now.toISOString())),
-    ...(await mergeHistory(trx, userId, history)),
-  ];
-  await commit(trx, userId, writes, now);
+  const spares = sound.flatMap(({ kind, row }) => (kind === 'copies' && row ? [row] : []));
+
+  const merged =
+    state.length > 0 ? mergeState(await readState(trx, userId), state, spares, now.toISOString()) : [];
+  await commit(trx, userId, [...merged, ...(await mergeHistory(trx, userId, history))], now);
 }
