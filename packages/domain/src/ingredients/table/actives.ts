@@ -14,18 +14,18 @@ export const ACTIVES = [
       tags: ['barrier', 'brightening'],
       effect: {
         weights: {
-          oily: 3,
-          combination: 3,
-          normal: 2,
+          oily: 2,
+          combination: 2,
+          normal: 1,
           dry: 1,
           sensitive: 1,
           acne: 2,
-          aging: 2,
-          hyperpigmentation: 4,
+          aging: 1,
+          hyperpigmentation: 3,
           redness: 1,
-          'large pores': 3,
+          'large pores': 2,
           dullness: 2,
-          oiliness: 3,
+          oiliness: 2,
         },
         reason: 'Strengthens the skin’s barrier, evens its tone and can reduce oil.',
         evidence: 'strong',
@@ -42,12 +42,11 @@ Niacinamide | Nicotinamide | Vitamin B3 | Vitamine B3 | Vitamina B3 | Niacinamid
         weights: {
           sensitive: -6,
           dry: -2,
-          oily: 1,
-          aging: 9,
-          acne: 3,
-          hyperpigmentation: 3,
-          'large pores': 3,
-          dullness: 2,
+          aging: 7,
+          acne: 2,
+          hyperpigmentation: 2,
+          'large pores': 1,
+          dullness: 1,
           sensitivity: -4,
           redness: -3,
           dryness: -2,
@@ -93,14 +92,7 @@ Retinoic Acid | Tretinoin | Isotretinoin
     {
       ...retinoid,
       effect: {
-        weights: {
-          sensitive: -2,
-          aging: 5,
-          acne: 1,
-          hyperpigmentation: 1,
-          'large pores': 1,
-          sensitivity: -2,
-        },
+        weights: { sensitive: -2, aging: 4, acne: 1, hyperpigmentation: 1, sensitivity: -2 },
         reason: 'A gentler relative of retinol, with fewer studies behind it.',
         evidence: 'weak',
       },
@@ -133,7 +125,7 @@ Retinyl Linoleate
     {
       ...vitaminC,
       effect: {
-        weights: { normal: 1, sensitive: -1, aging: 3, hyperpigmentation: 4, dullness: 4 },
+        weights: { sensitive: -1, aging: 2, hyperpigmentation: 3, dullness: 4 },
         reason: 'Vitamin C can fade dark marks and limit sun damage, though strong serums may sting.',
         evidence: 'some',
       },
@@ -146,7 +138,7 @@ Ascorbic Acid | L-Ascorbic Acid | Vitamine C | Vitamina C | Acide Ascorbique | A
     {
       ...vitaminC,
       effect: {
-        weights: { normal: 1, aging: 1, hyperpigmentation: 3, dullness: 2 },
+        weights: { aging: 1, hyperpigmentation: 2, dullness: 2 },
         reason: 'A stable form of vitamin C that may brighten and even the skin.',
         evidence: 'some',
       },
@@ -166,7 +158,7 @@ Trisodium Ascorbyl Palmitate Phosphate
     {
       ...vitaminC,
       effect: {
-        weights: { normal: 1, acne: 1, aging: 1, hyperpigmentation: 2, dullness: 2 },
+        weights: { acne: 1, aging: 1, hyperpigmentation: 2, dullness: 2 },
         reason: 'A stable form of vitamin C that may brighten the skin and help with spots.',
         evidence: 'some',
       },
@@ -194,7 +186,7 @@ Calcium Ascorbate
       role: 'active',
       tags: ['brightening'],
       effect: {
-        weights: { hyperpigmentation: 6, dullness: 2 },
+        weights: { hyperpigmentation: 5, dullness: 1 },
         reason: 'Slows the making of pigment, which fades dark marks over weeks.',
         evidence: 'some',
       },
@@ -346,7 +338,7 @@ Salix Alba Bark Extract | Salix Nigra Bark Extract | Salix Alba Bark Water | Wil
     {
       role: 'active',
       effect: {
-        weights: { aging: 4, acne: 1, hyperpigmentation: 2 },
+        weights: { aging: 3, hyperpigmentation: 1 },
         reason: 'Softened lines and marks in small studies, with less irritation than retinol.',
         evidence: 'some',
       },

@@ -195,7 +195,7 @@ Cocoyl Hydrolyzed Keratin @coconut
 Cocoyl Hydrolyzed Collagen @coconut
 Potassium Cocoyl Hydrolyzed Collagen @coconut
 Tallowtrimonium Chloride
-Quaternium-18
+Quaternium-26
 `,
   ),
   ...define(

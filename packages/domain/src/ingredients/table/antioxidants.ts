@@ -5,7 +5,20 @@ export const ANTIOXIDANTS = [
     {
       role: 'antioxidant',
       effect: {
-        weights: { normal: 1, aging: 1 },
+        weights: { normal: 1, combination: 1 },
+        reason: 'A stable form of vitamin E that conditions the skin.',
+        evidence: 'weak',
+      },
+    },
+    `
+Tocopheryl Acetate | Vitamin E Acetate | Tocopherol Acetate | DL-Alpha-Tocopheryl Acetate | Acétate de Tocophérol | Acétate de Tocophéryle | Acetato de Tocoferol
+`,
+  ),
+  ...define(
+    {
+      role: 'antioxidant',
+      effect: {
+        weights: { normal: 1, combination: 1 },
         reason: 'Vitamin E protects the oils in the formula and in the skin.',
         evidence: 'some',
       },
@@ -18,7 +31,7 @@ Tocopherol | Vitamin E | Vitamine E | Vitamina E | Tocopherols | Mixed Tocophero
     {
       role: 'antioxidant',
       effect: {
-        weights: { aging: 2, dullness: 1 },
+        weights: { aging: 1, dullness: 1 },
         reason: 'An antioxidant that may limit the damage done by sun and pollution.',
         evidence: 'some',
       },
@@ -56,7 +69,6 @@ Melatonin
   ...define(
     { role: 'antioxidant' },
     `
-Tocopheryl Acetate | Vitamin E Acetate | Tocopherol Acetate | DL-Alpha-Tocopheryl Acetate | Acétate de Tocophérol | Acétate de Tocophéryle | Acetato de Tocoferol
 Tocopheryl Linoleate
 Tocopheryl Glucoside
 Tocopheryl Nicotinate

@@ -10,6 +10,39 @@ export const CLEANSERS = [
   ...define(
     {
       role: 'cleanser',
+      effect: {
+        weights: { oily: 1, combination: 2, normal: 1 },
+        reason: 'A mild cleanser that lifts oil without stripping the drier parts of the face.',
+        evidence: 'some',
+      },
+    },
+    `
+Cocamidopropyl Betaine | Cocoamidopropyl Betaine | CAPB | Cocamidopropil Betaína @allergen @coconut
+Coco-Betaine @coconut
+Cocamidopropyl Hydroxysultaine @coconut
+Coco-Glucoside @allergen @coconut
+Decyl Glucoside @allergen
+Lauryl Glucoside @allergen
+Disodium Cocoamphodiacetate @coconut
+Sodium Cocoamphoacetate @coconut
+Sodium Lauroamphoacetate
+Disodium Cocoyl Glutamate @coconut
+Sodium Cocoyl Glutamate @coconut
+Sodium Cocoyl Glycinate @coconut
+Potassium Cocoyl Glycinate @coconut
+Sodium Cocoyl Isethionate @coconut
+Sodium Lauroyl Isethionate
+Sodium Lauroyl Methyl Isethionate
+Sodium Lauroyl Sarcosinate
+Sodium Methyl Cocoyl Taurate @coconut
+Disodium Laureth Sulfosuccinate
+Poloxamer 184
+PEG-6 Caprylic/Capric Glycerides
+`,
+  ),
+  ...define(
+    {
+      role: 'cleanser',
       groups: ['sulfates'],
       effect: {
         weights: {
@@ -41,8 +74,8 @@ Sodium C12-18 Alkyl Sulfate
       role: 'cleanser',
       groups: ['sulfates'],
       effect: {
-        weights: { dry: -3, sensitive: -2, dryness: -2, sensitivity: -1 },
-        reason: 'A foaming detergent that can leave dry or reactive skin tight.',
+        weights: { oily: 1, oiliness: 1, dry: -3, sensitive: -2, dryness: -2, sensitivity: -1 },
+        reason: 'Washes oil away well, but can leave dry or reactive skin tight.',
         evidence: 'some',
       },
     },
@@ -127,14 +160,11 @@ Sodium Laurelate
 Potassium Stearate @maybe-animal
 Potassium Palmitate
 Potassium Oleate
-Cocamidopropyl Betaine | Cocoamidopropyl Betaine | CAPB | Cocamidopropil Betaína @allergen @coconut
-Coco-Betaine @coconut
 Lauryl Betaine
 Cetyl Betaine
 Lauramidopropyl Betaine
 Babassuamidopropyl Betaine
 Undecylenamidopropyl Betaine
-Cocamidopropyl Hydroxysultaine @coconut
 Lauramidopropyl Hydroxysultaine
 Lauryl Hydroxysultaine
 Cocamidopropylamine Oxide @coconut
@@ -156,9 +186,6 @@ Isostearamide MIPA
 PEG-4 Rapeseedamide
 PPG-2 Hydroxyethyl Cocamide @coconut
 PPG-2 Hydroxyethyl Coco/Isostearamide @coconut
-Coco-Glucoside @allergen @coconut
-Decyl Glucoside @allergen
-Lauryl Glucoside @allergen
 Caprylyl/Capryl Glucoside
 Heptyl Glucoside
 Disodium Coco-Glucoside Citrate @coconut
@@ -169,20 +196,13 @@ Cocoyl Methyl Glucamide @coconut
 Capryloyl/Caproyl Methyl Glucamide
 Lauroyl/Myristoyl Methyl Glucamide
 Sunfloweroyl Methylglucamide
-Disodium Cocoamphodiacetate @coconut
 Disodium Cocoamphodipropionate @coconut
 Disodium Lauroamphodiacetate
-Sodium Cocoamphoacetate @coconut
 Sodium Cocoamphopropionate @coconut
-Sodium Lauroamphoacetate
-Disodium Cocoyl Glutamate @coconut
-Sodium Cocoyl Glutamate @coconut
 Sodium Lauroyl Glutamate
 Sodium Myristoyl Glutamate
 TEA-Cocoyl Glutamate @coconut
 Potassium Cocoyl Glutamate @coconut
-Sodium Cocoyl Glycinate @coconut
-Potassium Cocoyl Glycinate @coconut
 Sodium Lauroyl Glycinate
 Sodium Cocoyl Alaninate @coconut
 Sodium Cocoyl Amino Acids @coconut
@@ -190,22 +210,16 @@ Sodium Cocoyl Apple Amino Acids @coconut
 Sodium Lauroyl Oat Amino Acids
 Sodium Cocoyl Hydrolyzed Wheat Protein @coconut @wheat
 Sodium Cocoyl Hydrolyzed Soy Protein @coconut @soy
-Sodium Cocoyl Isethionate @coconut
 Ammonium Cocoyl Isethionate @coconut
-Sodium Lauroyl Isethionate
-Sodium Lauroyl Methyl Isethionate
 Sodium Cocoyl Methyl Isethionate @coconut
 Sodium Isethionate
-Sodium Lauroyl Sarcosinate
 Sodium Cocoyl Sarcosinate @coconut
 Sodium Myristoyl Sarcosinate
-Sodium Methyl Cocoyl Taurate @coconut
 Sodium Methyl Lauroyl Taurate
 Sodium Methyl Oleoyl Taurate
 Sodium Lauryl Sulfoacetate
 Sodium Methyl 2-Sulfolaurate
 Disodium 2-Sulfolaurate
-Disodium Laureth Sulfosuccinate
 Disodium Lauryl Sulfosuccinate
 Disodium Ricinoleamido MEA-Sulfosuccinate | Ricinoleamido MEA-Sulfosuccinate
 Disodium PEG-5 Laurylcitrate Sulfosuccinate | PEG-5 Laurylcitrate Sulfosuccinate
@@ -220,11 +234,9 @@ Sodium PEG-7 Olive Oil Carboxylate
 Sodium Dilauramidoglutamide Lysine
 Sodium Surfactin
 Poloxamer 124
-Poloxamer 184
 Poloxamer 188
 Poloxamer 338
 Poloxamer 407
-PEG-6 Caprylic/Capric Glycerides
 PEG-7 Glyceryl Cocoate @coconut
 PEG-30 Glyceryl Cocoate @coconut
 PEG-40 Glyceryl Cocoate @coconut

@@ -3,6 +3,25 @@ import { define } from './define.ts';
 export const EMOLLIENTS = [
   ...define(
     {
+      role: 'emollient',
+      effect: {
+        weights: { oily: 1, combination: 1 },
+        reason: 'Softens the skin with a light, dry feel rather than a greasy one.',
+        evidence: 'weak',
+      },
+    },
+    `
+C12-15 Alkyl Benzoate
+Dicaprylyl Carbonate
+Dicaprylyl Ether
+Diisopropyl Sebacate
+Dibutyl Adipate
+Isohexadecane
+Isononyl Isononanoate
+`,
+  ),
+  ...define(
+    {
       role: 'occlusive',
       tags: ['barrier'],
       note: 'Highly refined for cosmetics, and it does not block pores.',
@@ -126,7 +145,6 @@ Caprylic/Capric Glycerides
 C10-18 Triglycerides
 C18-36 Acid Triglyceride
 C18-36 Acid Glycol Ester
-C12-15 Alkyl Benzoate
 C12-15 Alkyl Ethylhexanoate
 C12-15 Alkyl Lactate
 C12-13 Alkyl Lactate
@@ -155,7 +173,6 @@ Tetradecane
 Dodecene
 Octadecene
 Isododecane
-Isohexadecane
 Isoeicosane
 Hydrogenated Farnesene
 Hydrogenated Polyisobutene
@@ -193,10 +210,7 @@ Cetyl Palmitate
 Cetyl Ricinoleate
 Cetyl Stearate
 Decyl Cocoate @coconut
-Dibutyl Adipate
 Dibutyl Sebacate
-Dicaprylyl Carbonate
-Dicaprylyl Ether
 Dicaprylyl Maleate
 Diethylhexyl Adipate
 Diethylhexyl Carbonate
@@ -209,7 +223,6 @@ Diethoxyethyl Succinate
 Diheptyl Succinate
 Diisopropyl Adipate
 Diisopropyl Dimer Dilinoleate
-Diisopropyl Sebacate
 Diisostearyl Malate
 Dimer Dilinoleyl Dimer Dilinoleate
 Dioctyldodecyl Dodecanedioate
@@ -242,7 +255,6 @@ Isoamyl Laurate
 Isocetyl Stearoyl Stearate
 Isodecyl Isononanoate
 Isodecyl Neopentanoate
-Isononyl Isononanoate
 Isopropyl Lauroyl Sarcosinate
 Isosorbide Dicaprylate
 Isostearyl Hydroxystearate

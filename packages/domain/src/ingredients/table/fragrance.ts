@@ -30,7 +30,7 @@ export const FRAGRANCE = [
       role: 'fragrance',
       tags: ['fragrance', 'undisclosed_fragrance', 'known_allergen'],
       effect: {
-        weights: { sensitive: -7, dry: -2, normal: -1, combination: -1, sensitivity: -4, redness: -3 },
+        weights: { sensitive: -8, dry: -2, sensitivity: -4, redness: -4 },
         reason: 'Perfume is a leading cause of skin reactions to cosmetics.',
         evidence: 'strong',
       },

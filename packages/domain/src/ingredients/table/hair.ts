@@ -62,7 +62,7 @@ Brassicyl Valinate Esylate
 Dipalmitoylethyl Dimonium Chloride
 Wheatgermamidopropyl Ethyldimonium Ethosulfate | Wheatgermamidopropyl Ethosulfate @wheat
 Cocodimonium Hydroxypropyl Hydrolyzed Rice Protein | Cocodimonium Hydrolyzed Rice Protein @coconut
-Quaternium-26 @maybe-animal
+Quaternium-18 @maybe-animal
 Quaternium-87
 Quaternium-91
 Quaternium-95

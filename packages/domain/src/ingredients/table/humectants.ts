@@ -6,7 +6,7 @@ export const HUMECTANTS = [
       role: 'humectant',
       tags: ['hydrating'],
       effect: {
-        weights: { dry: 2, normal: 1, combination: 1, oily: 1, sensitive: 1, dryness: 1 },
+        weights: { dry: 3, normal: 3, combination: 3, oily: 3, sensitive: 2, dryness: 1 },
         reason: 'Draws water into the outer skin without adding oil.',
         evidence: 'strong',
       },
@@ -20,8 +20,8 @@ Glycerin | Glycerine | Glycerol | Vegetable Glycerin | Vegetable Glycerine | Gly
       role: 'humectant',
       tags: ['hydrating'],
       effect: {
-        weights: { dry: 1, normal: 1, combination: 1, oily: 1, dryness: 1, aging: 1 },
-        reason: 'Holds water at the surface, which plumps fine lines for a while.',
+        weights: { dry: 1, normal: 1, combination: 1, oily: 1, dryness: 1 },
+        reason: 'Holds water at the surface of the skin without adding oil.',
         evidence: 'some',
       },
     },

@@ -6,12 +6,12 @@ export interface Origins {
 }
 
 const GROUP_PATTERNS: readonly (readonly [Group, RegExp])[] = [
-  ['coconut', /(?<!poria )\bcocos\b|coconut|coco(?!a\b|a?s\b|on|cc)|cocam|coceth|cocimi|\bcopra/],
-  ['soy', /\bsoy|soja|glycine max|\bnatto|soyate|soyamide/],
-  ['wheat', /(?<!buck)wheat|triticum|gluten/],
+  ['coconut', /(?<!poria )\bcocos\b|coconut|coco(?!a\b|abutter|a?s\b|on|cc)|cocam|coceth|cocimi|\bcopra/],
+  ['soy', /soy|\bsoja|glycine max|\bnatto/],
+  ['wheat', /(?<!buck)wheat|triticum|(?<!corn |mays )gluten/],
   [
     'tree nuts',
-    /almond|amygdalus|argan(?:ia|ate|\b)|\bshea|butyrospermum|vitellaria|macadami|corylus|hazelnut|juglans|walnut|anacardium|cashew|bertholletia|brazil nut|pistacia vera|pistachio|carya illinoi|pecan|castanea|aleurites molucc|kukui|sclerocarya|marula|gevuina|canarium (?:indicum|ovatum)|schinziophyton|mongongo|caryodendron|\bpinus \w+ (?:seed|kernel)/,
+    /almond|amygdalus|argan(?:ia|ate|\b)|\bshea|butyrospermum|vitellaria|macad[ae]mi|corylus|hazelnut|juglans|walnut|anacardium|cashew|bertholletia|brazil nut|pistacia vera|pistachio|\bcarya|hickory|(?<!horse )chestnut|pecan|castanea|aleurites molucc|kukui|sclerocarya|marula|gevuina|canarium (?:indicum|ovatum)|schinziophyton|mongongo|caryodendron|\bpinus \w+ (?:seed|kernel)/,
   ],
   ['lanolin', /(?<!si)lanol|laneth|lanae|lanosterol|\bwool (?:wax|fat|alcohol)/],
   ['parabens', /paraben|hydroxybenzoate/],
@@ -27,7 +27,7 @@ const GROUP_PATTERNS: readonly (readonly [Group, RegExp])[] = [
 const OTHER_GLUTEN_GRAINS = /hordeum|barley|secale|\brye\b|\bmalt\b|\bbeer\b/;
 
 const ANIMAL =
-  /beeswax|cera (?:alba|flava)|honey(?!suckle|dew|bush)|\bmel\b|propolis|royal jelly|\bbee\b|(?<!si)lanol|laneth|lanae|(?<!indigo )carmine|cochineal|\b(?:goat|donkey|camel|mare|sheep|hydrolyzed|skim|nonfat) milk|^milk(?! thistle)|\blac\b|whey|casein|yogh?urt|colostrum|(?<!corn |mays |corn\) )\bsilk\b|sericin|fibroin|collagen|elastin|keratin|gelatin|snail|tallow|\blard\b|shellac|\bpearl\b|caviar|\begg\b|placenta(?:l)? (?:protein|enzymes)|\b(?:emu|mink|fish|salmon) oil/;
+  /beeswax|cera (?:alba|flava)|honey(?!suckle|dew|bush)|\bmel\b|propolis|royal jelly|\bbee\b|(?<!si)lanol|laneth|lanae|(?<!indigo )carmine|cochineal|\b(?:goat|donkey|camel|mare|sheep|hydrolyzed|skim|nonfat) milk|^milk(?! thistle)|\blac\b|whey|casein|yogh?urt|colostrum|(?<!corn |mays |corn\) )\bsilk\b|sericin|fibroin|collagen|elastin|keratin|gelatin|snail|\bwool\b|tallow|\blard\b|shellac|\bpearl\b|caviar|\begg\b|placenta(?:l)? (?:protein|enzymes)|\b(?:emu|mink|fish|salmon) oil/;
 const NOT_ANIMAL = /synthetic|vegan|vegetable|\bplant\b|phyto|\b[sr]h-/;
 
 /**

@@ -8,8 +8,8 @@ export const SILICONES = [
       role: 'occlusive',
       groups,
       effect: {
-        weights: { dry: 1, sensitive: 1 },
-        reason: 'A light, bland film that slows water loss without blocking pores.',
+        weights: { dry: 1, sensitive: 1, normal: 1, combination: 1, oily: 1, 'large pores': 1 },
+        reason: 'A light, bland film that slows water loss and blurs pores without blocking them.',
         evidence: 'strong',
       },
     },

@@ -12,7 +12,16 @@ export const SOOTHERS = [
       role: 'humectant',
       tags: ['hydrating', 'soothing', 'barrier'],
       effect: {
-        weights: { dry: 1, sensitive: 2, normal: 1, combination: 1, dryness: 1, sensitivity: 1, redness: 1 },
+        weights: {
+          dry: 1,
+          sensitive: 2,
+          normal: 1,
+          combination: 1,
+          oily: 1,
+          dryness: 1,
+          sensitivity: 1,
+          redness: 1,
+        },
         reason: 'Moisturises, and helps irritated skin to recover.',
         evidence: 'some',
       },
@@ -40,8 +49,8 @@ Colloidal Oatmeal | Avena Sativa Kernel Flour | Avena Sativa Kernel Meal | Oat K
       role: 'active',
       tags: ['soothing'],
       effect: {
-        weights: { sensitive: 2, sensitivity: 1, redness: 1 },
-        reason: 'Calms irritated skin.',
+        weights: { sensitive: 2, sensitivity: 1, redness: 1, acne: 1 },
+        reason: 'Calms irritated skin, including the redness around spots.',
         evidence: 'some',
       },
     },
@@ -87,7 +96,7 @@ Glycyrrhiza Glabra Root Extract | Glycyrrhiza Glabra Rhizome/Root Extract | Glyc
       role: 'plant extract',
       tags: ['soothing'],
       effect: {
-        weights: { oily: 1, combination: 1, normal: 1, redness: 1, oiliness: 1, acne: 1 },
+        weights: { oily: 1, combination: 1, redness: 1, oiliness: 1 },
         reason: 'Green tea is an antioxidant that may lessen oil and redness.',
         evidence: 'some',
       },
