@@ -28,7 +28,7 @@ export async function createApp(context: Context) {
   jobs.push(catalogue.job);
   catalogueRoutes(api, catalogue);
   const records = mountRecords(api, context, catalogue);
-  productRoutes(api, createProductsService(catalogue, records));
+  productRoutes(api, createProductsService(context, catalogue, records));
 
   healthRoutes(api, context, () => catalogue.current().info);
 

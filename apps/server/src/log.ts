@@ -29,6 +29,6 @@ export function createLog(settings: Settings, stream?: DestinationStream): Log {
         },
       },
     },
-    stream ?? destination({ fd: 2, sync: false, maxLength: 16 << 20 }),
+    stream ?? destination({ fd: 2, sync: false, minLength: 8192, periodicFlush: 250, maxLength: 16 << 20 }),
   );
 }

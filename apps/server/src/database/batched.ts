@@ -1,4 +1,13 @@
+import { sql } from 'kysely';
+import { isPostgres, type Database } from './database.ts';
+
 const MAX_BATCH = 128;
+
+/** A table of tuples, read as `value ->> 0` and so on. It is one parameter, so any length prepares once. */
+export const rowsOf = (db: Database, tuples: string[][]) =>
+  isPostgres(db)
+    ? sql`jsonb_array_elements(${JSON.stringify(tuples)}::jsonb)`
+    : sql`jsonb_each(jsonb(${JSON.stringify(tuples)}))`;
 
 /**
  * Turns the reads that one turn of the event loop asks for into one query, which under load costs

@@ -9,6 +9,7 @@ import {
   type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 const MAX_PREPARED = 500;
 
@@ -21,20 +22,16 @@ function open(path: string): SqliteDatabase {
   // A deleted account must not linger in the file's free pages.
   db.pragma('secure_delete = ON');
 
-  const prepared = new Map<string, Sqlite.Statement>();
+  const prepared = new LRUCache<string, Sqlite.Statement>({
+    max: MAX_PREPARED,
+    memoMethod: (sql) => db.prepare(sql),
+  });
   return {
     close: () => db.close(),
     get inTransaction() {
       return db.inTransaction;
     },
-    prepare(sql) {
-      let statement = prepared.get(sql);
-      if (!statement) {
-        if (prepared.size >= MAX_PREPARED) prepared.clear();
-        prepared.set(sql, (statement = db.prepare(sql)));
-      }
-      return statement;
-    },
+    prepare: (sql) => prepared.memo(sql),
   };
 }
 

@@ -12,7 +12,7 @@ import {
   jsonResponse,
   withApiHeaders,
 } from './responses.ts';
-import { METHODS, type Api, type Caller, type Route, type RouteSpec } from './route.ts';
+import { JsonText, METHODS, type Api, type Caller, type Route, type RouteSpec } from './route.ts';
 
 export interface Guards {
   /** Throws a 401 unless the token belongs to a live session. */
@@ -26,7 +26,7 @@ type Handler = (input: Record<string, unknown>) => unknown;
 function respond(c: HonoContext, spec: RouteSpec, result: unknown, requestId: string) {
   if (result instanceof Response) return withApiHeaders(result, requestId);
   if (!spec.response) return jsonResponse(204, null, requestId);
-  const json = JSON.stringify(result);
+  const json = result instanceof JsonText ? result.text : JSON.stringify(result);
   const compress = json.length >= COMPRESS_FROM_BYTES && acceptsGzip(c.req);
   return (compress ? gzippedResponse : jsonResponse)(spec.status ?? 200, json, requestId);
 }

@@ -24,6 +24,16 @@ export interface RouteSpec {
   status?: 201;
 }
 
+/** A reply that is serialised once, to be sent many times. */
+export class JsonText<Value> {
+  readonly text: string;
+  declare readonly value?: Value;
+
+  constructor(value: Value) {
+    this.text = JSON.stringify(value);
+  }
+}
+
 type Parsed<Schema> = Schema extends { infer: infer Value } ? Value : undefined;
 
 export interface RouteInput<Spec extends RouteSpec> {
@@ -37,7 +47,8 @@ export interface RouteInput<Spec extends RouteSpec> {
 }
 
 type Output<Spec extends RouteSpec> =
-  Response | (Spec['response'] extends Type ? Parsed<Spec['response']> : void);
+  | Response
+  | (Spec['response'] extends Type ? Parsed<Spec['response']> | JsonText<Parsed<Spec['response']>> : void);
 
 export type AddRoute = <const Spec extends RouteSpec>(
   path: string,

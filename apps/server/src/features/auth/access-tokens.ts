@@ -1,4 +1,5 @@
 import { SignJWT, jwtVerify } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Caller } from '../../http/route.ts';
 
 const LIFETIME_SECONDS = 15 * 60;
@@ -6,7 +7,7 @@ const MAX_REMEMBERED = 20_000;
 
 export function createAccessTokens(key: Uint8Array, now: () => Date) {
   // Checking a signature costs more than the rest of a look-up, so each token is checked once.
-  const verified = new Map<string, { caller: Caller; expiresAt: number }>();
+  const verified = new LRUCache<string, { caller: Caller; expiresAt: number }>({ max: MAX_REMEMBERED });
 
   return {
     sign({ userId, sessionId }: Caller) {
@@ -32,7 +33,7 @@ export function createAccessTokens(key: Uint8Array, now: () => Date) {
       if (!result) return undefined;
 
       const caller = { userId: result.payload.sub, sessionId: result.payload.sid };
-      if (verified.size >= MAX_REMEMBERED) verified.clear();
+
       verified.set(token, { caller, expiresAt: result.payload.exp * 1000 });
       return caller;
     },

@@ -1,7 +1,5 @@
-import { NOT_A_BARCODE, parseBarcode } from '@skinscan/domain/barcodes/parse-barcode';
 import { MIN_QUERY_LENGTH } from '@skinscan/domain/schemas/product';
 import { type } from 'arktype';
-import { ApiError, notFound } from '../../http/api-error.ts';
 import type { Api } from '../../http/route.ts';
 import { ApiProduct, ApiSearchPage, toApiProduct } from './api-product.ts';
 import type { ProductsService } from './service.ts';
@@ -19,13 +17,7 @@ export function productRoutes(api: Api, products: ProductsService) {
   api.get(
     '/products/barcode/:code',
     { summary: 'The product with this barcode', params: type({ code: 'string' }), response: ApiProduct },
-    async ({ caller, params }) => {
-      const barcode = parseBarcode(params.code);
-      if (!barcode) throw new ApiError(400, 'invalid_request', NOT_A_BARCODE);
-      const product = await products.find(caller, barcode.keys);
-      if (!product) throw notFound('Product');
-      return toApiProduct(caller, product);
-    },
+    ({ caller, params }) => products.lookUp(caller, params.code),
   );
 
   api.get(

@@ -1,20 +1,20 @@
 import { matchProduct } from '@skinscan/domain/products/match-product';
 import { mergeResults } from '@skinscan/domain/products/merge-results';
-import { SEARCH_PAGE_SIZE, type Product, type SearchPage } from '@skinscan/domain/schemas/product';
+import { SEARCH_PAGE_SIZE, type SearchPage } from '@skinscan/domain/schemas/product';
+import type { Context } from '../../context.ts';
 import type { Caller } from '../../http/route.ts';
 import type { CatalogueService } from '../catalogue/service.ts';
 import type { RecordsService } from '../records/service.ts';
+import { createBarcodeLookup } from './barcode-lookup.ts';
 
 /** The catalogue as one user sees it: with their own products added, and in place of any with the same id. */
-export function createProductsService(catalogue: CatalogueService, records: RecordsService) {
+export function createProductsService(
+  context: Context,
+  catalogue: CatalogueService,
+  records: RecordsService,
+) {
   return {
-    async find(caller: Caller, keys: readonly string[]): Promise<Product | null> {
-      const listed = await catalogue.current().find(keys);
-      // An eight-digit code can find a record whose id is the code's other reading.
-      const ids = listed && !keys.includes(listed.id) ? [...keys, listed.id] : keys;
-      const own = await records.rows(caller, 'ownProducts', ids);
-      return own.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))[0] ?? listed;
-    },
+    lookUp: createBarcodeLookup(context, catalogue),
 
     async search(caller: Caller, query: string, page: number): Promise<SearchPage> {
       const own = await records.rows(caller, 'ownProducts');
