@@ -1,4 +1,5 @@
-export type Symbology = 'ean13' | 'ean8' | 'upc_a' | 'upc_e';
+export const SYMBOLOGIES = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;
+export type Symbology = (typeof SYMBOLOGIES)[number];
 
 /** The one key of a product, whichever symbology carried it. */
 export const toGtin14 = (digits: string) => digits.padStart(14, '0');

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { expandUpcE } from './gtin.ts';
-import { parseBarcode } from './parse-barcode.ts';
+import { parseBarcode, unambiguousDigits } from './parse-barcode.ts';
 
 test('UPC-A and its 13-digit form are one product', () => {
   expect(parseBarcode('042563008123').keys).toEqual(['00042563008123']);
@@ -54,4 +54,15 @@ test('any text gives null or 14-digit keys that read back as themselves', () => 
     }),
     { seed: 1, numRuns: 3000 },
   );
+});
+
+test.each([
+  ['00985234', 'upc_e'],
+  ['00985234', 'ean8'],
+  ['00985234', undefined],
+  ['96385074', 'ean8'],
+  ['3337875597210', 'ean13'],
+])('a link to %s as %s finds the same product', (digits, symbology) => {
+  const barcode = parseBarcode(digits, symbology);
+  expect(parseBarcode(unambiguousDigits(barcode)).keys).toEqual(barcode.keys);
 });

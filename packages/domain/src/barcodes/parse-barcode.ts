@@ -42,3 +42,8 @@ function readings(digits: string, symbology: Symbology | undefined): string[] {
   // Over half of UPC-E codes pass the EAN-8 check too, but EAN-8 codes starting with 0 are only for use in a store.
   return hasValidCheckDigit(upcA) || !hasValidCheckDigit(digits) ? [upcA, digits] : [digits, upcA];
 }
+
+/** Digits that give this barcode's keys with no symbology to go by, for a link or a queue. */
+export function unambiguousDigits({ digits, keys }: Barcode): string {
+  return parseBarcode(digits)?.keys.length === keys.length ? digits : keys[0].slice(2);
+}

@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { formulaChange } from './formula-change.ts';
+
+test('names what came and went', () => {
+  expect(formulaChange('Aqua, Glycerin, Urea', 'Aqua, Glycerin, Linalool')).toEqual({
+    added: ['Linalool'],
+    removed: ['Urea'],
+  });
+});
+
+test('an allergen that appears inside brackets is a change', () => {
+  expect(formulaChange('Aqua, Parfum', 'Aqua, Parfum (Limonene)').added).toEqual(['Limonene']);
+});
+
+test('a list that was only retyped has not changed', () => {
+  expect(formulaChange('Aqua, Glycerin', 'WATER • GLYCERIN.')).toBeNull();
+});
