@@ -1,0 +1,57 @@
+import type { ExpoConfig } from 'expo/config';
+
+const CHALK = '#F6F5F0';
+const INK = '#131312';
+const SIGNAL = '#FFD84D';
+
+// Plain HTTP is allowed only in a build that was pointed at a plain HTTP server, such as a laptop.
+const usesCleartextTraffic = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http://') ?? false;
+
+const cameraPermission =
+  'Skinscan uses the camera to read barcodes and ingredient lists, and to take your progress photos.';
+
+const config: ExpoConfig = {
+  name: 'Skinscan',
+  slug: 'skinscan',
+  version: '0.1.0',
+  scheme: 'skinscan',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.skinscan',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: 'app.skinscan',
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SIGNAL },
+    // Face photos and skin data stay out of cloud backups; the server holds the copy.
+    allowBackup: false,
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    // One bundle on the web too, so that no screen waits for the network.
+    ['expo-router', { asyncRoutes: false }],
+    'expo-asset',
+    'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        photosPermission:
+          'Skinscan opens only the pictures that you choose: a progress photo or an ingredient list.',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon.png', imageWidth: 96, backgroundColor: CHALK, dark: { backgroundColor: INK } },
+    ],
+    ['expo-build-properties', { android: { usesCleartextTraffic } }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { AddProductScreen as default } from '@/features/add-product/add-product-screen';

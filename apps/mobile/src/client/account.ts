@@ -1,0 +1,58 @@
+import type { User } from '@skinscan/domain/schemas/auth';
+import type { Api } from './api.ts';
+import type { PhoneCatalogue } from './catalogue/phone-catalogue.ts';
+import { openUserDatabase, userDatabaseName } from './database.ts';
+import type { Notify } from './notices.ts';
+import type { Ports } from './ports.ts';
+import { createProductCache } from './products/product-cache.ts';
+import { createProducts } from './products/products.ts';
+import { startScanQueue } from './products/scan-queue.ts';
+import { openScans } from './products/scans.ts';
+import { createSearch } from './products/search.ts';
+import { openRecords } from './sync/open-records.ts';
+
+interface Options {
+  ports: Ports;
+  user: User;
+  api: Api;
+  catalogue: PhoneCatalogue;
+  notify: Notify;
+}
+
+/** Everything that a signed-in user has on this phone. */
+export async function openAccount({ ports, user, api, catalogue, notify }: Options) {
+  const { network } = ports;
+  const sql = await openUserDatabase(ports.databases, user.id);
+  const [records, scans] = await Promise.all([
+    openRecords({ sql, api, ports, notify }),
+    openScans(sql, ports.now),
+  ]);
+  const sources = { api, network, records, catalogue, cache: createProductCache(sql) };
+  const products = createProducts(sources);
+  const scanQueue = startScanQueue({ scans, products, network, notify });
+
+  return {
+    user,
+    api,
+    records,
+    products,
+    search: createSearch(sources),
+    scans,
+    scanQueue,
+
+    /** How many things exist only on this phone, and would be lost by a sign-out. */
+    unsentWork: async () => records.store.getState().unsent,
+
+    async close() {
+      scanQueue.stop();
+      await records.close();
+      await sql.close();
+    },
+  };
+}
+export type Account = Awaited<ReturnType<typeof openAccount>>;
+
+/** Removes all of a closed account from the phone. It can run twice. */
+export async function wipeAccount(ports: Ports, userId: string) {
+  await ports.databases.remove(userDatabaseName(userId));
+}

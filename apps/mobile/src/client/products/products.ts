@@ -1,0 +1,93 @@
+import type { Barcode } from '@skinscan/domain/barcodes/parse-barcode';
+import type { UserState } from '@skinscan/domain/commands/state';
+import { Product } from '@skinscan/domain/schemas/product';
+import { ApiError, hasStatus, type Api } from '../api.ts';
+import type { PhoneCatalogue } from '../catalogue/phone-catalogue.ts';
+import type { Network } from '../ports.ts';
+import type { Records } from '../records.ts';
+import type { ProductCache } from './product-cache.ts';
+
+export interface ProductSources {
+  api: Api;
+  network: Network;
+  records: Records;
+  catalogue: PhoneCatalogue;
+  cache: ProductCache;
+}
+
+export type LookUp =
+  | { outcome: 'found'; product: Product }
+  | { outcome: 'not found' }
+  /** The phone does not have it, and the server gave no answer. */
+  | { outcome: 'offline' | 'timeout' | 'server trouble' };
+
+const RemoteProduct = Product.onUndeclaredKey('delete');
+
+/** Samples stop answering once a real catalogue is in, since real in-store codes look like theirs. */
+export const isCurrent = (catalogue: PhoneCatalogue) => (product: Product) =>
+  !product.sample || catalogue.store.getState().info?.sample !== false;
+
+/** Finds products: the user's own first, then the pack, the cache and saved copies, and only then the server. */
+export function createProducts({ api, network, records, catalogue, cache }: ProductSources) {
+  async function findOnPhone(keys: readonly string[]): Promise<Product | undefined> {
+    const { ownProducts, copies } = records.store.getState().state;
+    const own = keys.map((key) => ownProducts[key]).find(Boolean);
+    if (own) return own;
+    const listed =
+      (await catalogue.read((pack) => pack.find(keys))) ??
+      [...(await cache.find(keys)), ...keys.flatMap((key) => copies[key] ?? [])].find(isCurrent(catalogue));
+    return listed && (ownProducts[listed.id] ?? listed);
+  }
+
+  async function askServer({ digits, keys }: Barcode): Promise<LookUp> {
+    if (!network.isOnline()) return { outcome: 'offline' };
+    try {
+      const product = await api.json('get', `products/barcode/${digits}`, RemoteProduct);
+      // One that the user added on another phone arrives by sync, and leaves by sync when they delete it.
+      if (product.source === 'user') void records.sync();
+      // A full phone can still show the answer.
+      else await cache.put(product, keys[0]).catch(() => undefined);
+      return { outcome: 'found', product };
+    } catch (error) {
+      if (hasStatus(error, 404)) return { outcome: 'not found' };
+      if (!(error instanceof ApiError)) throw error;
+      return {
+        outcome:
+          error.kind === 'timeout' ? 'timeout' : error.kind === 'unreachable' ? 'offline' : 'server trouble',
+      };
+    }
+  }
+
+  return {
+    async lookUp(barcode: Barcode): Promise<LookUp> {
+      const product = await findOnPhone(barcode.keys);
+      return product ? { outcome: 'found', product } : askServer(barcode);
+    },
+
+    /** The catalogue's records that the phone holds, by id. It never waits for the network. */
+    async listed(ids: readonly string[]): Promise<Map<string, Product>> {
+      const [cached, packed = []] = await Promise.all([
+        cache.find(ids),
+        catalogue.read((pack) => pack.findMany(ids)),
+      ]);
+      return new Map(
+        [...cached.filter(isCurrent(catalogue)), ...packed].map((product) => [product.id, product]),
+      );
+    },
+  };
+}
+export type Products = ReturnType<typeof createProducts>;
+
+/** The user's own version beats the catalogue's, and the saved copy stands in where the catalogue has dropped it. */
+export function currentVersions(
+  ids: readonly string[],
+  listed: ReadonlyMap<string, Product>,
+  { ownProducts, copies }: Pick<UserState, 'ownProducts' | 'copies'>,
+): Map<string, Product> {
+  return new Map(
+    ids.flatMap((id) => {
+      const product = ownProducts[id] ?? listed.get(id) ?? copies[id];
+      return product ? [[id, product] as const] : [];
+    }),
+  );
+}

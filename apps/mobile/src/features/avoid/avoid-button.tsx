@@ -1,0 +1,53 @@
+import { sameAvoidEntry, suggestGroupFor } from '@skinscan/domain/ingredients/avoid';
+import { profileEdit } from '@skinscan/domain/commands/edits';
+import { MAX_AVOID_ENTRIES } from '@skinscan/domain/schemas/profile';
+import { useProfile } from '@/features/account/context';
+import { useEdit } from '@/features/account/use-edit';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+
+/** Adds to the avoid list in one tap, or takes off it. A full list offers a group that makes room. */
+export function AvoidButton({ entry }: { entry: string }) {
+  const profile = useProfile();
+  const edit = useEdit();
+  const { updatedAt: _version, ...answers } = profile;
+  const { avoidList } = profile;
+
+  const held = avoidList.find((other) => sameAvoidEntry(other, entry));
+  if (held)
+    return (
+      <Button
+        label="Stop avoiding this"
+        hint={`Stop avoiding this: ${entry}`}
+        onPress={() => edit({ type: 'avoid.remove', entry: held })}
+      />
+    );
+  if (avoidList.length < MAX_AVOID_ENTRIES) {
+    return (
+      <Button
+        icon="cancel"
+        label="Avoid this"
+        hint={`Avoid this: ${entry}`}
+        onPress={() => edit({ type: 'avoid.add', entry })}
+      />
+    );
+  }
+
+  const group = suggestGroupFor(avoidList);
+  if (!group)
+    return (
+      <Text variant="small">
+        Your avoid list is full. In Profile, remove an entry or swap several for a group such as “parabens”.
+      </Text>
+    );
+  const withGroup = [...avoidList.filter((other) => !group.replaces.includes(other)), group.name, entry];
+  return (
+    <>
+      <Text variant="small">{`Your avoid list is full. “${group.name}” can stand for ${group.replaces.join(', ')}.`}</Text>
+      <Button
+        label="Use the group and avoid this"
+        onPress={() => edit(profileEdit(profile, { ...answers, avoidList: withGroup }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useCatalogue } from '@/features/account/context';
+import { Callout } from '@/ui/callout';
+
+/** Says when scans cannot yet be answered from a real catalogue on the phone. */
+export function CatalogueNotice() {
+  const { info, updating } = useCatalogue((view) => view);
+  if (updating && info?.sample !== false) {
+    return (
+      <Callout
+        tone="neutral"
+        icon="download-outline"
+        message="Downloading the catalogue, so that scans work offline."
+      />
+    );
+  }
+  if (!info?.sample) return null;
+  return (
+    <Callout
+      tone="neutral"
+      title="Sample products only"
+      message="The real catalogue has not arrived yet, so these products are made up. You can still add and score your own."
+    />
+  );
+}

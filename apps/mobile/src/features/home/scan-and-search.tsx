@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Press } from '@/ui/press';
+import { Text } from '@/ui/text';
+import { GUTTER, useColours } from '@/ui/theme';
+
+export function ScanAndSearch() {
+  const colours = useColours();
+  return (
+    <>
+      <Press
+        aria-label="Scan a product"
+        onPress={() => router.push('/scan')}
+        style={[styles.scan, { backgroundColor: colours.signal }]}
+      >
+        <View style={styles.words}>
+          <Text variant="title" colour="onSignal" maxFontSizeMultiplier={1.5}>
+            Scan a product
+          </Text>
+          <Text variant="small" colour="onSignal">
+            See at once whether it suits you
+          </Text>
+        </View>
+        <Icon name="barcode-scan" size={56} colour="onSignal" />
+      </Press>
+      <Press
+        aria-label="Search products"
+        onPress={() => router.push('/search')}
+        style={[styles.search, { backgroundColor: colours.block, borderColor: colours.rule }]}
+      >
+        <Icon name="magnify" />
+        <Text colour="muted" style={styles.words}>
+          Search by name or brand
+        </Text>
+      </Press>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scan: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 24,
+  },
+  words: { flex: 1 },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingHorizontal: GUTTER,
+    borderBottomWidth: 1,
+  },
+});

@@ -1,0 +1,79 @@
+import type { Product } from '@skinscan/domain/schemas/product';
+import { StyleSheet, View } from 'react-native';
+import { Verdict } from '@/features/verdict/verdict';
+import { Button } from '@/ui/button';
+import { Badge } from '@/ui/callout';
+import { Wrap } from '@/ui/layout';
+import { ProductImage } from '@/ui/product-image';
+import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { GUTTER } from '@/ui/theme';
+import { kindLabel } from '@/ui/words';
+import { FormulaChange } from './formula-change';
+import { openAddProduct } from './links';
+import { ProductSource } from './product-source';
+
+export function ProductPage({ product }: { product: Product }) {
+  const withoutData = (
+    <EmptyState
+      icon="text-box-plus-outline"
+      title="Add its ingredients"
+      message="Copy the list from the pack and you get a score at once."
+    >
+      <Button
+        kind="main"
+        label="Add the ingredients"
+        onPress={() => openAddProduct({ productId: product.id })}
+      />
+    </EmptyState>
+  );
+  return (
+    <Screen>
+      <Identity product={product} />
+      <FormulaChange product={product} />
+      <Verdict
+        ingredientsText={product.ingredientsText}
+        withoutData={withoutData}
+        end={<ProductSource product={product} />}
+      />
+    </Screen>
+  );
+}
+
+function Identity({ product }: { product: Product }) {
+  const { name, brand, kind, quantity, sample, source } = product;
+  return (
+    <View style={styles.identity}>
+      <ProductImage product={product} size={88} />
+      <View style={styles.words}>
+        {brand ? (
+          <Text variant="label" colour="muted">
+            {brand}
+          </Text>
+        ) : null}
+        <Text variant="heading" role="heading" aria-level={1}>
+          {name}
+        </Text>
+        <Wrap>
+          <Text variant="small" colour="muted">
+            {[kindLabel(kind), quantity].filter(Boolean).join(' · ')}
+          </Text>
+          {sample && <Badge tone="neutral" label="Sample: not a real product" />}
+          {source === 'user' && <Badge tone="neutral" label="Added by you" />}
+        </Wrap>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 16,
+  },
+  words: { flex: 1, gap: 2 },
+});

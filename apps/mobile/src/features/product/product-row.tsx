@@ -1,0 +1,32 @@
+import type { Product } from '@skinscan/domain/schemas/product';
+import { memo } from 'react';
+import { ProductImage } from '@/ui/product-image';
+import { Row, type RowProps } from '@/ui/row';
+import { ScoreBadges, ScoreTicket } from '@/ui/score';
+import { openProduct } from './links';
+import { useScoredLabel } from './use-products';
+
+export const describeProduct = ({ brand, quantity, sample, source }: Product) =>
+  [brand, quantity, sample && 'Sample', source === 'user' && 'Added by you'].filter(Boolean).join(' · ');
+
+interface Props extends Partial<Pick<RowProps, 'detail' | 'onPress' | 'action' | 'children' | 'leading'>> {
+  product: Product;
+}
+
+/** A product with its score for this user, wherever products are listed. It opens the product unless told otherwise. */
+export const ProductRow = memo(function ProductRow({ product, children, ...row }: Props) {
+  const { score } = useScoredLabel(product.ingredientsText);
+  return (
+    <Row
+      title={product.name}
+      detail={describeProduct(product)}
+      leading={<ProductImage product={product} size={52} />}
+      trailing={<ScoreTicket score={score} />}
+      onPress={() => openProduct(product.id)}
+      {...row}
+    >
+      {children}
+      <ScoreBadges score={score} />
+    </Row>
+  );
+});

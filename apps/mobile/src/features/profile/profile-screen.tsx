@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { useAccount, useProfile } from '@/features/account/context';
+import { ProfileSummary } from '@/features/quiz/profile-summary';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { SignOutRow } from './sign-out-row';
+
+export function ProfileScreen() {
+  const { user } = useAccount();
+  return (
+    <Screen tab title="Profile">
+      <Section title="Your skin">
+        <ProfileSummary answers={useProfile()} onEdit={(step) => router.push(`/quiz?step=${step}`)} />
+        <Row icon="restart" title="Retake the quiz" onPress={() => router.push('/quiz')} />
+      </Section>
+      <Section title="Account">
+        <Row icon="email-outline" title="Signed in as" detail={user.email} />
+        <SignOutRow />
+      </Section>
+      <Section title="Skinscan">
+        <Row icon="information-outline" title="About scores and data" onPress={() => router.push('/about')} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { CAMERA_SETTINGS_HELP, openCameraSettings } from '@/platform/camera-settings';
+import { Button } from '@/ui/button';
+import { EmptyState, Loading } from '@/ui/states';
+
+interface Props {
+  /** What the camera is for. */
+  why: string;
+  /** What the user can do without it, in words and, if needed, as buttons. */
+  otherwise: string;
+  alternatives?: ReactNode;
+  children(onUnavailable: () => void): ReactNode;
+}
+
+/** Shows a camera only while it is allowed and its screen is in view, so that it stops when the screen is left. */
+export function CameraGate({ why, otherwise, alternatives, children }: Props) {
+  const [permission, request, recheck] = useCameraPermissions({ request: true });
+  const [unavailable, setUnavailable] = useState(false);
+  const isFocused = useIsFocused();
+
+  // The user may come back from Settings having allowed it.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void recheck());
+    return () => subscription.remove();
+  }, [recheck]);
+
+  if (!permission) return <Loading label="Starting the camera" />;
+  if (!permission.granted) {
+    return (
+      <EmptyState
+        icon="camera-off-outline"
+        title="The camera is off"
+        message={`${why} ${CAMERA_SETTINGS_HELP} ${otherwise}`}
+      >
+        {openCameraSettings && <Button label="Open settings" onPress={openCameraSettings} />}
+        {permission.canAskAgain && <Button label="Allow the camera" onPress={request} />}
+        {alternatives}
+      </EmptyState>
+    );
+  }
+  if (unavailable) {
+    return (
+      <EmptyState
+        icon="camera-off-outline"
+        title="The camera did not start"
+        message={`Another app may be using it. ${otherwise}`}
+      >
+        <Button label="Try again" onPress={() => setUnavailable(false)} />
+        {alternatives}
+      </EmptyState>
+    );
+  }
+  return isFocused && children(() => setUnavailable(true));
+}

@@ -1,0 +1,88 @@
+import { SYMBOLOGIES } from '@skinscan/domain/barcodes/gtin';
+import type { Barcode } from '@skinscan/domain/barcodes/parse-barcode';
+import { createReadConfirmer } from '@skinscan/domain/barcodes/read-confirmer';
+import { useQuery } from '@tanstack/react-query';
+import { CameraView, type BarcodeScanningResult } from 'expo-camera';
+import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { prepareBarcodeDecoder } from '@/platform/barcode-decoder';
+import { Icon } from '@/ui/icon';
+import { Press } from '@/ui/press';
+import { Text } from '@/ui/text';
+import { palettes } from '@/ui/theme';
+
+interface Props {
+  onBarcode(barcode: Barcode): void;
+  onUnavailable(): void;
+}
+
+const SETTINGS = { barcodeTypes: [...SYMBOLOGIES] };
+// The picture behind these is dark or busy in either theme.
+const { signal, ink, ground, scrim } = palettes.dark;
+
+/** Reports one barcode for each time that it is mounted. */
+export function Viewfinder({ onBarcode, onUnavailable }: Props) {
+  const [torch, setTorch] = useState(false);
+  const [confirm] = useState(createReadConfirmer);
+  const decoder = useQuery({
+    queryKey: ['barcode decoder'],
+    queryFn: () => prepareBarcodeDecoder().then(() => true),
+    staleTime: Infinity,
+  });
+
+  function onRead({ data, type }: BarcodeScanningResult) {
+    const barcode = confirm(data, type, Date.now());
+    if (!barcode) return;
+    performance.mark('barcode decoded');
+    Haptics.selectionAsync().catch(() => undefined);
+    onBarcode(barcode);
+  }
+
+  return (
+    <View style={styles.viewfinder}>
+      <CameraView
+        style={StyleSheet.absoluteFill}
+        facing="back"
+        enableTorch={torch}
+        barcodeScannerSettings={SETTINGS}
+        onBarcodeScanned={decoder.isSuccess ? onRead : undefined}
+        onMountError={onUnavailable}
+      />
+      <View style={styles.shade} />
+      <View style={styles.middle}>
+        <View style={styles.side} />
+        <View style={styles.frame} />
+        <View style={styles.side} />
+      </View>
+      <View style={[styles.shade, styles.below]}>
+        <Text variant="strong" style={styles.hint}>
+          {decoder.isError
+            ? 'The scanner did not load. Type the barcode instead.'
+            : 'Hold the barcode inside the frame'}
+        </Text>
+        <Press
+          role="switch"
+          aria-label="Torch"
+          aria-checked={torch}
+          onPress={() => setTorch(!torch)}
+          style={[styles.torch, { backgroundColor: torch ? signal : ink }]}
+        >
+          <Icon name={torch ? 'flashlight' : 'flashlight-off'} colour="onSignal" />
+        </Press>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Fills the screen down to the footer, over the padding that scrolling content ends with.
+  viewfinder: { flex: 1, minHeight: 320, marginBottom: -24, backgroundColor: ground, overflow: 'hidden' },
+  shade: { flex: 1, backgroundColor: scrim },
+  middle: { flexDirection: 'row', height: 180 },
+  side: { width: 28, backgroundColor: scrim },
+  frame: { flex: 1, borderWidth: 3, borderColor: signal },
+  below: { flex: 1.4, minHeight: 120, alignItems: 'center', gap: 16, padding: 16 },
+  hint: { color: ink, textAlign: 'center' },
+  torch: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,81 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
+import type { Account } from '@/client/account';
+import { AccountContext, useAccount, useClient, useRecords } from '@/features/account/context';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loading } from '@/ui/states';
+
+/** The screens that score or show a user's things, and so need a skin profile. */
+const NEED_PROFILE = ['(tabs)', 'scan', 'search', 'product/[code]', 'add-product'];
+
+export function AccountLayout() {
+  const account = useStore(useClient().store, (view) => (view.phase === 'signed in' ? view.account : null));
+  // Keyed by user, so that no state of one user's screens reaches the next.
+  return account && <SignedIn key={account.user.id} account={account} />;
+}
+
+function SignedIn({ account }: { account: Account }) {
+  // Queries read the phone, so they run offline, and their keys say when they are stale.
+  const [queries] = useState(
+    () =>
+      new QueryClient({
+        defaultOptions: {
+          queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+          mutations: { networkMode: 'always' },
+        },
+      }),
+  );
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queries}>
+        <Portal.Host>
+          <AccountRoutes />
+        </Portal.Host>
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}
+
+function AccountRoutes() {
+  const hasProfile = useRecords((view) => view.state.profile !== null);
+  const hasSynced = useRecords((view) => view.hasSynced);
+  // The quiz would overwrite a profile that the server has and this phone has not yet seen.
+  if (!hasProfile && !hasSynced) return <FirstSync />;
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={hasProfile}>
+        {NEED_PROFILE.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Screen name="quiz" />
+    </Stack>
+  );
+}
+
+function FirstSync() {
+  const { records } = useAccount();
+  const { signOut } = useClient();
+  const stalled = useRecords(({ status }) => status === 'offline' || status === 'retrying');
+  return (
+    <Screen onBack={null}>
+      {stalled ? (
+        <EmptyState
+          icon="cloud-off-outline"
+          title="Can’t fetch your account"
+          message="This phone needs to reach the server once. After that it works offline."
+        >
+          <Button kind="main" label="Try again" onPress={records.sync} />
+          <Button label="Sign out" onPress={() => signOut()} />
+        </EmptyState>
+      ) : (
+        <Loading label="Fetching your account" />
+      )}
+    </Screen>
+  );
+}

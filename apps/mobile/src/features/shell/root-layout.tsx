@@ -1,0 +1,91 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import type { Client } from '@/client/client';
+import { ClientContext } from '@/features/account/context';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loading } from '@/ui/states';
+import { ThemeProvider, useAppFonts } from '@/ui/theme-provider';
+import { Toaster } from '@/ui/toaster';
+import { messageOf } from '@/ui/words';
+import { useLaunch } from './use-launch';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const hasFonts = useAppFonts();
+  const launch = useLaunch();
+  if (!hasFonts || launch.state === 'starting') return null;
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <KeyboardProvider>
+        <ThemeProvider>
+          {launch.state === 'ready' && <Routes client={launch.client} />}
+          {launch.state === 'failed' && <CannotStart error={launch.error} />}
+          {launch.state === 'open elsewhere' && (
+            <Screen onBack={null}>
+              <EmptyState
+                icon="tab"
+                title="Skinscan is open in another tab"
+                message="It runs in one tab at a time, so that your offline edits stay safe. Go back to that tab, or move it here."
+              >
+                <Button kind="main" label="Use it here" onPress={launch.takeOver} />
+              </EmptyState>
+            </Screen>
+          )}
+          <Toaster />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Routes({ client }: { client: Client }) {
+  const view = useStore(client.store);
+  useEffect(() => SplashScreen.hide(), []);
+
+  if (view.phase === 'starting')
+    return (
+      <Screen onBack={null}>
+        <Loading label="One moment" />
+      </Screen>
+    );
+  if (view.phase === 'failed') {
+    return (
+      <CannotStart error={view.error}>
+        <Button kind="main" label="Try again" onPress={client.start} />
+      </CannotStart>
+    );
+  }
+  return (
+    <ClientContext value={client}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={view.phase === 'signed in'}>
+          <Stack.Screen name="(account)" />
+        </Stack.Protected>
+        <Stack.Protected guard={view.phase === 'signed out'}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ClientContext>
+  );
+}
+
+function CannotStart({ error, children }: { error: unknown; children?: ReactNode }) {
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <Screen onBack={null}>
+      <EmptyState icon="alert-outline" title="Skinscan could not start" message={messageOf(error)}>
+        {children}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,63 @@
+import type { Flag, Score } from '@skinscan/domain/scoring/score';
+import { useState } from 'react';
+import { Icon } from '@/ui/icon';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Points } from './points';
+
+const SHOWN_AT_FIRST = 3;
+
+interface Props {
+  score: Score;
+  onOpen(position: number | undefined): void;
+}
+
+export function Flags({ score, onOpen }: Props) {
+  const flags = score.flags
+    .filter(({ kind }) => kind !== 'limit')
+    .sort((a, b) => Math.abs(b.effect) - Math.abs(a.effect));
+  if (flags.length === 0 && score.value !== null) {
+    return (
+      <Section title="For your skin">
+        <Row
+          title="Nothing stands out"
+          detail="No ingredient here is known to help or trouble your skin type and concerns."
+        />
+      </Section>
+    );
+  }
+  return (
+    <>
+      <FlagSection title="Watch out for" flags={flags.filter(({ effect }) => effect < 0)} onOpen={onOpen} />
+      <FlagSection title="Good for you" flags={flags.filter(({ effect }) => effect > 0)} onOpen={onOpen} />
+    </>
+  );
+}
+
+function FlagSection({ title, flags, onOpen }: { title: string; flags: Flag[] } & Pick<Props, 'onOpen'>) {
+  const [showsAll, setShowsAll] = useState(false);
+  if (flags.length === 0) return null;
+  // What the user asked to avoid is never folded away.
+  const room = Math.max(SHOWN_AT_FIRST, flags.filter(({ kind }) => kind !== 'weight').length);
+  const shown = showsAll || flags.length <= room + 1 ? flags : flags.slice(0, room);
+  return (
+    <Section title={title}>
+      {shown.map((flag) => (
+        <Row
+          key={flag.ingredient + flag.reason}
+          title={flag.ingredient}
+          detail={flag.reason}
+          trailing={<Points points={flag.effect} />}
+          onPress={() => onOpen(flag.positions[0])}
+        />
+      ))}
+      {shown.length < flags.length && (
+        <Row
+          title={`Show ${flags.length - shown.length} more`}
+          trailing={<Icon name="chevron-down" colour="muted" />}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import type { LabelEntry, LabelReading } from '@skinscan/domain/ingredients/reading';
+import type { Score } from '@skinscan/domain/scoring/score';
+import { useState } from 'react';
+import { Badge } from '@/ui/callout';
+import { Icon } from '@/ui/icon';
+import { Section, Wrap } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { capitalise } from '@/ui/words';
+import { Points } from './points';
+
+/** The table's spelling where the entry is surely that ingredient, since labels are often in capitals. */
+export const titleOf = ({ match, rule, name }: LabelEntry) => (rule && match !== 'family' ? rule.name : name);
+
+export const flagsAt = (score: Score, { position }: LabelEntry) =>
+  score.flags.filter(({ positions }) => positions.includes(position));
+
+function describe({ rule, match, name, percent, mayContain, within }: LabelEntry): string {
+  return [
+    rule && capitalise(rule.role),
+    percent !== null && `${percent}%`,
+    mayContain && 'may contain',
+    match === 'repaired' && `printed as “${name}”`,
+    within.length > 0 && `with ${within.map((inner) => inner.name).join(', ')}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface Props {
+  reading: LabelReading;
+  score: Score;
+  printed: string;
+  onOpen(position: number): void;
+}
+
+export function IngredientList({ reading, score, printed, onOpen }: Props) {
+  const [showsPrinted, setShowsPrinted] = useState(false);
+  if (printed.trim() === '') return null;
+  return (
+    <Section title="All ingredients">
+      {reading.entries.map((entry) => {
+        const flags = flagsAt(score, entry);
+        const points = flags.reduce((sum, { kind, effect }) => sum + (kind === 'weight' ? effect : 0), 0);
+        const has = (kind: string) => flags.some((flag) => flag.kind === kind);
+        return (
+          <Row
+            key={entry.position}
+            title={titleOf(entry)}
+            detail={describe(entry)}
+            trailing={points === 0 ? undefined : <Points points={points} />}
+            onPress={() => onOpen(entry.position)}
+          >
+            <Wrap gap={4}>
+              {has('avoid') && <Badge tone="poor" label="You avoid this" />}
+              {has('preference') && <Badge tone="poor" label="Breaks a preference" />}
+              {!entry.rule && <Badge tone="fair" label="Not recognised" />}
+            </Wrap>
+          </Row>
+        );
+      })}
+      <Row
+        title="The list as printed"
+        aria-expanded={showsPrinted}
+        trailing={showsPrinted ? null : <Icon name="chevron-down" colour="muted" />}
+        onPress={() => setShowsPrinted(!showsPrinted)}
+      >
+        {showsPrinted && <Text variant="small">{printed}</Text>}
+      </Row>
+    </Section>
+  );
+}

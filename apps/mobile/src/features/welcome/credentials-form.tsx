@@ -1,0 +1,57 @@
+import { MIN_PASSWORD_LENGTH, SignIn, SignUp } from '@skinscan/domain/schemas/auth';
+import { useClient } from '@/features/account/context';
+import { Button } from '@/ui/button';
+import { FormError, FormField, PasswordField, useSchemaForm } from '@/ui/form';
+import { Inset } from '@/ui/layout';
+import { messageOf } from '@/ui/words';
+
+export type Mode = 'sign up' | 'sign in';
+
+export function CredentialsForm({ mode }: { mode: Mode }) {
+  const client = useClient();
+  const isNew = mode === 'sign up';
+  const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(isNew ? SignUp : SignIn, {
+    email: '',
+    password: '',
+  });
+
+  const submit = handleSubmit(async (credentials) => {
+    try {
+      await (isNew ? client.signUp(credentials) : client.signIn(credentials));
+    } catch (error) {
+      setError('root', { message: messageOf(error) });
+    }
+  });
+
+  return (
+    <Inset gap={16}>
+      <FormField
+        control={control}
+        name="email"
+        label="E-mail address"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <FormError message={formState.errors.root?.message} />
+      <Button
+        kind="main"
+        label={isNew ? 'Create account' : 'Sign in'}
+        busy={formState.isSubmitting}
+        onPress={() => submit()}
+      />
+    </Inset>
+  );
+}

@@ -1,0 +1,15 @@
+/** On the web, Metro gives an asset's URL. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.db' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*/generated/pack-info' {
+  const info: { builtAt: string; sample: boolean };
+  export default info;
+}

@@ -1,0 +1,4 @@
+export const CAMERA_SETTINGS_HELP = 'Allow it in this site’s settings, beside the browser’s address bar.';
+
+/** A page cannot open the browser's settings. */
+export const openCameraSettings = null;

@@ -1,0 +1,36 @@
+import type { Launch } from './launch';
+
+const TAB_LOCK = 'skinscan-tab';
+
+/** The browser lets one tab at a time open the app's files, so tabs take turns through a lock. */
+export async function launch(): Promise<Launch> {
+  if (!window.isSecureContext)
+    throw new Error(
+      'Browsers allow the camera and offline storage only over HTTPS. Open this address with https://.',
+    );
+  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+
+  const channel = new BroadcastChannel(TAB_LOCK);
+  const hold = (options: LockOptions) =>
+    new Promise<boolean>((resolve) => {
+      navigator.locks
+        .request(TAB_LOCK, options, () => {
+          // Reloading lets go of the files and the lock together.
+          channel.onmessage = () => window.location.reload();
+          resolve(true);
+          return new Promise(() => undefined);
+        })
+        .catch(() => resolve(false));
+    });
+
+  // After a reload the lock comes free a moment late.
+  if (await hold({ signal: AbortSignal.timeout(1500) })) return { state: 'ready' };
+  return {
+    state: 'open elsewhere',
+    async takeOver() {
+      const held = hold({});
+      channel.postMessage('take over');
+      await held;
+    },
+  };
+}

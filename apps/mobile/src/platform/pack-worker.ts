@@ -1,0 +1,64 @@
+// A web worker that holds the packs. op-sqlite's own worker can neither import a file nor delete one.
+import './worker-import-meta';
+import type { SqlValue } from '@skinscan/catalogue/sql';
+import initSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import wasmUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
+import { expose } from 'comlink';
+
+const OP_SQLITE_POOL = 'opsqlite-opfs-sahpool';
+const SPARE_USER_FILES = 8;
+const LOCK_TRIES = 50;
+
+// The library's types leave out the options that it takes.
+const sqlite = (initSqlite as (options: object) => Promise<Sqlite3Static>)({ locateFile: () => wasmUrl });
+
+/** After a reload, the last page's workers hold the files for a moment longer. */
+async function openPool(name: string) {
+  const options = { name, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+  for (let tries = 1; ; tries++) {
+    try {
+      return await (await sqlite).installOpfsSAHPoolVfs(options);
+    } catch (error) {
+      if (tries === LOCK_TRIES) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  }
+}
+
+const pool = openPool('packs');
+const opened = new Map<string, Database>();
+
+const packWorker = {
+  /** op-sqlite deletes its whole pool if it finds a file locked, and never grows it. So we go in first. */
+  async prepareUserFiles() {
+    const userPool = await openPool(OP_SQLITE_POOL);
+    await userPool.reserveMinimumCapacity(userPool.getFileCount() + SPARE_USER_FILES);
+    userPool.pauseVfs();
+  },
+
+  names: async () => (await pool).getFileNames().map((path) => path.slice(1)),
+
+  async download(url: string, name: string) {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`The catalogue's download failed with status ${response.status}`);
+    await (await pool).importDb(`/${name}`, await response.arrayBuffer());
+  },
+
+  remove: async (name: string) => void (await pool).unlink(`/${name}`),
+
+  open: async (name: string) => void opened.set(name, new (await pool).OpfsSAHPoolDb(`/${name}`)),
+
+  all(name: string, sql: string, params: readonly SqlValue[] = []): unknown[] {
+    const db = opened.get(name);
+    if (!db) throw new Error(`${name} is not open`);
+    return db.selectObjects(sql, params.length > 0 ? [...params] : undefined);
+  },
+
+  close(name: string) {
+    opened.get(name)?.close();
+    opened.delete(name);
+  },
+};
+export type PackWorker = typeof packWorker;
+
+expose(packWorker);

@@ -1,0 +1,50 @@
+import { wrap } from 'comlink';
+import type { Databases, Packs } from '@/client/ports';
+import { openOpSqlite } from './op-sqlite';
+import type { PackWorker } from './pack-worker';
+
+export function createStorage(): { databases: Databases; packs: Packs } {
+  const worker = wrap<PackWorker>(new Worker(new URL('./pack-worker', window.location.href)));
+  const userFilesReady = worker.prepareUserFiles();
+
+  async function open(name: string) {
+    await userFilesReady;
+    // Unsent edits exist nowhere else, so ask the browser not to evict them.
+    void navigator.storage.persist();
+    return openOpSqlite({ name });
+  }
+
+  return {
+    databases: {
+      open,
+      // op-sqlite cannot delete a file on the web, so it is emptied down to its header.
+      async remove(name) {
+        const sql = await open(name);
+        const tables = await sql.all<{ name: string }>(
+          "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
+        );
+        await sql.write([
+          ...tables.map((table) => ({ sql: `DROP TABLE "${table.name}"` })),
+          { sql: 'PRAGMA user_version = 0' },
+        ]);
+        await sql.all('VACUUM');
+        await sql.close();
+      },
+    },
+    packs: {
+      names: () => worker.names(),
+      download: (url, name) => worker.download(url, name),
+      remove: (name) => worker.remove(name),
+      bundled: null,
+      async open(name) {
+        await worker.open(name);
+        return {
+          all: async <Row>(...query: [string, Parameters<PackWorker['all']>[2]?]) =>
+            (await worker.all(name, ...query)) as Row[],
+          write: () => Promise.reject(new Error('A pack is read-only')),
+          close: () => worker.close(name),
+        };
+      },
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Icon, type IconName } from './icon';
+import { Press } from './press';
+import { Text } from './text';
+import { useColours, type Colours } from './theme';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** `main` is the yellow one: at most one to a screen or sheet. */
+  kind?: 'main' | 'outline' | 'link' | 'danger';
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For a screen reader, where the label alone is ambiguous. */
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const INK = { main: 'onSignal', outline: 'ink', link: 'ink', danger: 'poor' } as const;
+
+export function Button({ label, onPress, kind = 'outline', icon, busy, disabled, hint, style }: Props) {
+  const colours = useColours();
+  const ink = INK[kind];
+  const box =
+    kind === 'main'
+      ? { backgroundColor: colours.signal, borderColor: colours.signal }
+      : { borderColor: colours[ink] };
+  return (
+    <Press
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      aria-label={hint ?? label}
+      style={[styles.button, kind !== 'link' && [styles.boxed, box], style]}
+    >
+      {busy ? (
+        <ActivityIndicator size={18} color={colours[ink]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={20} colour={ink} />
+      )}
+      <Text
+        variant={kind === 'link' ? 'smallStrong' : 'strong'}
+        colour={ink}
+        style={[styles.label, kind === 'link' && styles.underlined]}
+      >
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  colour?: keyof Colours;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, colour, ...press }: IconButtonProps) {
+  return (
+    <Press {...press} aria-label={label} style={styles.button}>
+      <Icon name={icon} size={24} colour={colour} />
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  boxed: { minHeight: 52, paddingHorizontal: 14, paddingVertical: 8, borderWidth: 1.5 },
+  label: { flexShrink: 1, textAlign: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,31 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { ConfirmSheet } from './sheet';
+
+/** Asks before a screen with unsaved input is left. Render `question`; call `allowLeaving` after a save. */
+export function useDiscardGuard(hasInput: boolean) {
+  const [leave, setLeave] = useState<(() => void) | null>(null);
+  const [allowed, setAllowed] = useState(false);
+  const disable = usePreventRemove(hasInput && !allowed, ({ repeat }) => setLeave(() => repeat));
+
+  function allowLeaving() {
+    setAllowed(true);
+    disable();
+  }
+
+  const question = leave && (
+    <ConfirmSheet
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onClose={() => setLeave(null)}
+      onConfirm={() => {
+        setLeave(null);
+        allowLeaving();
+        leave();
+      }}
+    />
+  );
+  return { question, allowLeaving };
+}

@@ -1,0 +1,70 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { Type } from 'arktype';
+import { useState } from 'react';
+import {
+  useController,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import { IconButton } from './button';
+import { Callout } from './callout';
+import { Field, type FieldProps } from './field';
+
+/** A form checked by the same schema that the server uses. */
+export function useSchemaForm<Values extends FieldValues>(
+  schema: Type<Values>,
+  defaultValues: DefaultValues<Values>,
+) {
+  const standard = schema as unknown as Parameters<typeof standardSchemaResolver<Values, unknown, Values>>[0];
+  return useForm<Values>({ resolver: standardSchemaResolver(standard), defaultValues });
+}
+
+interface Props<Values extends FieldValues> extends FieldProps {
+  control: Control<Values>;
+  name: Path<Values>;
+}
+
+export function FormField<Values extends FieldValues>({ control, name, ...props }: Props<Values>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      {...props}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues>(props: Props<Values>) {
+  const [shown, setShown] = useState(false);
+  const toggle = (
+    <IconButton
+      icon={shown ? 'eye-off-outline' : 'eye-outline'}
+      label={shown ? 'Hide what is typed' : 'Show what is typed'}
+      colour="muted"
+      onPress={() => setShown(!shown)}
+    />
+  );
+  return (
+    <FormField
+      {...props}
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={toggle}
+    />
+  );
+}
+
+/** A failure of the whole form, such as the server's refusal. */
+export const FormError = ({ message }: { message: string | undefined }) =>
+  message ? <Callout tone="poor" message={message} /> : null;

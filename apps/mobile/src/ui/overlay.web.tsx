@@ -1,0 +1,9 @@
+import { Modal } from 'react-native';
+import type { OverlayProps } from './overlay';
+
+/** On the web, Modal traps the focus and closes on Escape. */
+export const Overlay = ({ label, onClose, children }: OverlayProps) => (
+  <Modal transparent visible onRequestClose={onClose} aria-label={label}>
+    {children}
+  </Modal>
+);

@@ -1,0 +1,52 @@
+import type { Product, ProductKind } from '@skinscan/domain/schemas/product';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { useColours } from './theme';
+
+const KIND_ICONS: Record<ProductKind, IconName> = {
+  cleanser: 'chart-bubble',
+  toner: 'bottle-tonic-outline',
+  serum: 'eyedropper-variant',
+  moisturiser: 'lotion-outline',
+  'eye care': 'eye-outline',
+  mask: 'face-woman-shimmer-outline',
+  sunscreen: 'white-balance-sunny',
+  lip: 'lipstick',
+  body: 'hand-water',
+  'not skincare': 'package-variant-closed',
+};
+
+/** Image addresses go stale and need the network, so the kind's icon stands in until one loads. */
+export function ProductImage({
+  product,
+  size,
+}: {
+  product: Pick<Product, 'imageUrl' | 'kind'>;
+  size: number;
+}) {
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const { imageUrl, kind } = product;
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size, backgroundColor: useColours().wash }]}
+    >
+      <Icon name={KIND_ICONS[kind]} size={size * 0.5} colour="muted" />
+      {imageUrl && imageUrl !== failedUrl ? (
+        <Image
+          source={imageUrl}
+          alt=""
+          recyclingKey={imageUrl}
+          onError={() => setFailedUrl(imageUrl)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,38 @@
+import { Archivo_400Regular } from '@expo-google-fonts/archivo/400Regular';
+import { Archivo_600SemiBold } from '@expo-google-fonts/archivo/600SemiBold';
+import { ArchivoNarrow_700Bold } from '@expo-google-fonts/archivo-narrow/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { palettes, paperTheme, useScheme } from './theme';
+
+export function useAppFonts(): boolean {
+  const [loaded, error] = useFonts({
+    Archivo_400Regular,
+    Archivo_600SemiBold,
+    ArchivoNarrow_700Bold,
+    ...MaterialCommunityIcons.font,
+  });
+  return loaded || error !== null;
+}
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const scheme = useScheme();
+  const themes = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return {
+      paper: paperTheme(scheme),
+      navigation: { ...base, colors: { ...base.colors, background: palettes[scheme].ground } },
+    };
+  }, [scheme]);
+
+  return (
+    <PaperProvider theme={themes.paper}>
+      <NavigationThemeProvider value={themes.navigation}>{children}</NavigationThemeProvider>
+      <StatusBar style="auto" />
+    </PaperProvider>
+  );
+}

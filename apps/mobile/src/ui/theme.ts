@@ -1,0 +1,116 @@
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+const light = {
+  ground: '#F6F5F0',
+  block: '#FFFFFF',
+  wash: '#ECEAE2',
+  ink: '#171715',
+  muted: '#5B5A53',
+  rule: '#DCDAD1',
+  signal: '#FFD84D',
+  onSignal: '#171715',
+  scrim: 'rgba(10, 10, 9, 0.55)',
+  good: '#17603D',
+  goodWash: '#DFEFE3',
+  fair: '#7D4400',
+  fairWash: '#FBE8D0',
+  poor: '#9E221B',
+  poorWash: '#FAE1DD',
+};
+export type Colours = typeof light;
+
+const dark: Colours = {
+  ground: '#131312',
+  block: '#1F1F1D',
+  wash: '#2B2B28',
+  ink: '#F3F2EB',
+  muted: '#AEACA2',
+  rule: '#373733',
+  signal: '#F0CB4A',
+  onSignal: '#171715',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  good: '#93DBB0',
+  goodWash: '#16301F',
+  fair: '#F5BE7E',
+  fairWash: '#382610',
+  poor: '#FFABA1',
+  poorWash: '#3F1B18',
+};
+
+export const palettes = { light, dark };
+export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+export const useColours = () => palettes[useScheme()];
+
+export type Tone = 'good' | 'fair' | 'poor' | 'neutral';
+
+export function useTone(tone: Tone) {
+  const colours = useColours();
+  return tone === 'neutral'
+    ? { ink: colours.ink, wash: colours.wash }
+    : { ink: colours[tone], wash: colours[`${tone}Wash`] };
+}
+
+export const GUTTER = 16;
+export const TOUCH = 44;
+export const MAX_WIDTH = 560;
+
+export const FONTS = {
+  regular: 'Archivo_400Regular',
+  semibold: 'Archivo_600SemiBold',
+  narrow: 'ArchivoNarrow_700Bold',
+} as const;
+
+export const TYPE = {
+  title: { fontFamily: FONTS.narrow, fontSize: 32, lineHeight: 36 },
+  heading: { fontFamily: FONTS.narrow, fontSize: 24, lineHeight: 28 },
+  label: {
+    fontFamily: FONTS.narrow,
+    fontSize: 15,
+    lineHeight: 20,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+  strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  smallStrong: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20 },
+  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+} as const;
+
+export function paperTheme(scheme: keyof typeof palettes): MD3Theme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const { ground, block, wash, ink, muted, rule, signal, onSignal, scrim, poor } = palettes[scheme];
+  const fonts = configureFonts({
+    config: { fontFamily: FONTS.regular, fontWeight: '400', letterSpacing: 0 },
+  });
+  return {
+    ...base,
+    roundness: 0,
+    fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, ...TYPE.smallStrong } },
+    colors: {
+      ...base.colors,
+      primary: ink,
+      onPrimary: ground,
+      secondaryContainer: signal,
+      onSecondaryContainer: onSignal,
+      background: ground,
+      onBackground: ink,
+      surface: block,
+      onSurface: ink,
+      surfaceVariant: wash,
+      onSurfaceVariant: muted,
+      outline: muted,
+      outlineVariant: rule,
+      error: poor,
+      backdrop: scrim,
+      elevation: {
+        level0: 'transparent',
+        level1: block,
+        level2: block,
+        level3: block,
+        level4: block,
+        level5: block,
+      },
+    },
+  };
+}

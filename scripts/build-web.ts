@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { existsSync, globSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { MOBILE, ROOT, run } from './run.ts';
+
+export const WEB_BUILD = join(MOBILE, 'dist/web');
+
+const INPUTS = [
+  'package-lock.json',
+  'scripts/build-web.ts',
+  'apps/mobile/{app.config.ts,metro.config.js}',
+  'apps/mobile/{app,src,assets,public}/**',
+  'packages/*/src/**',
+];
+
+function hashInputs(): string {
+  const hash = createHash('sha256');
+  for (const file of globSync(INPUTS, { cwd: ROOT, exclude: ['**/*.test.*'] }).toSorted()) {
+    if (statSync(join(ROOT, file)).isFile()) hash.update(file).update(readFileSync(join(ROOT, file)));
+  }
+  return hash.digest('hex');
+}
+
+/** Builds the web app, unless the last build was made from the same files. */
+export async function buildWeb() {
+  const stamp = join(MOBILE, 'dist/web.built-from');
+  const inputs = hashInputs();
+  if (existsSync(WEB_BUILD) && existsSync(stamp) && readFileSync(stamp, 'utf8') === inputs) return;
+
+  console.log('Building the app. The first time takes a minute or two.');
+  run('expo export --platform web --output-dir dist/web', {
+    cwd: MOBILE,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  await writeServiceWorker();
+  writeFileSync(stamp, inputs);
+}
+
+/** Keeps the whole app in the browser, so that it starts with no connection. */
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: WEB_BUILD,
+    globPatterns: ['**/*.{html,js,wasm,ttf,png,ico,webmanifest}'],
+    // Expo keeps the assets of libraries under a folder named node_modules, which Workbox skips by default.
+    globIgnores: [],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    swDest: join(WEB_BUILD, 'sw.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+}
+
+if (import.meta.main) await buildWeb();
