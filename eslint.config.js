@@ -1,0 +1,91 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/testing/**', 'tests/**'];
+
+// Imports point one way: routes → features → client → catalogue → domain.
+const LAYERS = {
+  routes: '(^|/)app/',
+  features: '^@/features/|^(\\.\\./)+features/',
+  ui: '^@/ui/|^(\\.\\./)+ui/',
+  platform: '^@/platform/|^(\\.\\./)+platform/',
+  client: '^@/client/|^(\\.\\./)+client/',
+  mobile: '^@skinscan/mobile|(^|/)mobile/',
+  server: '^@skinscan/server|(^|/)server/src/',
+  catalogue: '^@skinscan/catalogue|(^|/)catalogue/src/',
+  importer: '^@skinscan/catalogue/(import/|store/|better-sqlite)',
+  node: '^node:',
+  react: '^(react|expo|@expo)($|[-/])',
+};
+
+const mayNotImport = (files, ...layers) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: layers.map((layer) => ({
+          regex: LAYERS[layer],
+          message: `This layer may not import ${layer}.`,
+        })),
+      },
+    ],
+  },
+});
+
+const NOT_ON_A_PHONE = ['server', 'importer', 'node', 'routes'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'data', 'test-results', 'apps/mobile/{ios,android,generated}']),
+  { files: ['apps/mobile/**'], extends: [expo] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // The Expo preset has already brought the plugin in for the app.
+    ignores: ['apps/mobile/**'],
+    extends: [typescript.configs.base],
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // A schema and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+      eqeqeq: 'error',
+    },
+  },
+  // The compiler already checks every import, and these rules parse all of them again.
+  {
+    files: ['apps/mobile/**'],
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['apps/mobile/{app,src}/**', 'packages/*/src/**'],
+    ignores: [...TESTS, 'packages/catalogue/src/{import,store}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+      ],
+    },
+  },
+  mayNotImport('packages/domain/**', 'catalogue', 'server', 'mobile', 'node', 'react'),
+  mayNotImport('packages/catalogue/**', 'server', 'mobile', 'react'),
+  mayNotImport('apps/server/**', 'mobile', 'react'),
+  mayNotImport('apps/mobile/src/client/**', ...NOT_ON_A_PHONE, 'features', 'ui', 'platform', 'react'),
+  mayNotImport('apps/mobile/src/platform/**', ...NOT_ON_A_PHONE, 'features', 'ui'),
+  mayNotImport('apps/mobile/src/ui/**', ...NOT_ON_A_PHONE, 'features', 'client'),
+  mayNotImport('apps/mobile/src/features/**', ...NOT_ON_A_PHONE),
+  mayNotImport('apps/mobile/app/**', ...NOT_ON_A_PHONE, 'client', 'platform', 'ui', 'catalogue'),
+);

@@ -1,0 +1,77 @@
+import { hasSharedData, sharedData } from '@skinscan/domain/testing/shared-data';
+import { readFileSync } from 'node:fs';
+import { button, field, goBack, heading, shownScore, text, waitForPack } from './support/app.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test.skip(!hasSharedData, 'needs ../shared/data');
+test.use({ serverSettings: { CATALOGUE_SOURCE: sharedData('obf-products.csv.gz') } });
+test.describe.configure({ mode: 'default' });
+
+test('a real barcode shows the CeraVe lotion, its reasons and its source', async ({
+  page,
+  camera,
+  signIn,
+}) => {
+  await camera.showBarcode('3337875597210');
+  await signIn();
+  await button(page, 'Scan a product').click();
+  await expect(heading(page, 'Moisturising Lotion')).toBeVisible();
+  await expect(text(page, /^CeraVe$/)).toBeVisible();
+  expect(await shownScore(page)).toBeGreaterThanOrEqual(75);
+  await expect(button(page, /^Glycerin/).first()).toContainText(/\+\d/);
+  await expect(page.getByRole('link', { name: /Open Beauty Facts/ })).toContainText('ODbL');
+});
+
+test('the camera reads real photographs of each symbology', async ({ page, camera, signIn }) => {
+  const answers = new Map(
+    readFileSync(sharedData('barcodes/answers.tsv'), 'utf8')
+      .split('\n')
+      .map((line) => line.split('\t'))
+      .map(([file, , digits]) => [file, digits]),
+  );
+  const { api } = await signIn();
+  for (const file of [
+    'quagga-ean/image-001.jpg',
+    'quagga-ean_8/image-001.jpg',
+    'quagga-upc/image-001.jpg',
+    'quagga-upc_e/image-001.jpg',
+  ]) {
+    await api.post('/products', {
+      name: `Photo ${file}`,
+      barcode: answers.get(file),
+      ingredientsText: 'Aqua',
+    });
+    await camera.show(sharedData(`barcodes/${file}`));
+    await page.goto('/scan');
+    await expect(heading(page, `Photo ${file}`)).toBeVisible();
+  }
+});
+
+test('search forgives accents and typos, pages by 20, and works offline', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  await signIn();
+  await waitForPack(page);
+  await button(page, 'Search products').click();
+  const search = field(page, 'Product name or brand');
+  const results = page.getByRole('button').filter({ has: page.getByRole('img', { name: /^Score/ }) });
+
+  await search.fill('loreal');
+  await expect(results.first()).toContainText(/L.Or[ée]al/i);
+  await expect(results).toHaveCount(20);
+  await results.last().scrollIntoViewIfNeeded();
+  await expect(results).toHaveCount(40);
+
+  await search.fill('qqqzzz "OR* (');
+  await expect(button(page, 'Scan instead')).toBeVisible();
+
+  await context.setOffline(true);
+  await search.fill('lotion moisturisng cerave');
+  await expect(text(page, /only the products on this phone/)).toBeVisible();
+  await results.first().click();
+  await expect(heading(page, /Moisturi[sz]ing Lotion/)).toBeVisible();
+  await goBack(page);
+  await expect(search).toHaveValue('lotion moisturisng cerave');
+});

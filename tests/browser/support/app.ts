@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+export const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+/** Screens lower in the stack stay in the page, hidden. */
+export const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+export const goBack = (page: Page) => page.getByRole('button', { name: 'Back', exact: true }).click();
+
+export const gauge = (page: Page) => page.getByRole('img', { name: /^Score / }).first();
+
+export async function shownScore(page: Page): Promise<number> {
+  await expect(button(page, /How this score adds up/)).toBeVisible();
+  return Number(/\d+/.exec((await gauge(page).getAttribute('aria-label'))!)![0]);
+}
+
+/** From the scanner. */
+export async function typeBarcode(page: Page, digits: string) {
+  await field(page, 'Type barcode').fill(digits);
+  await button(page, 'Look up').click();
+}
+
+/** From Home. Waits until the phone has its pack, so that a test can then go offline. */
+export async function waitForPack(page: Page) {
+  await openTab(page, 'Profile');
+  await button(page, 'About scores and data').click();
+  await expect(text(page, /It updates by itself/)).toBeVisible();
+  await goBack(page);
+  await openTab(page, 'Home');
+}

@@ -1,0 +1,41 @@
+import bwip from 'bwip-js/node';
+import { renameSync, writeFileSync } from 'node:fs';
+import sharp from 'sharp';
+
+const [WIDTH, HEIGHT] = [640, 480];
+
+/** Chromium's fake camera. It reads its file each time that a page starts the camera. */
+export function fakeCamera(file: string) {
+  /** Shows a picture, from a path or from bytes, as one grey Y4M frame. */
+  async function show(picture: string | Buffer) {
+    const luma = await sharp(picture)
+      .flatten({ background: 'white' })
+      .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
+      .greyscale()
+      .raw()
+      .toBuffer();
+    const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
+    writeFileSync(`${file}.next`, Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, 128)]));
+    renameSync(`${file}.next`, file);
+  }
+
+  return {
+    show,
+    showNothing: async () =>
+      show(
+        await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
+          .png()
+          .toBuffer(),
+      ),
+    showBarcode: async (digits: string, symbology: 'ean13' | 'ean8' | 'upca' | 'upce' = 'ean13') =>
+      show(
+        await bwip.toBuffer({
+          bcid: symbology,
+          text: digits,
+          scale: 4,
+          padding: 30,
+          backgroundcolor: 'FFFFFF',
+        }),
+      ),
+  };
+}
