@@ -1,7 +1,7 @@
 import { define, type Effect } from './define.ts';
 
 const drying: Effect = {
-  weights: { dry: -8, sensitive: -7, normal: -3, combination: -2, dryness: -5, sensitivity: -4, redness: -3 },
+  weights: { dry: -9, sensitive: -7, normal: -3, combination: -2, dryness: -6, sensitivity: -5, redness: -3 },
   reason: 'Evaporates fast, and in quantity it can dry and sting the skin.',
   evidence: 'some',
 };

@@ -12,7 +12,7 @@ const frequentAllergen: Effect = {
   evidence: 'strong',
 };
 const cooling: Effect = {
-  weights: { sensitive: -4, dry: -2, normal: -1, sensitivity: -3, redness: -3 },
+  weights: { sensitive: -4, dry: -3, normal: -1, sensitivity: -3, redness: -3 },
   reason: 'Feels cool, but can sting and flush reactive skin.',
   evidence: 'some',
 };

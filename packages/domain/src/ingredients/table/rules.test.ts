@@ -1,0 +1,141 @@
+import { describe, expect, test } from 'vitest';
+import { CONCERNS, MAX_AVOID_LENGTH, SKIN_TYPES } from '../../schemas/profile.ts';
+import { ruleNamed } from '../dictionary.ts';
+import { lookupKey } from '../normalise-name.ts';
+import { define } from './define.ts';
+import { GROUPS, TAG_WORDS } from './groups.ts';
+import { originsOf } from './origins.ts';
+import { RULES } from './rules.ts';
+
+const keysWhere = (isWrong) => RULES.filter(isWrong).map(({ key }) => key);
+const isWeighted = (rule) => Object.keys(rule.weights).length > 0;
+
+describe('define', () => {
+  test('reads names and marks, and shows the first name that fits', () => {
+    const long = 'Cocodimonium Hydroxypropyl Hydrolyzed Keratin';
+    const [rule] = define({ role: 'active', tags: ['soothing'] }, `${long} | Short Name @coconut @animal`);
+    expect(rule).toMatchObject({
+      key: long.toLowerCase(),
+      name: 'Short Name',
+      aliases: [long, 'Short Name'],
+      tags: ['soothing', 'animal_derived'],
+      groups: ['coconut'],
+    });
+  });
+
+  test('refuses a misspelt mark', () => {
+    expect(() => define({ role: 'active' }, 'Almond Oil @nuts')).toThrow('@nuts');
+  });
+});
+
+describe('the table', () => {
+  test('no name has two owners', () => {
+    const owners = new Map();
+    const shared = RULES.flatMap((rule) =>
+      rule.aliases.filter((alias) => {
+        const owner = owners.get(lookupKey(alias)) ?? rule;
+        owners.set(lookupKey(alias), owner);
+        return owner !== rule;
+      }),
+    );
+    expect(shared).toEqual([]);
+  });
+
+  test('no line is blank or mistyped', () => {
+    const isMistyped = (alias) => alias === '' || alias !== alias.trim() || /[|@]| {2}/.test(alias);
+    expect(keysWhere((rule) => rule.aliases.some(isMistyped))).toEqual([]);
+    expect(
+      keysWhere(({ tags, groups }) => new Set([...tags, ...groups]).size < tags.length + groups.length),
+    ).toEqual([]);
+  });
+
+  test('every shown name fits an avoid list and leads back to its rule', () => {
+    expect(keysWhere((rule) => rule.name.length > MAX_AVOID_LENGTH || ruleNamed(rule.name) !== rule)).toEqual(
+      [],
+    );
+  });
+
+  test('weights are whole numbers from −15 to 15, and never 0', () => {
+    const isOutOfRange = (points) => !Number.isInteger(points) || points === 0 || Math.abs(points) > 15;
+    expect(keysWhere((rule) => Object.values(rule.weights).some(isOutOfRange))).toEqual([]);
+  });
+
+  test('a weighted rule has one sentence of reason and an evidence grade', () => {
+    expect(
+      keysWhere((rule) => isWeighted(rule) && !(/^[A-Z][^.]+\.$/.test(rule.reason ?? '') && rule.evidence)),
+    ).toEqual([]);
+  });
+
+  test.each([...SKIN_TYPES, ...CONCERNS])('something helps %s, and something does not', (trait) => {
+    const signs = new Set(RULES.map((rule) => Math.sign(rule.weights[trait] ?? 0)));
+    expect(signs).toContain(1);
+    // No cosmetic ingredient is known to age or dull the skin.
+    expect(signs.has(-1)).toBe(trait !== 'aging' && trait !== 'dullness');
+  });
+
+  test('nothing is called toxic, clean or safe in pregnancy', () => {
+    expect(
+      keysWhere((rule) => /toxic|\bclean\b|\bsafe\b|harmful/i.test(`${rule.reason} ${rule.note}`)),
+    ).toEqual([]);
+  });
+});
+
+describe('groups', () => {
+  test('every rule has the groups and tags that its names show', () => {
+    const lacksAnOrigin = (rule) =>
+      rule.aliases
+        .map((alias) => originsOf(alias.toLowerCase()))
+        .some(
+          ({ tags, groups }) =>
+            tags.some((tag) => !rule.tags.includes(tag)) ||
+            groups.some((group) => !rule.groups.includes(group)),
+        );
+    expect(keysWhere(lacksAnOrigin)).toEqual([]);
+  });
+
+  test.each([
+    [
+      'coconut',
+      'Cocamidopropyl Betaine; Sodium Cocoyl Isethionate; Coco-Glucoside; Coceth-7; Disodium Cocoamphodiacetate',
+      'Cocoa Butter; Sodium Cocoa Butterate; Poria Cocos Extract; Lactococcus Ferment; Haematococcus Pluvialis Extract',
+    ],
+    ['soy', 'Glycine Soja Oil; Hydrolyzed Soy Protein; Lecithin', 'Glycine; Capryloyl Glycine'],
+    ['wheat', 'Triticum Vulgare Germ Oil; Hydrolyzed Wheat Protein', 'Buckwheat Extract; Oat Flour'],
+    [
+      'tree nuts',
+      'Shea Butter; Argan Oil; Sweet Almond Oil; Ethyl Macadamiate; Walnut Shell Powder',
+      'Coconut Oil; Nutmeg Oil; Witch Hazel; Lupin Oil; Peanut Oil',
+    ],
+    ['lanolin', 'Lanolin Alcohol; Laneth-15; PEG-75 Lanolin; Quaternium-33', 'Methylsilanol Mannuronate'],
+    [
+      'sulfates',
+      'SLS; SLES; Sodium Coco-Sulfate; Ammonium Lauryl Sulfate',
+      'Magnesium Sulfate; Zinc Sulfate; Behentrimonium Methosulfate; Sodium Lauryl Sulfoacetate',
+    ],
+    ['silicones', 'Dimethicone; Cyclopentasiloxane; Quaternium-80', 'Silica; Magnesium Aluminum Silicate'],
+    [
+      'formaldehyde releasers',
+      'DMDM Hydantoin; Diazolidinyl Urea; Bronopol; Quaternium-15',
+      'Urea; Allantoin',
+    ],
+    ['isothiazolinones', 'Methylisothiazolinone; Methylchloroisothiazolinone', 'Thiamidol'],
+    ['parabens', 'Methylparaben; Sodium Propylparaben', 'Sodium Benzoate'],
+    ['chemical UV filters', 'Avobenzone; Octocrylene; Oxybenzone', 'Zinc Oxide; Titanium Dioxide'],
+    [
+      'retinoids',
+      'Retinol; Retinyl Palmitate; Adapalene; Hydroxypinacolone Retinoate',
+      'Bakuchiol; Phloretin',
+    ],
+  ])('%s', (group, members, others) => {
+    const isMember = (name) => ruleNamed(name).groups.includes(group);
+    expect(members.split('; ').filter((name) => !isMember(name))).toEqual([]);
+    expect(others.split('; ').filter(isMember)).toEqual([]);
+  });
+
+  test('no avoid word stands for two things', () => {
+    const words = [...Object.values(GROUPS), ...Object.values(TAG_WORDS)].flatMap(({ name, words }) => [
+      ...new Set([name, ...words].map(lookupKey)),
+    ]);
+    expect(words.filter((word, at) => words.indexOf(word) !== at)).toEqual([]);
+  });
+});
