@@ -165,12 +165,13 @@ test('a recovery that is cut short erases nothing on either phone, and resumes',
   let batches = 0;
   a.link = (send, { path }) => (path.endsWith('recover') && batches++ > 0 ? dropRequests() : send());
   await syncAll(a, b);
-  await a.restart();
   expect(await a.everything()).toEqual(before);
   expect(Object.keys(b.state.saved).length).toBeLessThan(601);
 
+  a.traffic = [];
   a.link = deliver;
   await syncAll(a, b);
+  expect(a.traffic.filter(({ path }) => path.endsWith('recover'))).toHaveLength(1);
   expect(await b.everything()).toEqual(before);
 });
 

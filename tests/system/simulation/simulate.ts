@@ -61,7 +61,7 @@ export async function simulate(server, seed, { count = (_event) => {}, afterArri
   }
 
   async function restart(phone) {
-    count(network.inFlight.length > 0 ? 'restarts with a request in flight' : 'restarts');
+    count(phone.timers.size === 0 ? 'kills in mid-sync' : 'restarts');
     phone.diskFull = false;
     await phone.restart();
   }

@@ -28,6 +28,8 @@ test(
       'lost replies',
       'late requests',
       'expired tokens',
+      'kills in mid-sync',
+      'restores',
       'commands sent again',
     ];
     const editTypes = Edit.get('type').distribute((branch) => branch.unit);

@@ -1,9 +1,8 @@
-import type { Sql } from '@skinscan/catalogue/sql';
 import { MAX_COMMANDS_PER_SYNC, SyncAnswer } from '@skinscan/domain/schemas/sync';
 import type { Api, RequestOptions } from '../api.ts';
 import type { Notify } from '../notices.ts';
 import { takeBatch } from './batch.ts';
-import { offerRecords } from './recovery.ts';
+import type { Recover } from './recovery.ts';
 import type { Replica, Unsent } from './replica.ts';
 
 function asSent({ id, command }: Unsent): unknown {
@@ -16,7 +15,7 @@ function asSent({ id, command }: Unsent): unknown {
 
 /** Talks to the server until the outbox is empty and the phone is up to date. Rejects at the first failure. */
 export async function exchange(
-  { sql, api, replica, notify }: { sql: Sql; api: Api; replica: Replica; notify: Notify },
+  { api, replica, recover, notify }: { api: Api; replica: Replica; recover: Recover; notify: Notify },
   options: RequestOptions,
 ) {
   for (let recoveries = 0; ;) {
@@ -30,7 +29,7 @@ export async function exchange(
 
     if (answer.status === 'restored') {
       if (recoveries++ > 0) throw new Error('The server was restored again.');
-      await offerRecords(sql, api, options);
+      await recover(answer.epoch, options);
       await replica.receive({ position: { epoch: answer.epoch, since: { state: 0, history: 0 } } });
       continue;
     }

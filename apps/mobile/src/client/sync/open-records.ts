@@ -5,6 +5,7 @@ import type { Ports } from '../ports.ts';
 import type { Records, RecordsView } from '../records.ts';
 import { exchange } from './exchange.ts';
 import { checkPhotoEffects, readHistory } from './history.ts';
+import { createRecovery } from './recovery.ts';
 import { openReplica } from './replica.ts';
 import { realTimers, scheduleSync, type Timers } from './schedule.ts';
 
@@ -30,6 +31,7 @@ export async function openRecords({
 }: RecordsOptions): Promise<Records> {
   const replica = await openReplica(sql);
   const { store } = replica;
+  const recover = createRecovery(sql, api);
   const closing = new AbortController();
 
   function setStatus(status: RecordsView['status']) {
@@ -44,7 +46,7 @@ export async function openRecords({
       if (isNews) setStatus('syncing');
       // The time allowed grows, so that a large first sync gets through a slow connection in the end.
       const timeoutMs = Math.min(FIRST_TIMEOUT_MS * 2 ** failures, LONGEST_TIMEOUT_MS);
-      return exchange({ sql, api, replica, notify }, { timeoutMs, signal: closing.signal });
+      return exchange({ api, replica, recover, notify }, { timeoutMs, signal: closing.signal });
     },
     onStatus: setStatus,
     network: ports.network,

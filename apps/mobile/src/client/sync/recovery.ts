@@ -25,11 +25,25 @@ async function readInOrder(sql: Sql): Promise<StampedChange[][]> {
 }
 
 /** Offers a restored server all that this phone had from it. It keeps the newer of each, so a repeat is harmless. */
-export async function offerRecords(sql: Sql, api: Api, options: RequestOptions) {
-  const groups = await readInOrder(sql);
-  for (let sent = 0; sent < groups.length;) {
-    const batch = takeBatch(groups, sent, GROUPS_PER_REQUEST, (group) => JSON.stringify(group).length);
-    await api.send('post', 'sync/recover', { ...options, json: { records: batch.flat() } });
-    sent += batch.length;
-  }
+export function createRecovery(sql: Sql, api: Api) {
+  // An attempt carries on from the last, or a long history would never get through a poor connection.
+  let progress: { epoch: string; sent: number } | undefined;
+
+  return async function recover(epoch: string, options: RequestOptions) {
+    if (progress?.epoch !== epoch) progress = { epoch, sent: 0 };
+    const groups = await readInOrder(sql);
+    while (progress.sent < groups.length) {
+      const batch = takeBatch(
+        groups,
+        progress.sent,
+        GROUPS_PER_REQUEST,
+        (group) => JSON.stringify(group).length,
+      );
+      await api.send('post', 'sync/recover', { ...options, json: { records: batch.flat() } });
+      progress.sent += batch.length;
+    }
+    progress = undefined;
+  };
 }
+
+export type Recover = ReturnType<typeof createRecovery>;
