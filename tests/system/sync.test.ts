@@ -11,7 +11,7 @@ import { HISTORY_PAGE_SIZE } from '@skinscan/domain/schemas/sync';
 import { setUploadState } from '@skinscan/server/features/photos/records';
 import { startTestServer } from '@skinscan/server/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
-import { ALL_DAYS, createPhone, deliver, loseReplies, syncAll } from './testing/phone.ts';
+import { ALL_DAYS, createPhone, deliver, dropRequests, loseReplies, syncAll } from './testing/phone.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -194,4 +194,18 @@ test('every phone learns that a photo was uploaded, and that it was deleted', as
   expect((await a.records.edit({ type: 'photo.edit', photoId: uuid(1), details: {} })).code).toBe(
     'not_found',
   );
+});
+
+test('a new phone with an unsent edit has its profile after one request, however long the history', async () => {
+  const { user, a } = await twoPhones();
+  await a.edit(saveProfile(), ...Array.from({ length: 50 }, (_, n) => tick(`${1900 + n}-01-01`, true, 50)));
+  await a.sync();
+  const phone = await createPhone(server, user, { online: false });
+  await phone.edit(save('owned', cream));
+  expect(phone.view.hasSynced).toBe(false);
+
+  phone.link = (send) => (phone.traffic.length === 0 ? send() : dropRequests());
+  phone.setOnline(true);
+  await phone.sync();
+  expect(phone.view).toMatchObject({ hasSynced: true, unsent: 1, state: { profile: { skinType: 'dry' } } });
 });

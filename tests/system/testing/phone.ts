@@ -10,11 +10,14 @@ export const ALL_DAYS = ['0000-01-01', '9999-12-31'] as const;
  * The real session, API client and records on a device that the test controls. Its disk and secrets
  * outlive the app, its timers fire only when told to, and `link` stands between it and the server.
  */
-export async function createPhone(server, user, { newId = randomUUID, random = () => 1 } = {}) {
+export async function createPhone(
+  server,
+  user,
+  { newId = randomUUID, random = () => 1, online = true } = {},
+) {
   const disk = openSqlite(':memory:');
   const secrets = new Map();
   const listeners = new Set();
-  let online = true;
   let app;
 
   const phone = {

@@ -20,12 +20,18 @@ export async function exchange(
 ) {
   for (let recoveries = 0; ;) {
     const position = replica.position();
+    // A new phone only listens at first, so that its profile need not wait for years of history.
+    const sendable = position.epoch === null ? [] : replica.outbox();
     // Always from the front, so a batch holds every command whose reply may have been lost.
-    const batch = takeBatch(replica.outbox(), 0, MAX_COMMANDS_PER_SYNC, ({ command }) => command.length);
+    const batch = takeBatch(sendable, 0, MAX_COMMANDS_PER_SYNC, ({ command }) => command.length);
     const json = { ...position, commands: batch.map(asSent) };
     const answer = await api.json('post', 'sync', SyncAnswer, { ...options, json });
 
-    if (answer.status === 'unchanged') return;
+    if (answer.status === 'unchanged') {
+      const editedMeanwhile = replica.outbox().length > batch.length;
+      if (editedMeanwhile) continue;
+      return;
+    }
 
     if (answer.status === 'restored') {
       if (recoveries++ > 0) throw new Error('The server was restored again.');
