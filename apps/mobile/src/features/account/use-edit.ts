@@ -3,20 +3,23 @@ import { useCallback } from 'react';
 import { toast } from 'sonner-native';
 import { useAccount } from './context';
 
-/** Makes an edit and resolves to whether it was made. If it was not, the user has been told why. */
-export function useEdit() {
+/**
+ * Makes an edit and resolves to whether it was made. If it was not, the user has been told why.
+ * A sheet covers toasts, so it passes a `tell` of its own.
+ */
+export function useEdit(tell: (why: string) => void = toast.error) {
   const { records } = useAccount();
   return useCallback(
     async (edit: Edit): Promise<boolean> => {
       try {
         const refusal = await records.edit(edit);
-        if (refusal) toast.error(refusal.message);
+        if (refusal) tell(refusal.message);
         return refusal === null;
       } catch {
-        toast.error('That was not saved. Your phone may be out of space: free some and try again.');
+        tell('That was not saved. Your phone may be out of space: free some and try again.');
         return false;
       }
     },
-    [records],
+    [records, tell],
   );
 }

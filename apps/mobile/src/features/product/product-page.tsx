@@ -1,5 +1,7 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { StyleSheet, View } from 'react-native';
+import { SaveButton } from '@/features/collection/save-button';
+import { SavedBadge } from '@/features/collection/saved-badge';
 import { Verdict } from '@/features/verdict/verdict';
 import { Button } from '@/ui/button';
 import { Badge } from '@/ui/callout';
@@ -28,8 +30,13 @@ export function ProductPage({ product }: { product: Product }) {
       />
     </EmptyState>
   );
+  const footer = (
+    <Wrap>
+      <SaveButton product={product} style={styles.footerButton} />
+    </Wrap>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <Identity product={product} />
       <FormulaChange product={product} />
       <Verdict
@@ -61,6 +68,7 @@ function Identity({ product }: { product: Product }) {
           </Text>
           {sample && <Badge tone="neutral" label="Sample: not a real product" />}
           {source === 'user' && <Badge tone="neutral" label="Added by you" />}
+          <SavedBadge productId={product.id} />
         </Wrap>
       </View>
     </View>
@@ -76,4 +84,6 @@ const styles = StyleSheet.create({
     paddingBottom: 16,
   },
   words: { flex: 1, gap: 2 },
+  // Two of these share a line on the narrowest phones.
+  footerButton: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -1,0 +1,33 @@
+import type { Product } from '@skinscan/domain/schemas/product';
+import { useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { toast } from 'sonner-native';
+import { Button } from '@/ui/button';
+import { ListPicker } from './list-picker';
+
+export function SaveButton({ product, style }: { product: Product; style?: StyleProp<ViewStyle> }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        // Without ingredients, the page's main action is to add them.
+        kind={product.ingredientsText ? 'main' : 'outline'}
+        label="Save to collection"
+        onPress={() => setOpen(true)}
+        style={style}
+      />
+      {open && (
+        <ListPicker
+          title="Save to"
+          productId={product.id}
+          editFor={(listId) => ({ type: 'saved.add', listId, product })}
+          onDone={({ name }) => {
+            setOpen(false);
+            toast.success(`Saved to ${name}`);
+          }}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
