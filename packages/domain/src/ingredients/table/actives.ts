@@ -32,7 +32,7 @@ export const ACTIVES = [
       },
     },
     `
-Niacinamide | Nicotinamide | Vitamin B3 | Vitamine B3 | Vitamina B3 | Niacinamida | Niacinamid | Vitamin PP
+Niacinamide | Nicotinamide | Vitamin B3 | Vitamine B3 | Vitamina B3 | Niacinamida | Niacinamid | Vitamin PP | Nikotinsäureamid
 `,
   ),
   ...define(
@@ -56,7 +56,7 @@ Niacinamide | Nicotinamide | Vitamin B3 | Vitamine B3 | Vitamina B3 | Niacinamid
       },
     },
     `
-Retinol | Vitamine A | Vitamina A
+Retinol
 Retinal | Retinaldehyde
 `,
   ),
@@ -119,6 +119,7 @@ Tocopheryl Retinoate
 Retinyl Palmitate | Vitamin A Palmitate | Retinol Palmitate | Palmitate de Rétinyle
 Retinyl Acetate | Vitamin A Acetate
 Retinyl Linoleate
+Vitamin A | Vitamine A | Vitamina A
 `,
   ),
   ...define(
@@ -217,7 +218,7 @@ Cysteamine HCl | Cysteamine
     `
 Acetyl Glucosamine | N-Acetyl Glucosamine @maybe-animal
 Undecylenoyl Phenylalanine
-Kojic Dipalmitate
+Kojic Dipalmitate | Kojic Acid Dipalmitate
 Glabridin
 Glutathione
 Ellagic Acid
@@ -250,8 +251,16 @@ Hydroquinone | Hydrochinon | Hidroquinona
       role: 'active',
       tags: ['brightening'],
       effect: {
-        weights: { oily: 2, combination: 2, acne: 6, redness: 5, hyperpigmentation: 5, 'large pores': 1 },
-        reason: 'Treats spots, redness and the marks that they leave.',
+        weights: {
+          oily: 2,
+          combination: 2,
+          sensitive: -2,
+          acne: 6,
+          redness: 5,
+          hyperpigmentation: 5,
+          sensitivity: -1,
+        },
+        reason: 'Treats spots, redness and the marks that they leave, and may tingle at first.',
         evidence: 'strong',
       },
     },
@@ -456,6 +465,15 @@ Dipalmitoyl Hydroxyproline
 Palmitoyl Glycine
 Undecylenoyl Glycine
 Darutoside
+Esculin
+Diacetyl Boldine
+Safflower Glucoside
+Sodium Methylesculetin Acetate
+Dihydroxypropyl Arginine HCl
+Oleoyl Tyrosine
+10-Hydroxydecenoic Acid
+Tetradecyl Aminobutyroylvalylaminobutyric Urea Trifluoroacetate | Syn-Hycan
+Methylthiopropylamido Acetyl Methionine
 Ursolic Acid
 Oleanolic Acid
 Chrysin

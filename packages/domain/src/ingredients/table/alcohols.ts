@@ -40,13 +40,34 @@ const FATTY = 'A waxy fatty alcohol, which softens the skin and does not dry it.
 
 export const ALCOHOLS = [
   ...define(
-    { role: 'solvent', tags: ['drying_alcohol'], effect: drying },
+    {
+      role: 'solvent',
+      tags: ['drying_alcohol'],
+      effect: {
+        weights: {
+          dry: -4,
+          sensitive: -4,
+          normal: -1,
+          combination: -1,
+          dryness: -3,
+          sensitivity: -2,
+          redness: -1,
+        },
+        reason: 'Dries the skin in quantity, though skincare mostly holds only a little.',
+        evidence: 'some',
+      },
+    },
     `
-Alcohol Denat. | Denatured Alcohol | Alcohol Denatured | SD Alcohol | ${numbered} | Alcool Dénaturé | Alcool Denat. | Alkohol Denat. | Alcohol Desnaturalizado | Ethanol Denat.
-Alcohol | Ethanol | Ethyl Alcohol | Grain Alcohol | Alcool | Alcool Éthylique | Alkohol | Etanol | Alcohol Etílico | Bioethanol
 Isopropyl Alcohol | Isopropanol | 2-Propanol | Propan-2-ol | Rubbing Alcohol | Alcool Isopropylique
 Propyl Alcohol | Propanol | 1-Propanol
 Methyl Alcohol | Methanol
+`,
+  ),
+  ...define(
+    { role: 'solvent', tags: ['drying_alcohol'], effect: drying },
+    `
+Alcohol Denat. | Denatured Alcohol | Alcohol Denatured | SD Alcohol | ${numbered} | Alcool Dénaturé | Alcool Denat. | Alkohol Denat. | Alcohol Desnaturalizado | Ethanol Denat. | Denaturierter Alkohol
+Alcohol | Ethanol | Ethyl Alcohol | Grain Alcohol | Alcool | Alcool Éthylique | Alkohol | Etanol | Alcohol Etílico | Bioethanol | Weingeist
 `,
   ),
   ...define(

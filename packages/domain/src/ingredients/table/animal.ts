@@ -44,7 +44,7 @@ Sorbeth-20 Beeswax
     `
 Mel | Honey | Mel Extract | Honey Extract | Manuka Honey | Miel | Honig | Miele
 Snail Secretion Filtrate | Snail Mucin | Snail Secretion | Bave d'Escargot | Baba de Caracol
-Collagen | Soluble Collagen | Hydrolyzed Collagen | Marine Collagen | Collagen Extract | Collagène | Kollagen | Colágeno
+Collagen | Soluble Collagen | Hydrolyzed Collagen | Marine Collagen | Collagen Extract | Collagène | Kollagen | Colágeno | Collagen Peptides
 `,
   ),
   ...define(
@@ -59,7 +59,7 @@ Collagen | Soluble Collagen | Hydrolyzed Collagen | Marine Collagen | Collagen E
     },
     `
 Propolis Extract | Propolis | Propolis Cera | Propolis Wax | Propóleo
-Bee Venom
+Bee Venom | Bee Venom Extract
 `,
   ),
   ...define(
@@ -129,13 +129,13 @@ Donkey Milk | Asinae Lac | Equus Asinus Milk | Lait d'Ânesse
 Mare Milk | Lait de Jument
 Camel Milk
 Milk Protein | Lactis Proteinum | Hydrolyzed Milk Protein | Milk Protein Extract | Protéines de Lait
-Milk Lipids | Lactis Lipida
+Milk Lipids | Lactis Lipida | Milkfat
 Whey Protein | Whey | Lactis Serum Proteinum | Milk Whey
 Casein | Hydrolyzed Casein | Sodium Caseinate | Milk Casein
 Yogurt | Yogurt Powder | Yogurt Extract | Yoghurt
 Butter Extract | Butyrum
 Colostrum
-Lactose | Milk Sugar
+Lactose | Milk Sugar | Lactose Monohydrate
 Lactoferrin
 Lactoglobulin
 Lactoperoxidase

@@ -80,7 +80,7 @@ Sodium C12-18 Alkyl Sulfate
       },
     },
     `
-Sodium Laureth Sulfate | Sodium Laureth Sulphate | Sodium Lauryl Ether Sulfate | Sodium Lauryl Ether Sulphate | SLES | Laureth Sulfate de Sodium | Lauril Éter Sulfato de Sodio
+Sodium Laureth Sulfate | Sodium Laureth Sulphate | Sodium Lauryl Ether Sulfate | Sodium Lauryl Ether Sulphate | SLES | Laureth Sulfate de Sodium | Lauril Éter Sulfato de Sodio | Laureth Sulfato de Sodio
 Ammonium Laureth Sulfate
 Sodium Myreth Sulfate
 Sodium Trideceth Sulfate
@@ -150,13 +150,14 @@ Sodium Myristate
 Sodium Oleate
 Sodium Isostearate
 Sodium Castorate
+Sodium Camelinate
 Sodium Rapeseedate
 Sodium Shea Butterate @nut
 Sodium Cocoa Butterate
 Sodium Sunflowerseedate | Sodium Sunflowerate
 Sodium Sweetalmondate @nut
 Sodium Arganate @nut
-Sodium Laurelate
+Sodium Laurelate | Sodium Laurus Nobilate
 Potassium Stearate @maybe-animal
 Potassium Palmitate
 Potassium Oleate

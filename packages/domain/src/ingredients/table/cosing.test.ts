@@ -16,6 +16,7 @@ const NOT_IN_INVENTORY = [
   'essential oil blend',
   'ethyl maltol',
   'fractionated coconut oil',
+  'hydrolyzed protein',
   'ketoconazole',
   'lippia citriodora absolute',
   'lippia citriodora leaf extract',
@@ -24,9 +25,11 @@ const NOT_IN_INVENTORY = [
   'polyethylene glycol',
   'rubus fruticosus seed oil',
   'silymarin',
+  'sodium camelinate',
   'sodium laurelate',
   'thermal spring water',
   'trifarotene',
+  'vitamin a',
 ];
 
 /** The inventory calls these volatile, but they are sold and used as pressed carrier oils. */

@@ -12,7 +12,7 @@ export const EMOLLIENTS = [
     },
     `
 C12-15 Alkyl Benzoate
-Dicaprylyl Carbonate
+Dicaprylyl Carbonate | Dioctylcarbonat
 Dicaprylyl Ether
 Diisopropyl Sebacate
 Dibutyl Adipate
@@ -67,7 +67,7 @@ Squalane | Squalan | Escualano @maybe-animal
       role: 'emollient',
       tags: ['comedogenic'],
       effect: {
-        weights: { oily: -2, combination: -1, acne: -3, 'large pores': -1 },
+        weights: { oily: -2, combination: -1, acne: -2 },
         reason: 'May block pores, going by old tests of the ingredient alone.',
         evidence: 'weak',
       },
@@ -131,7 +131,7 @@ Tall Oil Acid
   ...define(
     { role: 'emollient', note: 'Made from refined fatty acids, which may come from coconut or palm oil.' },
     `
-Caprylic/Capric Triglyceride | Caprylic/Capric Triglycerides | Capric/Caprylic Triglyceride | Caprylic Triglyceride | Medium Chain Triglycerides | MCT Oil
+Caprylic/Capric Triglyceride | Caprylic/Capric Triglycerides | Capric/Caprylic Triglyceride | Caprylic Triglyceride | Medium Chain Triglycerides | MCT Oil | Capryl-/Caprinsäuretriglycerid
 Fractionated Coconut Oil @coconut
 `,
   ),
@@ -185,7 +185,7 @@ Polydecene
 Coco-Caprylate @coconut
 Coco-Caprylate/Caprate @coconut
 Cocoglycerides @coconut
-Hydrogenated Coco-Glycerides @coconut
+Hydrogenated Coco-Glycerides | Gehärtete Kokosglyzeride @coconut
 Hydrogenated Palm Glycerides
 Hydrogenated Palm Kernel Glycerides
 Hydrogenated Vegetable Glycerides
@@ -325,6 +325,8 @@ Trilaurin
 Trimethylolpropane Triisostearate
 Trioctyldodecyl Citrate
 Triolein
+Trilinolein
+Trilinolenin
 Tripalmitin
 Tristearin
 Triarachidin
@@ -362,15 +364,15 @@ Stearyl Citrate
     { role: 'occlusive' },
     `
 Paraffin | Paraffin Wax | Paraffine | Parafina
-Cera Microcristallina | Microcrystalline Wax | Cire Microcristalline
-Hydrogenated Microcrystalline Wax | Hydrogenated Microcrystalline Cera
+Cera Microcristallina | Microcrystalline Wax | Cire Microcristalline | Microcristallina Cera | Microcristalline Wax
+Hydrogenated Microcrystalline Wax | Hydrogenated Microcrystalline Cera | Hydrogenated Microcristalline Wax
 Ceresin | Ceresine
 Ozokerite
-Synthetic Wax
+Synthetic Wax | Cera Sintética
 Synthetic Beeswax
 Synthetic Japan Wax
 Copernicia Cerifera Cera | Copernicia Cerifera Wax | Cera Carnauba | Carnauba | Carnauba Wax | Cire de Carnauba
-Euphorbia Cerifera Cera | Euphorbia Cerifera Wax | Candelilla Cera | Candelilla Wax | Cire de Candelilla
+Euphorbia Cerifera Cera | Euphorbia Cerifera Wax | Candelilla Cera | Candelilla Wax | Cire de Candelilla | Cera Candelilla
 Helianthus Annuus Seed Wax | Helianthus Annuus Seed Cera | Sunflower Wax
 Oryza Sativa Bran Wax | Oryza Sativa Bran Cera | Oryza Sativa Cera | Rice Bran Wax
 Rhus Verniciflua Peel Wax | Rhus Verniciflua Peel Cera | Berry Wax

@@ -29,7 +29,7 @@ export const ESSENTIAL_OILS = [
   ...define(
     { ...oil, tags: [...oil.tags, 'undisclosed_fragrance'] },
     `
-Essential Oil Blend | Essential Oils | Essential Oil | Natural Essential Oils | Huiles Essentielles | Huile Essentielle | Ätherische Öle | Aceites Esenciales
+Essential Oil Blend | Essential Oils | Essential Oil | Natural Essential Oils | Huiles Essentielles | Huile Essentielle | Ätherische Öle | Aceites Esenciales | Mischung Ätherischer Öle | Mischung Natürlicher Ätherischer Öle | Mélange d'Huiles Essentielles | Huiles Essentielles Naturelles | Composants d'Huiles Essentielles
 `,
   ),
   ...define(
@@ -52,7 +52,7 @@ Melaleuca Alternifolia Leaf Oil | Melaleuca Alternifolia Oil | Melaleuca Alterni
 Lavandula Angustifolia Oil | Lavandula Angustifolia Flower Oil | Lavandula Angustifolia Herb Oil | Lavandula Angustifolia Flower/Leaf/Stem Oil | Lavandula Officinalis Flower Oil | Lavandula Officinalis Oil | Lavandula Oil | Lavender Oil | Lavender Flower Oil | Lavender Essential Oil | Huile Essentielle de Lavande | Lavendelöl | Aceite de Lavanda
 Lavandula Hybrida Oil | Lavandula Hybrida Herb Oil | Lavandula Hybrida Grosso Herb Oil | Lavandula Hybrida Abrial Herb Oil | Lavandula Intermedia Oil | Lavandula Intermedia Flower/Leaf/Stem Oil | Lavandin Oil | Huile Essentielle de Lavandin
 Cananga Odorata Flower Oil | Cananga Odorata Oil | Cananga Odorata Leaf Oil | Ylang Ylang Oil | Ylang Ylang Flower Oil | Huile Essentielle d'Ylang-Ylang
-Cedrus Atlantica Bark Oil | Cedrus Atlantica Wood Oil | Cedrus Atlantica Oil | Atlas Cedarwood Oil | Cedarwood Oil
+Cedrus Atlantica Bark Oil | Cedrus Atlantica Wood Oil | Cedrus Atlantica Oil | Atlas Cedarwood Oil | Cedarwood Oil | Atlas Cedar Oil
 Citrus Aurantium Amara Flower Oil | Citrus Aurantium Flower Oil | Citrus Aurantium Dulcis Flower Oil | Neroli Oil | Orange Flower Oil | Bitter Orange Flower Oil
 Citrus Aurantium Dulcis Peel Oil | Citrus Aurantium Dulcis Oil | Citrus Sinensis Peel Oil | Citrus Sinensis Oil | Citrus Sinensis Peel Oil Expressed | Citrus Aurantium Dulcis Peel Oil Expressed | Orange Oil | Orange Peel Oil | Sweet Orange Oil | Huile Essentielle d'Orange Douce | Orangenöl
 Cymbopogon Schoenanthus Oil | Cymbopogon Flexuosus Oil | Cymbopogon Flexuosus Herb Oil | Cymbopogon Flexuosus Leaf Oil | Cymbopogon Citratus Leaf Oil | Cymbopogon Citratus Oil | Lemongrass Oil
@@ -111,6 +111,7 @@ Cinnamomum Camphora Bark Oil | Cinnamomum Camphora Oil | Cinnamomum Camphora Lea
 Gaultheria Procumbens Leaf Oil | Gaultheria Fragrantissima Leaf Oil | Wintergreen Oil
 Betula Lenta Bark Oil | Sweet Birch Oil
 Origanum Vulgare Oil | Origanum Vulgare Leaf Oil | Origanum Compactum Oil | Origanum Heracleoticum Flower Oil | Oregano Oil
+Coridothymus Capitatus Oil | Thymus Capitatus Herb Oil
 Thymus Vulgaris Oil | Thymus Vulgaris Flower/Leaf Oil | Thymus Vulgaris Leaf Oil | Thymus Zygis Oil | Thymus Zygis Flower Oil | Thymus Serpillum Oil | Thymus Saturejoides Oil | Thyme Oil
 Satureja Montana Oil | Satureja Hortensis Oil | Savory Oil
 Pimenta Acris Leaf Oil | Pimenta Racemosa Leaf/Fruit Oil | West Indian Bay Oil
@@ -127,11 +128,18 @@ Abies Alba Leaf Oil | Abies Alba Needle Oil | Abies Alba Cone Oil | Abies Pectin
 Abies Balsamea Needle Oil | Balsam Fir Oil
 Abies Sibirica Oil | Abies Sibirica Needle Oil | Siberian Fir Oil | Fir Needle Oil
 Achillea Millefolium Oil | Yarrow Oil
+Acacia Farnesiana Flower Oil | Cassie Oil
+Aetoxylon Sympetalum Wood Oil
+Aframomum Angustifolium Leaf Oil
+Aglaia Odorata Flower Oil
+Asarum Canadense Root Oil
+Atractylodes Japonica Root Oil
+Baccharis Dracunculifolia Herb Oil
 Acorus Calamus Root Oil
 Agonis Fragrans Branch/Leaf Oil
 Alpinia Speciosa Leaf Oil | Alpinia Zerumbet Leaf Oil
 Amyris Balsamifera Bark Oil | Amyris Oil
-Anethum Graveolens Herb Oil | Anethum Graveolens Seed Oil | Dill Oil
+Anethum Graveolens Herb Oil | Anethum Graveolens Seed Oil | Dill Oil | Anethum Sowa Seed Oil
 Angelica Archangelica Root Oil | Angelica Archangelica Seed Oil | Angelica Root Oil
 Aniba Rosaeodora Wood Oil | Aniba Rosodora Wood Oil | Rosewood Oil
 Anthemis Nobilis Flower Oil | Anthemis Nobilis Oil | Chamaemelum Nobile Flower Oil | Roman Chamomile Oil
@@ -146,15 +154,22 @@ Artemisia Vulgaris Oil | Artemisia Argyi Leaf Oil | Artemisia Princeps Leaf Oil 
 Backhousia Citriodora Leaf Oil | Lemon Myrtle Oil
 Barosma Betulina Leaf Oil | Buchu Oil
 Betula Alba Oil | Birch Tar Oil
+Boronia Megastigma Flower Oil
 Boswellia Carterii Oil | Boswellia Carterii Gum Oil | Boswellia Sacra Resin Oil | Boswellia Serrata Oil | Boswellia Neglecta Resin Oil | Boswellia Frereana Resin Oil | Frankincense Oil | Olibanum Oil
-Bulnesia Sarmientoi Wood Oil | Guaiacum Officinale Wood Oil | Guaiacwood Oil
-Bursera Graveolens Wood Oil | Palo Santo Oil
+Bulnesia Sarmientoi Wood Oil | Guaiacum Officinale Wood Oil | Guaiacwood Oil | Guaiacum Sanctum Gum Oil
+Bursera Graveolens Wood Oil | Palo Santo Oil | Bursera Graveolens Fruit Oil
 Callitris Intratropica Wood Oil | Blue Cypress Oil
 Canarium Luzonicum Gum Oil | Canarium Commune Gum Oil | Elemi Oil
 Cannabis Sativa Flower/Leaf/Stem Oil
 Carum Carvi Fruit Oil | Carum Carvi Seed Oil | Caraway Oil
 Carum Petroselinum Seed Oil | Petroselinum Crispum Seed Oil | Parsley Seed Oil
 Cedrus Deodara Wood Oil | Himalayan Cedarwood Oil
+Calocedrus Decurrens Leaf/Stem Oil
+Cedrela Odorata Wood Oil
+Chrysanthemum Indicum Flower Oil | Chrysanthemum Morifolium Flower Oil | Chrysanthemum Boreale Flower Oil | Chrysanthemum Oil
+Cordia Curassavica Leaf Oil
+Croton Eluteria Oil | Cascarilla Oil
+Cryptomeria Japonica Leaf Oil | Cryptomeria Japonica Wood Oil | Cryptomeria Japonica Branch/Leaf Oil | Japanese Cedar Oil
 Chamaecyparis Obtusa Oil | Chamaecyparis Obtusa Leaf Oil | Chamaecyparis Obtusa Wood Oil | Hinoki Oil
 Chamomilla Recutita Flower Oil | Chamomilla Recutita Oil | Matricaria Recutita Flower Oil | Chamomile Oil | German Chamomile Oil
 Cinnamomum Camphora Linalooliferum Wood Oil | Cinnamomum Camphora Linalooliferum Leaf Oil | Ho Wood Oil
@@ -170,7 +185,7 @@ Citrus Reticulata Leaf Oil | Citrus Nobilis Leaf Oil | Mandarin Leaf Oil
 Citrus Tangerina Peel Oil | Tangerine Oil | Tangerine Peel Oil
 Coleus Forskohlii Root Oil
 Commiphora Myrrha Oil | Commiphora Myrrha Gum Oil | Myrrh Oil
-Copaifera Officinalis Resin Oil | Copaifera Officinalis Resin | Copaifera Reticulata Balsam Oil | Copaifera Langsdorffii Resin Oil | Copaiba Oil
+Copaifera Officinalis Resin Oil | Copaifera Officinalis Resin | Copaifera Reticulata Balsam Oil | Copaifera Langsdorffii Resin Oil | Copaiba Oil | Copaiba Balsam
 Coriandrum Sativum Fruit Oil | Coriandrum Sativum Seed Oil | Coriandrum Sativum Oil | Coriandrum Sativum Herb Oil | Coriander Oil | Coriander Seed Oil
 Cuminum Cyminum Seed Oil | Cuminum Cyminum Fruit Oil | Cumin Oil
 Cupressus Sempervirens Oil | Cupressus Sempervirens Leaf Oil | Cupressus Sempervirens Branch/Leaf Oil | Cupressus Sempervirens Leaf/Nut/Stem Oil | Cypress Oil
@@ -180,8 +195,13 @@ Cymbopogon Martini Oil | Cymbopogon Martini Herb Oil | Cymbopogon Martinii Oil |
 Cymbopogon Nardus Oil | Cymbopogon Nardus Herb Oil | Cymbopogon Winterianus Herb Oil | Cymbopogon Winterianus Oil | Citronella Oil
 Cyperus Scariosus Root Oil | Cypriol Oil
 Daucus Carota Sativa Seed Oil | Daucus Carota Fruit Oil | Carrot Seed Oil
-Dipterocarpus Turbinatus Balsam Oil | Gurjun Balsam Oil
+Dipterocarpus Turbinatus Balsam Oil | Gurjun Balsam Oil | Dipterocarpus Turbinatus Wood Oil
 Dipteryx Odorata Seed Oil | Tonka Bean Oil
+Dianthus Caryophyllus Flower Oil | Carnation Oil
+Dracocephalum Moldavica Oil
+Eremanthus Erythropappus Leaf Oil | Eremanthus Erythropappus Branch/Leaf Oil | Vanillosmopsis Erythropappa Flower/Leaf Oil | Candeia Oil
+Eremophila Mitchellii Wood Oil
+Fortunella Japonica Peel Oil | Fortunella Margarita Peel Oil | Kumquat Peel Oil
 Elettaria Cardamomum Seed Oil | Elettaria Cardamomum Fruit Oil | Elettaria Cardamomum Oil | Cardamom Oil | Cardamom Seed Oil
 Eriocephalus Punctulatus Oil | Cape Chamomile Oil
 Eucalyptus Citriodora Oil | Eucalyptus Citriodora Leaf/Twig Oil | Lemon Eucalyptus Oil
@@ -199,7 +219,7 @@ Iris Pallida Root Oil | Iris Germanica Florentina Root Oil | Orris Oil
 Jasminum Sambac Flower Oil | Arabian Jasmine Oil
 Juniperus Communis Fruit Oil | Juniperus Communis Oil | Juniperus Communis Wood Oil | Juniper Berry Oil | Juniper Oil
 Juniperus Mexicana Oil | Juniperus Mexicana Wood Oil | Texas Cedarwood Oil
-Juniperus Oxycedrus Wood Oil | Cade Oil
+Juniperus Oxycedrus Wood Oil | Cade Oil | Juniperus Oxycedrus Wood Tar
 Kunzea Ericoides Leaf Oil | Kunzea Ambigua Branch/Leaf/Twig Oil | Kanuka Oil
 Lavandula Latifolia Herb Oil | Lavandula Spica Flower Oil | Lavandula Spica Herb Oil | Spike Lavender Oil
 Ledum Groenlandicum Oil
@@ -207,8 +227,12 @@ Leptospermum Petersonii Oil | Lemon Tea Tree Oil
 Leptospermum Scoparium Branch/Leaf Oil | Leptospermum Scoparium Oil | Manuka Oil
 Levisticum Officinale Oil | Levisticum Officinale Root Oil | Lovage Oil
 Lippia Citriodora Oil | Lippia Citriodora Leaf Oil | Lippia Citriodora Flower/Leaf/Stem Oil | Lemon Verbena Oil
-Liquidambar Styraciflua Oil | Liquidambar Orientalis Balsam Oil | Storax Oil
+Liquidambar Styraciflua Oil | Liquidambar Orientalis Balsam Oil | Storax Oil | Liquidambar Formosana Resin Oil
 Litsea Cubeba Fruit Oil | Litsea Cubeba Oil | May Chang Oil
+Lindera Umbellata Leaf Oil | Lindera Umbellata Leaf/Twig Oil | Lindera Umbellata Twig Oil
+Magnolia Sieboldii Flower Oil
+Massoy Bark Oil
+Murraya Koenigii Leaf Oil | Curry Leaf Oil
 Melaleuca Ericifolia Leaf Oil | Rosalina Oil
 Melaleuca Leucadendron Cajaput Oil | Melaleuca Leucadendron Cajuputi Leaf Oil | Cajeput Oil
 Melaleuca Viridiflora Leaf Oil | Melaleuca Quinquenervia Oil | Melaleuca Quinquenervia Leaf Oil | Niaouli Oil
@@ -223,6 +247,12 @@ Myrtus Communis Oil | Myrtus Communis Leaf Oil | Myrtle Oil
 Narcissus Jonquilla Flower Oil
 Nardostachys Jatamansi Oil | Nardostachys Jatamansi Root Oil | Spikenard Oil
 Nepeta Cataria Oil
+Nelumbium Speciosum Flower Oil | Nelumbo Nucifera Flower Oil | Lotus Flower Oil
+Nicotiana Tabacum Leaf Oil | Tobacco Leaf Oil
+Ocotea Quixos Leaf Oil
+Pandanus Odoratissimus Oil
+Peumus Boldus Leaf Oil
+Protium Heptaphyllum Resin Oil
 Nymphaea Caerulea Flower Oil | Blue Lotus Oil
 Ocimum Basilicum Oil | Ocimum Basilicum Herb Oil | Basil Oil
 Ocimum Sanctum Leaf Oil | Ocimum Tenuiflorum Oil | Holy Basil Oil
@@ -244,6 +274,14 @@ Polianthes Tuberosa Flower Oil | Tuberose Oil
 Prunus Amygdalus Amara Kernel Oil | Bitter Almond Oil @nut
 Pseudotsuga Menziesii Branch/Leaf Oil | Douglas Fir Oil
 Ravensara Aromatica Leaf Oil | Ravensara Oil
+Rhododendron Anthopogon Branch/Flower/Leaf Oil | Anthopogon Oil
+Ribes Nigrum Bud Oil | Blackcurrant Bud Oil
+Sassafras Officinale Root Oil
+Schisandra Chinensis Fruit Oil
+Solidago Canadensis Flower/Leaf/Stem Oil | Goldenrod Oil
+Tarchonanthus Camphoratus Oil
+Turnera Diffusa Flower/Leaf/Stem Oil
+Vitex Agnus-Castus Fruit Oil | Vitex Agnus-Castus Leaf Oil | Chaste Tree Oil
 Rosmarinus Officinalis Leaf Oil | Rosmarinus Officinalis Oil | Rosmarinus Officinalis Flower Oil | Rosmarinus Officinalis Leaf/Stem Oil | Salvia Rosmarinus Leaf Oil | Rosemary Oil | Rosemary Leaf Oil | Huile Essentielle de Romarin | Rosmarinöl | Aceite de Romero
 Ruta Graveolens Oil | Ruta Graveolens Herb Oil
 Salvia Lavandulifolia Herb Oil | Salvia Lavandulifolia Leaf Oil | Salvia Lavandulaefolia Leaf Oil | Spanish Sage Oil

@@ -10,9 +10,9 @@ Citric Acid | Acide Citrique | Citronensäure | Zitronensäure | Ácido Cítrico
   ...define(
     { role: 'pH adjuster' },
     `
-Sodium Hydroxide | Lye | Caustic Soda | Hydroxyde de Sodium | Soude | Natriumhydroxid | Hidróxido de Sodio | Hidróxido Sódico
+Sodium Hydroxide | Lye | Caustic Soda | Hydroxyde de Sodium | Soude | Natriumhydroxid | Hidróxido de Sodio | Hidróxido Sódico | Sodium Hydroxyde | NaOH
 Potassium Hydroxide | Hydroxyde de Potassium
-Calcium Hydroxide
+Calcium Hydroxide | Calcium Hydroxyde
 Magnesium Hydroxide
 Magnesium Oxide
 Ammonium Hydroxide | Ammonia
@@ -24,7 +24,7 @@ Tromethamine
 Aminomethyl Propanol
 Aminomethyl Propanediol
 Tetrahydroxypropyl Ethylenediamine
-Sodium Citrate | Trisodium Citrate | Citrate de Sodium | Natriumcitrat | Citrato de Sodio
+Sodium Citrate | Trisodium Citrate | Citrate de Sodium | Natriumcitrat | Citrato de Sodio | Sodium Citrate Dihydrate
 Monosodium Citrate
 Potassium Citrate
 Sodium Acetate
@@ -102,7 +102,7 @@ Calcium Chloride
 Magnesium Chloride
 Ammonium Chloride
 Magnesium Sulfate | Magnesium Sulphate | Epsom Salt | Sulfate de Magnésium
-Sodium Sulfate | Sodium Sulphate
+Sodium Sulfate | Sodium Sulphate | Natriumsulfat | Sulfato de Sodio
 Ammonium Sulfate
 TEA-Sulfate
 Magnesium Nitrate
@@ -114,6 +114,7 @@ Ammonium Xylenesulfonate
 Sodium Cumenesulfonate
 Trisodium Sulfosuccinate
 Glyoxal
+Disodium Distyrylbiphenyl Disulfonate
 Oxyquinoline Sulfate
 Sodium Polyaspartate
 Sodium Polyitaconate
@@ -130,7 +131,7 @@ Aluminum Glycinate
   ...define(
     { role: 'deodorant' },
     `
-Aluminum Chlorohydrate | Aluminium Chlorohydrate | Chlorhydrate d'Aluminium
+Aluminum Chlorohydrate | Aluminium Chlorohydrate | Chlorhydrate d'Aluminium | Aluminium Chlorhydrate
 Aluminum Sesquichlorohydrate | Aluminium Sesquichlorohydrate
 Aluminum Chloride | Aluminium Chloride
 Aluminum Zirconium Tetrachlorohydrex GLY | Aluminium Zirconium Tetrachlorohydrex GLY
@@ -143,6 +144,8 @@ Zinc Ricinoleate
 Zinc Phenolsulfonate
 Zinc Neodecanoate
 Octenidine HCl
+Sodium Usnate @allergen
+Decyloxazolidinone
 `,
   ),
   ...define(
@@ -154,7 +157,7 @@ Stannous Fluoride
 Stannous Chloride
 Olaflur
 Nicomethanol Hydrofluoride
-Hydroxyapatite
+Hydroxyapatite | Calcium Hydroxyapatite
 Calcium Glycerophosphate
 Calcium Pyrophosphate
 Calcium Sodium Phosphosilicate

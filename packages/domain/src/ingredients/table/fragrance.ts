@@ -36,7 +36,7 @@ export const FRAGRANCE = [
       },
     },
     `
-Parfum | Fragrance | Perfume | Fragrances | Parfums | Natural Fragrance | Fragrance Oil | Natural Parfum | Parfum Naturel | Parfüm | Duftstoffe | Fragancia | Fragrância | Profumo
+Parfum | Fragrance | Perfume | Fragrances | Parfums | Natural Fragrance | Fragrance Oil | Natural Parfum | Parfum Naturel | Parfüm | Duftstoffe | Fragancia | Fragrância | Profumo | Отдушка | Парфюмерная Композиция | عطر | Parfümöl | Hajuste | Parfym | Parfume
 Aroma | Flavor | Flavour | Flavors | Flavours | Natural Flavor | Natural Flavour | Natural Flavors | Flavoring | Flavouring | Arôme | Arômes | Arôme Naturel | Aromas | Sabor
 `,
   ),
@@ -157,6 +157,10 @@ Anisaldehyde
 Citronellyl Methylcrotonate
 Camphene
 Cedrol
+Dimethyl Phenylbutanol
+Dimethyl Phenylpropanol
+Methyl Phenylbutanol
+2-Methyl 5-Cyclohexylpentanol
 Cinnamic Acid
 Cinnamyl Acetate
 Citronellal

@@ -15,7 +15,7 @@ export const GROUPS: Record<Group, AvoidWords> = {
   silicones: known('Silicones', 'silicone, siloxanes, siloxane, silikone, siliconas'),
   isothiazolinones: known(
     'Isothiazolinones',
-    'isothiazolinone, isothiazolones, mi/mci, mci/mi, kathon, kathon cg',
+    'isothiazolinone, isothiazolones, mi, mit, mci, cmit, mi/mci, mci/mi, kathon, kathon cg',
   ),
   'formaldehyde releasers': known(
     'Formaldehyde releasers',

@@ -116,6 +116,8 @@ Resorcinol
 2-Methylresorcinol
 4-Chlororesorcinol
 1-Naphthol
+1,5-Naphthalenediol
+2,7-Naphthalenediol
 2,4-Diaminophenoxyethanol HCl
 4-Amino-2-Hydroxytoluene
 4-Amino-m-Cresol

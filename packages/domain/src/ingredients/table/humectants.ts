@@ -12,7 +12,7 @@ export const HUMECTANTS = [
       },
     },
     `
-Glycerin | Glycerine | Glycerol | Vegetable Glycerin | Vegetable Glycerine | Glycérine Végétale | Glyzerin | Glicerina | Glicerol | Glicerina Vegetal @maybe-animal
+Glycerin | Glycerine | Glycerol | Vegetable Glycerin | Vegetable Glycerine | Glycérine Végétale | Glyzerin | Glicerina | Glicerol | Glicerina Vegetal | Глицерин | Pflanzliches Glycerin @maybe-animal
 `,
   ),
   ...define(
@@ -41,7 +41,7 @@ Hyaluronic Acid | Sodium Hyaluronate | Potassium Hyaluronate | Hyaluronan | Acid
       },
     },
     `
-Hydrolyzed Hyaluronic Acid | Hydrolyzed Sodium Hyaluronate
+Hydrolyzed Hyaluronic Acid | Hydrolyzed Sodium Hyaluronate | Hydrolysed Hyaluronic Acid
 Sodium Acetylated Hyaluronate
 Sodium Hyaluronate Crosspolymer
 `,

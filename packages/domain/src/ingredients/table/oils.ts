@@ -27,13 +27,13 @@ Butyrospermum Parkii Butter | Butyrospermum Parkii | Butyrospermum Parkii Oil | 
       role: 'emollient',
       tags: ['comedogenic'],
       effect: {
-        weights: { dry: 2, dryness: 1, oily: -3, combination: -1, acne: -3, 'large pores': -1, oiliness: -1 },
+        weights: { dry: 2, dryness: 1, oily: -2, combination: -1, acne: -2, 'large pores': -1, oiliness: -1 },
         reason: 'Good for dry skin, but heavy, and it may block pores.',
         evidence: 'weak',
       },
     },
     `
-Cocos Nucifera Oil | Cocos Nucifera Seed Butter | Coconut Oil | Virgin Coconut Oil | Huile de Coco | Huile de Noix de Coco | Huile de Coprah | Kokosöl | Aceite de Coco @coconut
+Cocos Nucifera Oil | Cocos Nucifera Seed Butter | Coconut Oil | Virgin Coconut Oil | Huile de Coco | Huile de Noix de Coco | Huile de Coprah | Kokosöl | Aceite de Coco | Monoï de Tahiti @coconut
 Theobroma Cacao Seed Butter | Theobroma Cacao Butter | Cocoa Butter | Cocoa Seed Butter | Cacao Butter | Beurre de Cacao | Kakaobutter | Manteca de Cacao
 `,
   ),
@@ -53,7 +53,7 @@ Linum Usitatissimum Seed Oil | Linseed Oil | Flaxseed Oil | Huile de Lin | Lein�
 Hydrogenated Coconut Oil @coconut
 Elaeis Guineensis Oil | Palm Oil | Huile de Palme | Palmöl | Aceite de Palma
 Elaeis Guineensis Kernel Oil | Palm Kernel Oil
-Olea Europaea Fruit Oil | Olea Europaea Oil | Olive Oil | Olive Fruit Oil | Extra Virgin Olive Oil | Huile d'Olive | Olivenöl | Aceite de Oliva
+Olea Europaea Fruit Oil | Olea Europaea Oil | Olive Oil | Olive Fruit Oil | Extra Virgin Olive Oil | Huile d'Olive | Olivenöl | Aceite de Oliva | Olea Europaea Husk Oil
 `,
   ),
   ...define(
@@ -83,13 +83,13 @@ Virola Surinamensis Seed Butter | Ucuuba Butter
     `
 Helianthus Annuus Seed Oil | Helianthus Annuus Oil | Helianthus Annuus Hybrid Oil | Sunflower Oil | Sunflower Seed Oil | Huile de Tournesol | Sonnenblumenöl | Aceite de Girasol
 Simmondsia Chinensis Seed Oil | Simmondsia Chinensis Oil | Buxus Chinensis Oil | Jojoba Oil | Jojoba Seed Oil | Huile de Jojoba | Jojobaöl | Aceite de Jojoba | Simmondsia Chinensis Butter
-Prunus Amygdalus Dulcis Oil | Prunus Dulcis Oil | Prunus Amygdalus Dulcis Seed Oil | Sweet Almond Oil | Almond Oil | Huile d'Amande Douce | Mandelöl | Aceite de Almendras | Aceite de Almendras Dulces @nut
+Prunus Amygdalus Dulcis Oil | Prunus Dulcis Oil | Prunus Amygdalus Dulcis Seed Oil | Sweet Almond Oil | Almond Oil | Huile d'Amande Douce | Mandelöl | Aceite de Almendras | Aceite de Almendras Dulces | Huile d'Amande | Prunus Amygdalus Sativa Kernel Oil @nut
 Argania Spinosa Kernel Oil | Argania Spinosa Oil | Argan Oil | Argan Kernel Oil | Huile d'Argan | Arganöl | Aceite de Argán @nut
 Persea Gratissima Oil | Persea Americana Oil | Avocado Oil | Huile d'Avocat | Avocadoöl | Aceite de Aguacate | Persea Gratissima Fruit Butter
 Rosa Canina Fruit Oil | Rosa Canina Seed Oil | Rosa Rubiginosa Seed Oil | Rosa Moschata Seed Oil | Rosa Eglentaria Seed Oil | Rosehip Oil | Rosehip Seed Oil | Huile de Rose Musquée | Hagebuttenöl | Aceite de Rosa Mosqueta
 Prunus Armeniaca Kernel Oil | Apricot Kernel Oil | Apricot Oil | Huile de Noyau d'Abricot | Aprikosenkernöl
 Macadamia Ternifolia Seed Oil | Macadamia Integrifolia Seed Oil | Macadamia Oil | Macadamia Nut Oil | Macadamia Seed Oil | Huile de Macadamia @nut
-Carthamus Tinctorius Seed Oil | Carthamus Tinctorius Oleosomes | Safflower Oil | Safflower Seed Oil | Huile de Carthame
+Carthamus Tinctorius Seed Oil | Carthamus Tinctorius Oleosomes | Safflower Oil | Safflower Seed Oil | Huile de Carthame | Distelöl
 Vitis Vinifera Seed Oil | Grape Seed Oil | Huile de Pépins de Raisin | Traubenkernöl
 Limnanthes Alba Seed Oil | Meadowfoam Seed Oil | Meadowfoam Oil
 Oenothera Biennis Oil | Oenothera Biennis Seed Oil | Evening Primrose Oil | Huile d'Onagre | Nachtkerzenöl
@@ -178,6 +178,13 @@ Vaccinium Myrtillus Seed Oil | Bilberry Seed Oil
 Vaccinium Corymbosum Seed Oil | Blueberry Seed Oil
 Vaccinium Vitis-Idaea Seed Oil | Lingonberry Seed Oil
 Ximenia Americana Seed Oil
+Citrus Australasica Seed Oil
+Dipteryx Alata Seed Oil | Baru Nut Oil @nut
+Hibiscus Esculentus Seed Oil
+Hibiscus Syriacus Seed Oil
+Pinus Koraiensis Seed Oil | Pinus Pinea Kernel Oil | Pinus Pinaster Seed Oil | Pinus Pentaphylla Seed Oil | Pine Nut Oil @nut
+Pistacia Lentiscus Seed Oil
+Santalum Album Seed Oil | Santalum Spicatum Seed Oil | Fusanus Spicatus Kernel Oil | Sandalwood Seed Oil
 Cyperus Esculentus Root Oil | Tiger Nut Oil
 Irvingia Gabonensis Kernel Butter
 Luffa Cylindrica Seed Oil

@@ -7,7 +7,7 @@ export interface Origins {
 
 const GROUP_PATTERNS: readonly (readonly [Group, RegExp])[] = [
   ['coconut', /(?<!poria )\bcocos\b|coconut|coco(?!a\b|abutter|a?s\b|on|cc)|cocam|coceth|cocimi|\bcopra/],
-  ['soy', /soy|\bsoja|glycine max|\bnatto/],
+  ['soy', /(?<!mas)soy|\bsoja|glycine max|\bnatto/],
   ['wheat', /(?<!buck)wheat|triticum|(?<!corn |mays )gluten/],
   [
     'tree nuts',
@@ -27,7 +27,7 @@ const GROUP_PATTERNS: readonly (readonly [Group, RegExp])[] = [
 const OTHER_GLUTEN_GRAINS = /hordeum|barley|secale|\brye\b|\bmalt\b|\bbeer\b/;
 
 const ANIMAL =
-  /beeswax|cera (?:alba|flava)|honey(?!suckle|dew|bush)|\bmel\b|propolis|royal jelly|\bbee\b|(?<!si)lanol|laneth|lanae|(?<!indigo )carmine|cochineal|\b(?:goat|donkey|camel|mare|sheep|hydrolyzed|skim|nonfat) milk|^milk(?! thistle)|\blac\b|whey|casein|yogh?urt|colostrum|(?<!corn |mays |corn\) )\bsilk\b|sericin|fibroin|collagen|elastin|keratin|gelatin|snail|\bwool\b|tallow|\blard\b|shellac|\bpearl\b|caviar|\begg\b|placenta(?:l)? (?:protein|enzymes)|\b(?:emu|mink|fish|salmon) oil/;
+  /beeswax|cera (?:alba|flava)|honey(?!suckle|dew|bush)|\bmel\b|propolis|royal jelly|\bbee\b|(?<!si)lanol|laneth|lanae|(?<!indigo )carmine|cochineal|\b(?:goat|donkey|camel|mare|sheep|hydrolyzed|skim|nonfat) milk|^milk(?! thistle)|\blac\b|whey|casein|yogh?urt|colostrum|(?<!corn |mays |corn\) )\bsilk\b|sericin|fibroin|collagen|elastin|keratin|gelatin|snail|\bwool\b|\b(?:fish|pig|pigskin|calf|bovine|porcine|sheep|equus|roe|salmon|tuna|pisc(?:es|um)|placental?|umbilical|larva)\b|\bhorse (?:fat|oil|amnion|tissue)|tallow|\blard\b|shellac|\bpearl\b|caviar|\begg\b|\b(?:emu|mink|menhaden) oil/;
 const NOT_ANIMAL = /synthetic|vegan|vegetable|\bplant\b|phyto|\b[sr]h-/;
 
 /**

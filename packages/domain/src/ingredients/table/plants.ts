@@ -226,7 +226,7 @@ Larix Europaea Wood Extract
 Larrea Divaricata Extract
 Laurus Nobilis Leaf Extract | Bay Leaf Extract
 Lavandula Stoechas Extract | French Lavender Extract
-Lawsonia Inermis Leaf Extract | Lawsonia Inermis Extract | Lawsonia Inermis Leaf Powder | Lawsonia Inermis | Henna | Henné
+Lawsonia Inermis Leaf Extract | Lawsonia Inermis Extract | Lawsonia Inermis Leaf Powder | Lawsonia Inermis | Henna | Henné | Henna Powder
 Lens Esculenta Fruit Extract | Lens Esculenta Seed Extract | Lentil Extract
 Leontopodium Alpinum Extract | Leontopodium Alpinum Callus Culture Extract | Leontopodium Alpinum Meristem Cell Culture | Leontopodium Alpinum Flower/Leaf Extract | Edelweiss Extract
 Lepidium Meyenii Root Extract | Maca Extract

@@ -4,9 +4,9 @@ export const POLYMERS = [
   ...define(
     { role: 'thickener' },
     `
-Xanthan Gum | Xanthan | Gomme Xanthane | Gomme de Xanthane | Goma Xantana | E415
+Xanthan Gum | Xanthan | Gomme Xanthane | Gomme de Xanthane | Goma Xantana | E415 | Xanthane
 Dehydroxanthan Gum
-Acacia Senegal Gum | Gum Arabic | Acacia Gum | Gomme Arabique
+Acacia Senegal Gum | Gum Arabic | Acacia Gum | Gomme Arabique | Arabic Gum | Gum Acacia
 Agar | Agar-Agar
 Algin | Sodium Alginate
 Hydrolyzed Algin
@@ -47,7 +47,7 @@ Maltodextrin | Maltodextrine
 Carbomer | Carbomère | Carbómero | Carbopol | Carbomer 940 | Carbomer 980
 Sodium Carbomer
 Polyacrylic Acid
-Sodium Polyacrylate
+Sodium Polyacrylate | Polyacrylate de Sodium
 Polyacrylamide
 Polyacrylate-13
 Polyacrylate-33
@@ -142,6 +142,14 @@ Butyl Ester of PVM/MA Copolymer
 Ethyl Ester of PVM/MA Copolymer
 Polyvinyl Alcohol
 Polyvinyl Acetate
+Polyvinyl Butyral
+Polyvinylcaprolactam
+Polystyrene
+Calcium Alginate
+Trimethylpentanediyl Dibenzoate
+Triphenyl Phosphate
+Hydrolyzed Rhizobian Gum
+Hydroxyethyl Ethylcellulose
 Polyethylene
 Polypropylene
 Polyethylene Terephthalate

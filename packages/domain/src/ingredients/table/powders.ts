@@ -11,7 +11,7 @@ export const POWDERS = [
       },
     },
     `
-Kaolin | CI 77004 | China Clay | Kaolin Clay | White Clay | Argile Blanche | Caolín
+Kaolin | CI 77004 | China Clay | Kaolin Clay | White Clay | Argile Blanche | Caolín | Kaolinite
 Bentonite | Bentonite Clay | Bentonita
 Montmorillonite
 Illite | Green Clay | Argile Verte
@@ -30,10 +30,10 @@ Clay | Argilla | Argile | Arcilla | Tonerde
       },
     },
     `
-Silica | Silicon Dioxide | Silice
+Silica | Silicon Dioxide | Silice | Dioxyde de Silicium | Silice Colloïdale Anhydre
 Charcoal Powder | Charcoal | Activated Charcoal | Bamboo Charcoal | Charbon Végétal | Charbon Actif | Aktivkohle
 Perlite
-Aluminum Starch Octenylsuccinate
+Aluminum Starch Octenylsuccinate | Aluminium Starch Octenylsuccinate
 Silica Silylate
 Methyl Methacrylate Crosspolymer
 Allyl Methacrylates Crosspolymer
@@ -45,7 +45,7 @@ Lauryl Methacrylate/Glycol Dimethacrylate Crosspolymer | Lauryl Methacrylate Cro
     `
 Talc | Talcum | Talco | Talkum
 Zea Mays Starch | Corn Starch | Amidon de Maïs | Maisstärke | Almidón de Maíz
-Corn Starch Modified
+Corn Starch Modified | Modified Corn Starch
 Oryza Sativa Starch | Rice Starch | Amidon de Riz
 Oryza Sativa Powder | Rice Powder
 Tapioca Starch | Manihot Esculenta Starch
@@ -82,7 +82,7 @@ Silt | Maris Limus | Maris Limus Extract | Sea Silt Extract | Dead Sea Mud
   ...define(
     { role: 'thickener' },
     `
-Magnesium Aluminum Silicate
+Magnesium Aluminum Silicate | Magnesium Aluminium Silicate
 Sodium Magnesium Silicate
 Lithium Magnesium Sodium Silicate
 Hectorite
@@ -93,7 +93,7 @@ Quaternium-18 Bentonite @maybe-animal
 Quaternium-18 Hectorite @maybe-animal
 Quaternium-90 Bentonite
 Silica Dimethyl Silylate
-Aluminum Stearate | Aluminum Stearates | Aluminum Distearate | Aluminum Tristearate @maybe-animal
+Aluminum Stearate | Aluminum Stearates | Aluminum Distearate | Aluminum Tristearate | Aluminium Stearate | Aluminium Stearates @maybe-animal
 Aluminum Dimyristate
 Magnesium Stearate | Stéarate de Magnésium @maybe-animal
 Magnesium Myristate
@@ -105,7 +105,7 @@ Zinc Laurate
   ...define(
     { role: 'formula aid' },
     `
-Aluminum Hydroxide | CI 77002
+Aluminum Hydroxide | CI 77002 | Aluminium Hydroxide | Hydroxyde d'Aluminium
 Amber Powder | Amber Extract
 Amethyst Powder
 Ruby Powder

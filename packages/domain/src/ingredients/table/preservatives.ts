@@ -4,7 +4,7 @@ export const PRESERVATIVES = [
   ...define(
     { role: 'preservative', note: 'Limited to 1% in the EU. Despite its name, it does not dry the skin.' },
     `
-Phenoxyethanol | 2-Phenoxyethanol | Fenoxietanol
+Phenoxyethanol | 2-Phenoxyethanol | Fenoxietanol | Fenossietanolo
 `,
   ),
   ...define(
@@ -65,8 +65,8 @@ Pentylparaben
       },
     },
     `
-Methylisothiazolinone | Metilisotiazolinona | MIT
-Methylchloroisothiazolinone | Chloromethylisothiazolinone | Metilcloroisotiazolinona | MCI | CMIT
+Methylisothiazolinone | Metilisotiazolinona
+Methylchloroisothiazolinone | Chloromethylisothiazolinone | Metilcloroisotiazolinona
 `,
   ),
   ...define(
@@ -99,7 +99,7 @@ Octylisothiazolinone
     `
 DMDM Hydantoin | DMDM Hydantoïne
 Imidazolidinyl Urea
-Diazolidinyl Urea
+Diazolidinyl Urea | Diazolidinyl Urée
 2-Bromo-2-Nitropropane-1,3-Diol | Bronopol
 5-Bromo-5-Nitro-1,3-Dioxane | Bronidox
 Sodium Hydroxymethylglycinate
@@ -251,19 +251,19 @@ Ethylhexylglycerin | Ethylhexylglycerine | Octoxyglycerin | Etilhexilglicerina
 Hexylglycerin
 Methylheptylglycerin
 Caprylyl Glyceryl Ether
-Caprylyl Glycol | 1,2-Octanediol
+Caprylyl Glycol | 1,2-Octanediol | Caprilil Glicol
 Decylene Glycol
 Caprylhydroxamic Acid
 Glyceryl Caprylate
 Glyceryl Undecylenate
 Sorbitan Caprylate
-Levulinic Acid
-Sodium Levulinate
+Levulinic Acid | Lävulinsäure
+Sodium Levulinate | Natriumlevulinat
 p-Anisic Acid | Anisic Acid
 Sodium Anisate
 Tropolone
 Hinokitiol
-Polylysine
+Polylysine | Polyepsilon-Lysine
 Leuconostoc/Radish Root Ferment Filtrate | Radish Root Ferment Filtrate
 `,
   ),

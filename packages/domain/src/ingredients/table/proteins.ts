@@ -83,7 +83,7 @@ Histidine | Histidine HCl
 Hydroxyproline @maybe-animal
 Isoleucine
 Leucine
-Lysine | Lysine HCl
+Lysine | Lysine HCl | Lysine Hydrochloride
 Methionine
 Ornithine
 Phenylalanine
@@ -94,7 +94,7 @@ Threonine
 Tryptophan
 Tyrosine
 Valine
-Sodium Glutamate
+Sodium Glutamate | Monosodium Glutamate
 Acetyl Glutamine
 `,
   ),
@@ -114,7 +114,7 @@ Rice Amino Acids
 Hydrolyzed Oat Protein | Avena Sativa Peptide | Avena Sativa Kernel Protein | Hydrolyzed Oats
 Oat Amino Acids
 Hydrolyzed Corn Protein
-Hydrolyzed Pea Protein | Pisum Sativum Peptide
+Hydrolyzed Pea Protein | Pisum Sativum Peptide | Hydrolyzed Pea
 Hydrolyzed Quinoa
 Hydrolyzed Barley Protein @gluten
 Hydrolyzed Lupine Protein
@@ -130,6 +130,8 @@ Hydrolyzed Hibiscus Esculentus Extract
 Hydrolyzed Yeast Protein
 Yeast Amino Acids
 Glycoproteins @maybe-animal
+Hydrolyzed Protein @maybe-animal
+Hydrolyzed Extensin | Vegetable Collagen | Vegan Collagen | Plant Collagen
 Lipase
 Amylase
 Amyloglucosidase

@@ -70,6 +70,7 @@ Acrylates/Polytrimethylsiloxymethacrylate Copolymer | Silicone Acrylate Copolyme
 Polymethylsilsesquioxane
 Polypropylsilsesquioxane
 Trimethylsiloxysilicate
+Phenylpropyldimethylsiloxysilicate
 Polysilicone-11
 Triethoxycaprylylsilane
 Trimethoxycaprylylsilane

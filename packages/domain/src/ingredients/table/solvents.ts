@@ -4,8 +4,8 @@ export const SOLVENTS = [
   ...define(
     { role: 'solvent' },
     `
-Aqua | Water | Eau | Agua | Wasser | Acqua | Purified Water | Deionized Water | Deionised Water | Distilled Water | Demineralized Water | Filtered Water | Aqua Purificata | Eau Purifiée | Eau Déminéralisée | Agua Purificada | Agua Desmineralizada | Gereinigtes Wasser
-Thermal Spring Water | Spring Water | Thermal Water | Mineral Water | Eau Thermale | Eau de Source | Avène Thermal Spring Water | Avène Aqua | Eau Thermale Avène | Uriage Thermal Spring Water | Onsen-Sui | Agua Termal | Thermalwasser
+Aqua | Water | Eau | Agua | Wasser | Acqua | Purified Water | Deionized Water | Deionised Water | Distilled Water | Demineralized Water | Filtered Water | Aqua Purificata | Eau Purifiée | Eau Déminéralisée | Agua Purificada | Agua Desmineralizada | Gereinigtes Wasser | Вода | Vand | Vatten | Woda | Demineralisiertes Wasser | DM Water
+Thermal Spring Water | Spring Water | Thermal Water | Mineral Water | Eau Thermale | Eau de Source | Avène Thermal Spring Water | Avène Aqua | Eau Thermale Avène | Uriage Thermal Spring Water | Onsen-Sui | Agua Termal | Thermalwasser | Eau Thermale de Jonzac
 Maris Aqua | Sea Water | Aqua Maris | Eau de Mer | Meerwasser | Agua de Mar
 Butylene Glycol | 1,3-Butylene Glycol | 1,3-Butanediol | Butylène Glycol | Butilenglicol
 Propanediol | 1,3-Propanediol
@@ -26,7 +26,7 @@ Butoxyethanol
 Dimethyl Isosorbide
 Propylene Carbonate
 Triacetin
-Triethyl Citrate
+Triethyl Citrate | Citrate de Triéthyle
 Acetyl Triethyl Citrate
 Methylal
 Octanediol
@@ -47,6 +47,10 @@ Diacetone Alcohol
 MEK | Methyl Ethyl Ketone
 Toluene
 Heptane
+Dimethyl Adipate
+Dimethyl Glutarate
+Dimethyl Succinate
+Methyl Perfluorobutyl Ether
 Diethyl Phthalate
 Dimethyl Lauramide/Myristamide
 Polyethylene Glycol | PEG | Macrogol
@@ -89,7 +93,7 @@ Denatonium Benzoate
       },
     },
     `
-Propylene Glycol | 1,2-Propanediol | Propylenglykol | Propilenglicol
+Propylene Glycol | 1,2-Propanediol | Propylenglykol | Propilenglicol | Propilenoglicol
 `,
   ),
   ...define(

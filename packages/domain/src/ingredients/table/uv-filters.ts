@@ -26,7 +26,7 @@ Zinc Oxide | CI 77947 | Oxyde de Zinc | Zinkoxid | Óxido de Zinc
   ...define(
     { role: 'UV filter', note: 'A mineral sun filter, also used as a white pigment.' },
     `
-Titanium Dioxide | CI 77891 | Dioxyde de Titane | Titandioxid | Dióxido de Titanio | E171
+Titanium Dioxide | CI 77891 | Dioxyde de Titane | Titandioxid | Dióxido de Titanio | E171 | Titanium Dioxyde
 `,
   ),
   ...define(
