@@ -247,7 +247,6 @@ Myrtus Communis Oil | Myrtus Communis Leaf Oil | Myrtle Oil
 Narcissus Jonquilla Flower Oil
 Nardostachys Jatamansi Oil | Nardostachys Jatamansi Root Oil | Spikenard Oil
 Nepeta Cataria Oil
-Nelumbium Speciosum Flower Oil | Nelumbo Nucifera Flower Oil | Lotus Flower Oil
 Nicotiana Tabacum Leaf Oil | Tobacco Leaf Oil
 Ocotea Quixos Leaf Oil
 Pandanus Odoratissimus Oil

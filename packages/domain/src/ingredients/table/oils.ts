@@ -136,6 +136,7 @@ Chenopodium Quinoa Seed Oil | Quinoa Oil
 Citrullus Lanatus Seed Oil | Citrullus Vulgaris Seed Oil | Watermelon Seed Oil
 Coffea Arabica Seed Oil | Coffee Seed Oil
 Crambe Abyssinica Seed Oil | Abyssinian Oil
+Croton Megalocarpus Seed Oil
 Cucumis Sativus Seed Oil | Cucumis Sativus Oil | Cucumber Seed Oil
 Cucurbita Pepo Seed Oil | Pumpkin Seed Oil
 Echium Plantagineum Seed Oil
@@ -151,6 +152,7 @@ Lycium Barbarum Seed Oil | Goji Seed Oil
 Mauritia Flexuosa Fruit Oil | Buriti Oil
 Melia Azadirachta Seed Oil | Azadirachta Indica Seed Oil | Neem Oil
 Nigella Sativa Seed Oil | Black Seed Oil | Black Cumin Seed Oil | Huile de Nigelle
+Nelumbium Speciosum Flower Oil
 Oenocarpus Bataua Fruit Oil
 Opuntia Ficus-Indica Seed Oil | Prickly Pear Seed Oil
 Orbignya Oleifera Seed Oil | Babassu Oil
