@@ -4,8 +4,8 @@ import type { Sql, SqlValue, Statement } from './sql.ts';
 /** The Sql port for Node. */
 export function openSqlite(path: string, options: { readonly?: boolean } = {}): Sql {
   const db = new Database(path, options);
-  // A reader that keeps its shared lock saves system calls on every query, and still admits other readers.
-  if (options.readonly) db.pragma('locking_mode = EXCLUSIVE');
+  // A reader that keeps its shared lock and maps the file saves system calls on every query, and still admits other readers.
+  if (options.readonly) db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA mmap_size = 2000000000');
   const prepared = new Map<string, Database.Statement>();
 
   function execute(sql: string, params: readonly SqlValue[] = []) {

@@ -35,6 +35,8 @@ export interface Catalogue {
   /** The first product that any of these GTIN-14 keys names. */
   find(keys: readonly string[]): Promise<Product | null>;
   findMany(ids: readonly string[]): Promise<Product[]>;
+  /** The normalised ingredients of each product. Those stored at import are used where there are any. */
+  ingredientsOf(products: readonly Product[]): Promise<string[][]>;
   /** Pages start at 1. */
   search(query: string, page: number, pageSize?: number): Promise<SearchPage>;
   /** Skincare with no banner, best first, one size of each, scored from its text by the running rule table. */

@@ -7,6 +7,7 @@ export const FORMAT_VERSION = 1;
 /**
  * A product's `rank` is its place among equal search matches. Those with ingredients come first.
  * `holders` lists the products that hold each rule's ingredient, as the gaps between their ranks, in JSON.
+ * `ingredientNames` is filled only in the server's file, whose API sends them with every product.
  */
 export const SCHEMA = `
   CREATE TABLE meta (key TEXT PRIMARY KEY, value NOT NULL);
@@ -22,12 +23,15 @@ export const SCHEMA = `
     ingredientsText TEXT NOT NULL
   );
   CREATE TABLE barcodes (gtin INTEGER PRIMARY KEY, rank INTEGER NOT NULL);
+  CREATE TABLE ingredientNames (rank INTEGER PRIMARY KEY, names TEXT NOT NULL);
   CREATE TABLE titles (hash INTEGER, rank INTEGER, PRIMARY KEY (hash, rank)) WITHOUT ROWID;
   CREATE TABLE holders (ruleKey TEXT, mayContain INTEGER, count INTEGER, gaps TEXT);
   CREATE INDEX holders_by_key ON holders (ruleKey, count);
   CREATE VIRTUAL TABLE search USING fts5 (
-    words, content='', detail=none, columnsize=0, tokenize=ascii, prefix='1 2 3 4 5 6 7 8 9 10'
+    words, content='', detail=none, columnsize=0, tokenize=ascii, prefix='1 2 3 4 5 6 7 8 9 10 11 12 13 14'
   );
+  -- FTS5 skips through a common word's list a page at a time, so small pages make AND faster.
+  INSERT INTO search (search, rank) VALUES ('pgsz', 250);
 `;
 
 export interface ProductRow {

@@ -61,7 +61,8 @@ async function stage(rows: SourceRows, staging: Staging, { onProgress }: BuildOp
 
 function writeFiles(staging: Staging, folder: string, { sample, now, onProgress }: BuildOptions) {
   const files = filesIn(folder);
-  const [catalogue, pack] = [openFileWriter(files.cataloguePath), openFileWriter(files.packPath)];
+  const catalogue = openFileWriter(files.cataloguePath, { withIngredientNames: true });
+  const pack = openFileWriter(files.packPath);
   try {
     const content = createHash('sha256').update(`${FORMAT_VERSION} ${RULE_TABLE_VERSION} ${sample}`);
     let rows = 0;

@@ -1,4 +1,5 @@
 import type { LabelReading } from '@skinscan/domain/ingredients/reading';
+import { ingredientNames } from '@skinscan/domain/products/ingredient-names';
 import { titleKeys } from '@skinscan/domain/products/match-product';
 import { searchableWords } from '@skinscan/domain/products/words';
 import type { CatalogueInfo } from '../catalogue.ts';
@@ -8,7 +9,7 @@ import { UNNAMED, type CleanRow } from './clean-row.ts';
 import { openReadingsWriter } from './readings-writer.ts';
 
 /** Writes one catalogue file. Rows must be added best first. */
-export function openFileWriter(path: string) {
+export function openFileWriter(path: string, { withIngredientNames = false } = {}) {
   const db = openForBulkWrite(path);
   db.exec(SCHEMA);
   const addProduct = db.prepare(
@@ -17,6 +18,7 @@ export function openFileWriter(path: string) {
   const addKey = db.prepare('REPLACE INTO barcodes VALUES (?, ?)');
   const addOtherKey = db.prepare('INSERT OR IGNORE INTO barcodes VALUES (?, ?)');
   const addTitle = db.prepare('INSERT OR IGNORE INTO titles VALUES (?, ?)');
+  const addNames = db.prepare('INSERT INTO ingredientNames VALUES (?, ?)');
   const addWords = db.prepare('INSERT INTO search (rowid, words) VALUES (CAST(? AS INTEGER), ?)');
   const addMeta = db.prepare('INSERT INTO meta VALUES (?, ?)');
   const readings = openReadingsWriter(db);
@@ -29,6 +31,7 @@ export function openFileWriter(path: string) {
       addProduct.run(rank, row);
       addKey.run(Number(row.id), rank);
       if (reading) readings.add(row, reading);
+      if (reading && withIngredientNames) addNames.run(rank, JSON.stringify(ingredientNames(reading)));
       if (row.otherKey) addOtherKey.run(Number(row.otherKey), rank);
 
       const name = row.name === UNNAMED ? '' : row.name;

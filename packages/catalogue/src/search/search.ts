@@ -3,31 +3,35 @@ import { SEARCH_PAGE_SIZE, type SearchPage } from '@skinscan/domain/schemas/prod
 import type { CatalogueFile } from '../catalogue-file.ts';
 import { hashTitle } from '../format.ts';
 import { once } from '../once.ts';
-import type { SqlValue } from '../sql.ts';
-import { planQueries } from './plan.ts';
+import { createPlanner } from './plan.ts';
 
 /** Results end here, so that a page costs little however many products match. */
 const MAX_RESULTS = 5000;
 
 // Rows are stored best first, so nothing is scored or sorted, and each query stops at its limit.
-const BY_TITLE = 'SELECT rank FROM titles WHERE hash = ? ORDER BY rank LIMIT ?';
+const BY_TITLE =
+  'SELECT DISTINCT rank FROM titles WHERE hash IN (SELECT value FROM json_each(?)) ORDER BY rank LIMIT ?';
 const BY_WORDS = 'SELECT rowid AS rank FROM search WHERE search MATCH ? ORDER BY rowid LIMIT ?';
 
 export function createSearch(file: CatalogueFile) {
-  const vocabulary = once(async () => (await file.meta<string>('vocabulary')).split(' '));
+  const planner = once(async () => createPlanner((await file.meta<string>('vocabulary')).split(' ')));
 
-  async function bestRanks(words: readonly string[], limit: number) {
-    const ranks = new Set<number>();
-    async function add(query: string, param: SqlValue) {
-      for (const { rank } of await file.sql.all<{ rank: number }>(query, [param, limit])) ranks.add(rank);
-    }
+  async function bestRanks(words: readonly string[], limit: number): Promise<number[]> {
+    const plan = (await planner())(words);
+    if (!plan) return [];
+    const ranksOf = async (query: string, param: string) =>
+      (await file.sql.all<{ rank: number }>(query, [param, limit])).map(({ rank }) => rank);
 
-    if (words.length > 1) await add(BY_TITLE, hashTitle(titleKey(words)));
-    for (const query of planQueries(await vocabulary(), words)) {
-      await add(BY_WORDS, query);
-      if (ranks.size >= limit) break;
-    }
-    return [...ranks];
+    // Each tier finds all that a stricter one does, so a query is skipped where it can add nothing.
+    const strict = await ranksOf(BY_WORDS, plan.strict);
+    const loose =
+      strict.length < limit && plan.loose !== plan.strict ? await ranksOf(BY_WORDS, plan.loose) : [];
+    const hasPrefixTier =
+      loose.length > strict.length && plan.prefix !== plan.strict && plan.prefix !== plan.loose;
+    const prefix = hasPrefixTier ? await ranksOf(BY_WORDS, plan.prefix) : [];
+    const hashes = strict.length > 1 ? plan.titles.map((title) => hashTitle(titleKey(title))) : [];
+    const titled = hashes.length > 0 ? await ranksOf(BY_TITLE, JSON.stringify(hashes)) : [];
+    return [...new Set([...titled, ...strict, ...prefix, ...loose])];
   }
 
   return async function search(
