@@ -2,7 +2,7 @@ import type { Product, ProductKind } from '@skinscan/domain/schemas/product';
 import type { CatalogueInfo } from './catalogue.ts';
 
 /** Raise it when a reader of the old format could not read the new one. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /**
  * A product's `rank` is its place among equal search matches. Those with ingredients come first.

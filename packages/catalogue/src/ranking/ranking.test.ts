@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { productSet } from '@skinscan/domain/products/identities';
 import { compareScores } from '@skinscan/domain/scoring/compare-scores';
-import { scoreLabel } from '@skinscan/domain/scoring/score-reading';
+import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import { scoreReading } from '@skinscan/domain/scoring/score-reading';
 import { hasSharedData, sharedData } from '@skinscan/domain/testing/shared-data';
 import { expect, test } from 'vitest';
 import { openSqlite } from '../better-sqlite.ts';
@@ -39,15 +41,19 @@ async function listed(path) {
   return (await openFile(path)).findMany(ids.map(({ id }) => id));
 }
 
+const readings = new Map();
+const readOnce = (product) =>
+  readings.get(product) ?? readings.set(product, readLabel(product.ingredientsText)).get(product);
+
 /** Scores every label, as `best` must not. */
 function bestByBruteForce(products, { profile, limit, minScore, kind }) {
-  const taken = productSet();
+  const [taken, prepared] = [productSet(), prepareProfile(profile)];
   return products
     .filter(
       (product) =>
         product.kind !== 'not skincare' && product.name !== UNNAMED && (!kind || product.kind === kind),
     )
-    .map((product) => ({ product, name: product.name, score: scoreLabel(product.ingredientsText, profile) }))
+    .map((product) => ({ product, name: product.name, score: scoreReading(readOnce(product), prepared) }))
     .filter(({ score }) => score.value !== null && score.value >= minScore && score.banners.length === 0)
     .sort(compareScores)
     .filter(({ product }) => !taken.has(product) && (taken.add(product), true))

@@ -1,4 +1,5 @@
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
+import { ingredientNames } from '@skinscan/domain/products/ingredient-names';
 import { Product, SearchPage } from '@skinscan/domain/schemas/product';
 import type { Caller } from '../../http/route.ts';
 
@@ -8,8 +9,12 @@ export type ApiProduct = typeof ApiProduct.infer;
 export const ApiSearchPage = SearchPage.merge({ items: ApiProduct.array() });
 
 /** A user's product is only ever sent to its owner. */
-export const toApiProduct = (caller: Caller, product: Product): ApiProduct => ({
+export const toApiProduct = (
+  caller: Caller,
+  product: Product,
+  ingredients = ingredientNames(readLabel(product.ingredientsText)),
+): ApiProduct => ({
   ...product,
-  ingredients: readLabel(product.ingredientsText).entries.map(({ name }) => name.toLowerCase()),
+  ingredients,
   ...(product.source === 'user' && { ownerId: caller.userId }),
 });

@@ -50,7 +50,11 @@ export function createBarcodeLookup({ db }: Context, catalogues: CatalogueServic
     const product = await catalogue.find(keys);
     // An eight-digit code can find a record whose id is the code's other reading.
     const ids = product && !keys.includes(product.id) ? [...keys, product.id] : keys;
-    const listing = { ids, reply: product ? new JsonText(toApiProduct(caller, product)) : undefined };
+    const [ingredients] = await catalogue.ingredientsOf(product ? [product] : []);
+    const listing = {
+      ids,
+      reply: product ? new JsonText(toApiProduct(caller, product, ingredients)) : undefined,
+    };
     // A code cut from the URL would keep the whole URL in memory.
     listingsOf(catalogue).set(structuredClone(code), listing);
     return listing;

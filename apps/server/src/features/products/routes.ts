@@ -1,7 +1,7 @@
 import { MIN_QUERY_LENGTH } from '@skinscan/domain/schemas/product';
 import { type } from 'arktype';
 import type { Api } from '../../http/route.ts';
-import { ApiProduct, ApiSearchPage, toApiProduct } from './api-product.ts';
+import { ApiProduct, ApiSearchPage } from './api-product.ts';
 import type { ProductsService } from './service.ts';
 
 const SearchQuery = type({
@@ -23,9 +23,6 @@ export function productRoutes(api: Api, products: ProductsService) {
   api.get(
     '/products/search',
     { summary: 'Products by name and brand, best match first', query: SearchQuery, response: ApiSearchPage },
-    async ({ caller, query }) => {
-      const page = await products.search(caller, query.q, Number(query.page ?? 1));
-      return { ...page, items: page.items.map((product) => toApiProduct(caller, product)) };
-    },
+    ({ caller, query }) => products.search(caller, query.q, Number(query.page ?? 1)),
   );
 }
