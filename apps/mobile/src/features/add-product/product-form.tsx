@@ -1,6 +1,6 @@
 import { NOT_A_BARCODE, parseBarcode } from '@skinscan/domain/barcodes/parse-barcode';
 import { newProductId } from '@skinscan/domain/commands/edits';
-import { ProductDraft, type Product } from '@skinscan/domain/schemas/product';
+import { ProductDraft, ProductKind, type Product } from '@skinscan/domain/schemas/product';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useClient } from '@/features/account/context';
@@ -14,7 +14,8 @@ import { Text } from '@/ui/text';
 import { KindPicker } from './kind-picker';
 import { ReadingPreview } from './reading-preview';
 
-const Form = ProductDraft.narrow(
+// The kind is undefined until the user picks one.
+const Form = ProductDraft.merge({ 'kind?': ProductKind.or('undefined') }).narrow(
   ({ barcode = '' }, ctx) =>
     barcode.trim() === '' ||
     parseBarcode(barcode) !== null ||
