@@ -1,10 +1,14 @@
 import { Hono } from 'hono';
 import type { Context } from './context.ts';
+import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createAuthService } from './features/auth/service.ts';
 import { catalogueRoutes } from './features/catalogue/routes.ts';
 import { createCatalogueService } from './features/catalogue/service.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { createFileRemoval } from './features/photos/file-removal.ts';
+import { photoFileRoutes } from './features/photos/file-routes.ts';
+import { createPhotoFiles } from './features/photos/file-service.ts';
 import { productRoutes } from './features/products/routes.ts';
 import { createProductsService } from './features/products/service.ts';
 import { mountRecords } from './features/records/mount.ts';
@@ -27,7 +31,13 @@ export async function createApp(context: Context) {
   const catalogue = await createCatalogueService(context);
   jobs.push(catalogue.job);
   catalogueRoutes(api, catalogue);
-  const records = mountRecords(api, context, catalogue);
+
+  const fileRemoval = createFileRemoval(context);
+  jobs.push(fileRemoval.job);
+  photoFileRoutes(api, createPhotoFiles(context, fileRemoval));
+  accountRoutes(api, context, fileRemoval);
+
+  const records = mountRecords(api, context, catalogue, fileRemoval);
   productRoutes(api, createProductsService(context, catalogue, records));
 
   healthRoutes(api, context, () => catalogue.current().info);

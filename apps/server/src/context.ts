@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import { openDatabase, type Database } from './database/database.ts';
+import { openFileStore, type FileStore } from './files/file-store.ts';
 import { createLog, type Log } from './log.ts';
 import { OperatorError } from './operator-error.ts';
 import type { Settings } from './settings.ts';
@@ -9,6 +10,7 @@ import type { Settings } from './settings.ts';
 export interface Context extends AsyncDisposable {
   settings: Settings;
   db: Database;
+  files: FileStore;
   log: Log;
   now(): Date;
   /** Registers something to stop at shutdown. The last registered stops first, the database last. */
@@ -34,6 +36,7 @@ export async function openContext(settings: Settings, options: ContextOptions = 
   return {
     settings,
     db,
+    files: openFileStore(settings),
     log,
     now: options.now ?? (() => new Date()),
     onClose: (stop) => resources.defer(async () => void (await stop())),

@@ -1,5 +1,6 @@
 import { Migrator, type Migration } from 'kysely/migration';
 import { authTables } from '../features/auth/tables.ts';
+import { photoTables } from '../features/photos/tables.ts';
 import { recordTables } from '../features/records/tables.ts';
 import { limitTables } from '../limits/tables.ts';
 import type { Database } from './database.ts';
@@ -9,6 +10,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-auth': authTables,
   '001-limits': limitTables,
   '002-records': recordTables,
+  '003-photos': photoTables,
 };
 
 export async function migrate(db: Database) {

@@ -59,7 +59,7 @@ export function mountApi(hono: Hono, { log, settings }: Context, { authenticate,
       });
       response = await respond(c, spec, result, requestId);
     } catch (err) {
-      if (!(err instanceof ApiError)) log.error({ requestId, route, err }, 'request failed');
+      if (!(err instanceof ApiError) || err.cause) log.error({ requestId, route, err }, 'request failed');
       response = errorResponse(err, requestId);
     }
     // The route's pattern, never the URL: that holds barcodes and search text.

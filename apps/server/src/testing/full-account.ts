@@ -38,6 +38,7 @@ export async function fillAccount(user: Pick<TestUser, 'post' | 'put'>) {
   const photo = await made(
     user.post('/photos', { id: randomUUID(), takenAt: new Date().toISOString(), note: PRIVATE_WORD }),
   );
+  await made(user.put(`/photos/${photo.id}/file`, await jpeg(), { 'content-type': 'image/jpeg' }));
 
   const ids = { product, scanned, list, saved, step, photo };
   return Object.fromEntries(Object.entries(ids).map(([name, { id }]) => [name, id])) as Record<

@@ -2,6 +2,7 @@ import { PhotoDetails, ProgressPhoto } from '@skinscan/domain/schemas/history';
 import type { Api, Caller } from '../../http/route.ts';
 import { IdParams as params } from '../records/params.ts';
 import { found, type RecordsService } from '../records/service.ts';
+import type { FileRemoval } from './file-removal.ts';
 import { photoKey } from './records.ts';
 
 const response = ProgressPhoto.and({ userId: 'string', storageKey: 'string' });
@@ -11,7 +12,7 @@ function present({ userId }: Caller, photo: ProgressPhoto | undefined) {
   return { ...existing, userId, storageKey: photoKey(userId, existing.id) };
 }
 
-export function photoRecordRoutes(api: Api, records: RecordsService) {
+export function photoRecordRoutes(api: Api, records: RecordsService, removal: FileRemoval) {
   api.get(
     '/photos',
     { summary: 'Progress photos, newest first', response: response.array() },
@@ -49,9 +50,11 @@ export function photoRecordRoutes(api: Api, records: RecordsService) {
   api.delete(
     '/photos/:id',
     { summary: 'Delete a photo and its file', params },
-    ({ caller, params: { id } }) =>
-      records.change(caller, async ({ edit, find }) => {
+    async ({ caller, params: { id } }) => {
+      await records.change(caller, async ({ edit, find }) => {
         await edit({ type: 'photo.delete', photoId: found(await find('photos', id), 'Photo').id });
-      }),
+      });
+      await removal.removeDeleted(caller.userId);
+    },
   );
 }

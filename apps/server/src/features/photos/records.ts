@@ -1,9 +1,13 @@
 import type { ProgressPhoto } from '@skinscan/domain/schemas/history';
+import type { PhotoSize } from '@skinscan/domain/schemas/photo-limits';
 import type { Database } from '../../database/database.ts';
 import { commit } from '../records/journal.ts';
 import { readRows } from '../records/rows.ts';
 
-export const photoKey = (userId: string, photoId: string) => `photos/${userId}/${photoId}.jpg`;
+export const photoFolder = (userId: string) => `photos/${userId}/`;
+
+export const photoKey = (userId: string, photoId: string, size: PhotoSize = 'file') =>
+  `${photoFolder(userId)}${photoId}${size === 'file' ? '' : `.${size}`}.jpg`;
 
 export async function findPhoto(
   db: Database,

@@ -5,7 +5,7 @@ import type { Kysely } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
 import { chunks } from './chunks.ts';
 
-const TABLE_OF: Record<Kind, keyof Tables> = {
+export const TABLE_OF: Record<Kind, keyof Tables> = {
   profile: 'skinProfiles',
   avoided: 'avoidedIngredients',
   lists: 'collectionLists',

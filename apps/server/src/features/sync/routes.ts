@@ -1,8 +1,12 @@
+import type { Edit } from '@skinscan/domain/commands/command';
 import { MAX_SYNC_BYTES, RecoveryRequest, SyncAnswer, SyncRequest } from '@skinscan/domain/schemas/sync';
 import type { Api } from '../../http/route.ts';
+import type { FileRemoval } from '../photos/file-removal.ts';
 import type { SyncService } from './service.ts';
 
-export function syncRoutes(api: Api, { sync, recover }: SyncService) {
+const deletesPhoto = ({ edit }: { edit?: unknown }) => (edit as Edit | undefined)?.type === 'photo.delete';
+
+export function syncRoutes(api: Api, { sync, recover }: SyncService, removal: FileRemoval) {
   api.post(
     '/sync',
     {
@@ -11,7 +15,11 @@ export function syncRoutes(api: Api, { sync, recover }: SyncService) {
       maxBodyBytes: MAX_SYNC_BYTES,
       response: SyncAnswer,
     },
-    ({ caller, body }) => sync(caller, body),
+    async ({ caller, body }) => {
+      const answer = await sync(caller, body);
+      if (body.commands.some(deletesPhoto)) await removal.removeDeleted(caller.userId);
+      return answer;
+    },
   );
   api.post(
     '/sync/recover',

@@ -1,0 +1,24 @@
+import { PHOTO_LIMITS, PHOTO_SIZES } from '@skinscan/domain/schemas/photo-limits';
+import { readBytes } from '../../http/input.ts';
+import type { Api } from '../../http/route.ts';
+import { IdParams as params } from '../records/params.ts';
+import type { PhotoFiles } from './file-service.ts';
+
+const JPEG = 'image/jpeg';
+
+export function photoFileRoutes(api: Api, photos: PhotoFiles) {
+  api.put(
+    '/photos/:id/file',
+    { summary: 'Send the picture of a recorded photo', params, consumes: JPEG },
+    ({ caller, params: { id }, request }) =>
+      photos.store(caller, id, () => readBytes(request, PHOTO_LIMITS.bytes)),
+  );
+
+  for (const size of PHOTO_SIZES)
+    api.get(
+      `/photos/:id/${size}`,
+      { summary: `A photo’s ${size}`, params, produces: JPEG },
+      async ({ caller, params: { id } }) =>
+        new Response(await photos.read(caller, id, size), { headers: { 'content-type': JPEG } }),
+    );
+}
