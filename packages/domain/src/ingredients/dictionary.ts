@@ -16,6 +16,11 @@ export const knownNames = lazy((): readonly KnownName[] =>
   RULES.flatMap((rule) => rule.aliases.map((alias) => ({ alias, words: normaliseName(alias), rule }))),
 );
 
+/** The table by its own spellings in lower case. Most entries are printed just so, and need no normalising. */
+const bySpelling = lazy(() => new Map(knownNames().map((name) => [name.alias.toLowerCase(), name])));
+
+export const nameSpelt = (text: string): KnownName | undefined => bySpelling().get(text.toLowerCase());
+
 /** The table by look-up key. */
 export const dictionary = lazy((): ReadonlyMap<string, IngredientRule> => {
   const rules = new Map<string, IngredientRule>();

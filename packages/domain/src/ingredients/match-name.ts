@@ -18,6 +18,9 @@ export const LONGEST_NAME = 160;
 const matchOf = (kind: MatchKind, rule: IngredientRule | null): Match | null => rule && { kind, rule };
 
 function withoutQualifiers(words: string): string {
+  const [first, last] = [words.indexOf(' '), words.lastIndexOf(' ')];
+  if (first < 0 || !(QUALIFIERS.has(words.slice(0, first)) || QUALIFIERS.has(words.slice(last + 1))))
+    return words;
   const all = words.split(' ');
   const isOwn = (word: string) => !QUALIFIERS.has(word);
   return all.slice(Math.max(0, all.findIndex(isOwn)), all.findLastIndex(isOwn) + 1).join(' ');
@@ -30,11 +33,32 @@ const plainColour = (words: string) =>
     .replace(/^(?:f ?)?d (?:and )?c (?=[a-z]+ (?:no? )?\d)| no?(?= \d)| (?:al|alumini?um) (?=lake$)/g, ' ')
     .trim();
 
+const VARIANTS: Record<string, string> = {
+  aluminium: 'aluminum',
+  sulph: 'sulf',
+  ysed: 'yzed',
+  ised: 'ized',
+  oxyde: 'oxide',
+  cristal: 'crystal',
+  ext: 'extract',
+  extr: 'extract',
+  sod: 'sodium',
+};
+
+/** British and French spellings, and the usual abbreviations, as INCI writes them. */
+const inInciSpelling = (words: string) =>
+  words.replace(
+    /aluminium|sulph|[yi]sed\b|oxyde|cristal(?=line)|(?<= )extr?$|^sod(?= )/g,
+    (variant) => VARIANTS[variant] ?? variant,
+  );
+
+const plainWords = (words: string) => inInciSpelling(withoutQualifiers(words));
+
 /** The listed ingredient that normalised words name, allowing for other ways to write it. */
 export function listedRule(words: string): IngredientRule | null {
   const exact = ruleWithWords(words);
   if (exact || words.length > LONGEST_NAME) return exact;
-  const plain = withoutQualifiers(words);
+  const plain = plainWords(words);
   return (
     (plain === words ? null : ruleWithWords(plain)) ??
     (/\d/.test(plain) ? ruleWithWords(plainColour(plain)) : null) ??
@@ -45,13 +69,13 @@ export function listedRule(words: string): IngredientRule | null {
 /** A family's rule for a printed name. */
 export function matchFamily(name: string, words: string): Match | null {
   if (words.length > LONGEST_NAME) return null;
-  return matchOf('family', familyRule(name, withoutQualifiers(words)));
+  return matchOf('family', familyRule(name, plainWords(words)));
 }
 
 /** The last resort: a misprint, or a plant that we know only by the shape of its name. */
 export function matchLoosely(name: string, words: string): Match | null {
   if (words.length > LONGEST_NAME) return null;
-  const plain = withoutQualifiers(words);
+  const plain = plainWords(words);
   const repaired = repairName(plain);
   if (repaired) return { kind: 'repaired', rule: repaired };
   const respelt = repairWords(plain);

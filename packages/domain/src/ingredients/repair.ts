@@ -2,6 +2,7 @@ import { dictionary, knownNames } from './dictionary.ts';
 import { isHead, isModifier } from './families/chemical-words.ts';
 import { isPlantWord } from './families/plant-names.ts';
 import { lazy } from './lazy.ts';
+import { LOOK_ALIKES } from './look-alikes.ts';
 import { joinWords } from './normalise-name.ts';
 import type { IngredientRule } from './rule.ts';
 import { indexSpellings, type NearSpelling, nearSpellings } from './spelling.ts';
@@ -17,13 +18,36 @@ const nameIndex = lazy(() => indexSpellings(dictionary().keys()));
 /** Shorter words are often pieces of a word that a line break or a camera cut up. */
 const SHORTEST_WORD = 4;
 
-const isRealWord = (word: string) =>
-  knownWords().has(word) || isPlantWord(word) || isModifier(word) || isHead(word);
+/** Shorter names are too like ordinary words: `later` is not water. */
+const SHORTEST_NAME = 6;
 
-function editsAllowed({ length }: string): number {
-  if (length < 6) return 0;
-  if (length < 11) return 1;
-  return length < 22 ? 2 : 3;
+/** What a camera takes for what: `Umonene` is limonene, and `Famesol` is farnesol. */
+const MISREADINGS = [
+  ['u', 'li'],
+  ['m', 'rn'],
+  ['rn', 'm'],
+  ['d', 'cl'],
+] as const;
+
+function misreadingsOf(typed: string): NearSpelling[] {
+  const near: NearSpelling[] = [];
+  for (const [seen, printed] of MISREADINGS) {
+    for (let at = typed.indexOf(seen); at >= 0; at = typed.indexOf(seen, at + 1)) {
+      const spelling = typed.slice(0, at) + printed + typed.slice(at + seen.length);
+      if (dictionary().has(spelling)) near.push({ spelling, edits: 1 });
+    }
+  }
+  return near;
+}
+
+const isRealWord = (word: string) =>
+  knownWords().has(word) || LOOK_ALIKES.has(word) || isPlantWord(word) || isModifier(word) || isHead(word);
+
+/** The more letters are in doubt, the more of them may be wrong. */
+function editsAllowed(name: string, doubtful: string): number {
+  if (name.length < SHORTEST_NAME - 1) return 0;
+  if (name.length < 11 || doubtful.length < 9) return 1;
+  return doubtful.length < 20 ? 2 : 3;
 }
 
 /** The nearest spelling, provided that nothing else is as near. */
@@ -44,16 +68,17 @@ const numbersIn = (name: string) => name.replace(/[015](?=[a-z]{2})|(?<=[a-z]{3}
  */
 export function repairName(words: string): IngredientRule | null {
   const typed = joinWords(words);
-  const mostEdits = editsAllowed(typed);
-  if (mostEdits === 0) return null;
   const all = words.split(' ');
-  const real = all.filter(isRealWord);
-  if (real.length === all.length) return null;
-  const kept = real.filter((word) => word.length >= SHORTEST_WORD);
+  const doubtful = all.filter((word) => !isRealWord(word));
+  const mostEdits = editsAllowed(typed, doubtful.join(''));
+  if (doubtful.length === 0 || mostEdits === 0) return null;
+  const kept = all.filter((word) => word.length >= SHORTEST_WORD && !doubtful.includes(word));
   const numbers = numbersIn(words);
-  const near = nearSpellings(typed, nameIndex(), mostEdits).filter(
+  const near = [...misreadingsOf(typed), ...nearSpellings(typed, nameIndex(), mostEdits)].filter(
     ({ spelling }) =>
-      spelling.replace(/\D/g, '') === numbers && kept.every((word) => spelling.includes(word)),
+      spelling.length >= SHORTEST_NAME &&
+      spelling.replace(/\D/g, '') === numbers &&
+      kept.every((word) => spelling.includes(word)),
   );
   return clearlyNearest(near, (spelling) => dictionary().get(spelling) ?? null);
 }

@@ -1,12 +1,20 @@
 import { distance } from 'fastest-levenshtein';
 
-/** Spellings grouped by length, each with a bit for every letter that it has. */
-export type SpellingIndex = readonly (readonly { spelling: string; letters: number }[] | undefined)[];
+interface Known {
+  spelling: string;
+  /** A bit for every letter that it has. */
+  letters: number;
+}
+
+/** Spellings by their length and either end. A misprint seldom spoils both ends of a name. */
+export type SpellingIndex = ReadonlyMap<number, readonly Known[]>;
 
 export interface NearSpelling {
   spelling: string;
   edits: number;
 }
+
+const NONE: readonly Known[] = [];
 
 function lettersOf(spelling: string): number {
   let letters = 0;
@@ -19,10 +27,22 @@ function hasMoreBits(bits: number, most: number): boolean {
   return bits !== 0;
 }
 
+function endsOf(spelling: string): [number, number] {
+  const letter = (at: number) => spelling.charCodeAt(at) & 31;
+  const { length } = spelling;
+  const last = (letter(length - 3) << 10) | (letter(length - 2) << 5) | letter(length - 1);
+  return [((letter(0) << 5) | letter(1)) << 9, (last << 9) | 256];
+}
+
 export function indexSpellings(spellings: Iterable<string>): SpellingIndex {
-  const index: { spelling: string; letters: number }[][] = [];
+  const index = new Map<number, Known[]>();
   for (const spelling of spellings) {
-    (index[spelling.length] ??= []).push({ spelling, letters: lettersOf(spelling) });
+    const known = { spelling, letters: lettersOf(spelling) };
+    for (const end of endsOf(spelling)) {
+      const others = index.get(end + spelling.length);
+      if (others) others.push(known);
+      else index.set(end + spelling.length, [known]);
+    }
   }
   return index;
 }
@@ -37,14 +57,15 @@ function swapsTwoLetters(a: string, b: string): boolean {
 export function nearSpellings(typed: string, index: SpellingIndex, mostEdits: number): NearSpelling[] {
   const letters = lettersOf(typed);
   const near: NearSpelling[] = [];
-  for (let length = typed.length - mostEdits; length <= typed.length + mostEdits; length++) {
-    for (const known of index[length] ?? []) {
-      // An edit brings in one new letter at most, which rules out nearly everything cheaply.
-      if (hasMoreBits(known.letters & ~letters, mostEdits)) continue;
-      if (hasMoreBits(letters & ~known.letters, mostEdits)) continue;
-      let edits = distance(typed, known.spelling);
-      if (edits === 2 && swapsTwoLetters(typed, known.spelling)) edits = 1;
-      if (edits <= mostEdits) near.push({ spelling: known.spelling, edits });
+  for (const end of endsOf(typed)) {
+    for (let length = typed.length - mostEdits; length <= typed.length + mostEdits; length++) {
+      for (const { spelling, letters: known } of index.get(end + length) ?? NONE) {
+        // An edit brings in one new letter at most, which rules out nearly everything cheaply.
+        if (hasMoreBits(known & ~letters, mostEdits) || hasMoreBits(letters & ~known, mostEdits)) continue;
+        let edits = distance(typed, spelling);
+        if (edits === 2 && swapsTwoLetters(typed, spelling)) edits = 1;
+        if (edits <= mostEdits) near.push({ spelling, edits });
+      }
     }
   }
   return near.sort((a, b) => a.edits - b.edits);

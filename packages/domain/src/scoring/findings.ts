@@ -27,6 +27,16 @@ function note<Key>(sightings: Map<Key, Sighting[]>, key: Key, sighting: Sighting
   else sightings.set(key, [sighting]);
 }
 
+/** Whether the printed words name an avoided thing, whatever the entry was read as. */
+function namesInPrint({ kind, matchesWords }: AvoidTarget, { name, text, rule }: LabelEntry): boolean {
+  // A recognised entry has its identity and its groups already; only its brackets can add to them.
+  if (kind === 'ingredient' || (kind === 'group' && rule && name === text)) return false;
+  return (
+    matchesWords(normaliseName(text), rule) ||
+    (name !== text && kind !== 'group' && matchesWords(normaliseName(name), rule))
+  );
+}
+
 export function findingsIn(reading: LabelReading, profile: PreparedProfile): Findings {
   const findings: Findings = {
     weighted: new Map(),
@@ -35,7 +45,6 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
     mayHide: new Map(),
     pregnancy: [],
   };
-  const byWords = profile.avoids.filter(({ kind }) => kind !== 'ingredient');
 
   for (const entry of reading.entries) {
     for (const rule of rulesOf(entry)) {
@@ -53,13 +62,9 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
       else findings.weighted.set(rule.key, { rule, effect, positions: [entry.position] });
     }
 
-    if (byWords.length === 0) continue;
-    const spellings = [normaliseName(entry.name), normaliseName(entry.text)];
-    for (const target of byWords) {
+    for (const target of profile.avoids) {
       const seen = findings.avoided.get(target)?.at(-1)?.entry === entry;
-      if (!seen && spellings.some((words) => target.matchesWords(words, entry.rule))) {
-        note(findings.avoided, target, { name: entry.name, entry });
-      }
+      if (!seen && namesInPrint(target, entry)) note(findings.avoided, target, { name: entry.name, entry });
     }
   }
 

@@ -33,7 +33,7 @@ const JOINT = '(?:yl|oyl|o|an|ano|en|eno|ene|ane|yloxy|oxy|ylene|amido|amino|imi
 const STEM = `(?:${FATTY}|${SHORT})`;
 const BODY = `(?:${PREFIX}|${STEM}${JOINT}{0,2})*`;
 
-const MODIFIER_ENDING = '(?:yl|oyl|o|ic|oic|oxy|yloxy|ylene|ene|eth|oxynol|imonium|onium|ium|ated|ous)';
+const MODIFIER_ENDING = '(?:yl|oyl|o|amido|ic|oic|oxy|yloxy|ylene|ene|eth|oxynol|imonium|onium|ium|ated|ous)';
 const HEAD_ENDING =
   '(?:o?ates?|ites?|ides?|osides?|[ai]mines?|[ai]mides?|ines?|ins?|(?:di|tri)?ols?|anes?|enes?|ones?|icone|iconol|ose|an)';
 
@@ -41,7 +41,7 @@ const MODIFIER = new RegExp(
   `^${BODY}(?:${STEM}${JOINT}?${MODIFIER_ENDING}|(?:di|tri)?monium|hydroxy|carboxy|amino)$`,
 );
 const HEAD = new RegExp(`^${BODY}(?:${STEM}${JOINT}{0,2}${HEAD_ENDING}|betaine|sultaine|acetate)$`);
-const HAS_FAT = new RegExp(`${FATTY}(?:[aeioy])|^c\\d\\d|silox|icon|monium`);
+const HAS_FAT = new RegExp(`(?!(?<=a)cet)${FATTY}[aeioy]|^c\\d\\d|silox|icon|monium`);
 
 /** Salt-formers and polymer chains: a name that has one is no scent either. */
 const BULK = wordSet(`

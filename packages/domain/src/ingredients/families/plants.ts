@@ -15,6 +15,9 @@ import {
 
 const MOST_SOURCE_WORDS = 6;
 
+const FOREIGN_ESSENTIAL_OIL =
+  /^(?:huiles? essentielles?|aceites? esencial(?:es)?|oleos? essencia(?:l|is)|oli[oi]? essenzial[ei]|essential oils?) (?:de?|di|of)(?: [a-z]+){1,3}$/;
+
 const isEssential = ({ rule }: PlantProduct) => rule.tags.includes('essential_oil');
 
 /** A word that can belong to a plant's name, and so hides no other ingredient glued to it. */
@@ -57,7 +60,11 @@ function closest(name: PlantName, products: readonly PlantProduct[]): PlantProdu
   const samePart = alike.filter(({ parts }) => parts.some((part) => name.parts.includes(part)));
   if (name.form !== 'oil') return samePart[0];
   if (!name.parts.every(isSeedPart)) return alike.find(isEssential) ?? samePart[0];
-  return samePart.find(isEssential) ?? samePart[0] ?? alike.find(({ parts }) => parts.every(isSeedPart));
+  return (
+    samePart.find(isEssential) ??
+    samePart[0] ??
+    alike.find((oil) => !isEssential(oil) && oil.parts.every(isSeedPart))
+  );
 }
 
 /** Any essential oil of the table, to lend its weights to one that says what it is. */
@@ -68,14 +75,18 @@ function traitsOf(name: PlantName, relative: PlantProduct | undefined): FamilyTr
   if (name.essential) return typicalEssentialOil();
   if (!/^(oil|butter|wax|cera)$/.test(name.form)) return { role: 'plant extract' };
   // Whether an unlisted oil is a scent cannot be told from its name, so it stays unrecognised.
-  const pressed = name.form !== 'oil' || relative || (name.parts.length > 0 && name.parts.every(isSeedPart));
+  const pressed =
+    name.form !== 'oil' ||
+    relative ||
+    name.parts.some((part) => /^(?:seed|kernel|nut|germ|bran)$/.test(part));
   return pressed ? { role: 'emollient' } : null;
 }
 
 /** An unlisted product of a plant that the table knows, or of a plant in the same genus. */
 export function knownPlantFamily(words: string): FamilyTraits | null {
+  if (FOREIGN_ESSENTIAL_OIL.test(words)) return typicalEssentialOil();
   const name = parsePlantName(words);
-  if (!name) return null;
+  if (!name) return wholePlant(words);
   const own = productsOf(name.source);
   const sibling = closest(name, own);
   if (sibling) return { ...sibling.rule, like: sibling.rule.key };
@@ -83,8 +94,21 @@ export function knownPlantFamily(words: string): FamilyTraits | null {
   const cousins = plantGenera().get(genusOf(own[0]?.species ?? name.source)) ?? [];
   if (own.length === 0 && (cousins.length === 0 || !isSpecies(name.source))) return null;
   const traits = traitsOf(name, closest(name, cousins));
-  const groups = own[0]?.rule.groups.filter((group) => own.every(({ rule }) => rule.groups.includes(group)));
-  return traits && { ...traits, groups: [...(traits.groups ?? []), ...(groups ?? [])] };
+  return traits && { ...traits, groups: [...(traits.groups ?? []), ...sharedGroups(own)] };
+}
+
+const sharedGroups = (products: readonly PlantProduct[]) =>
+  products[0]?.rule.groups.filter((group) => products.every(({ rule }) => rule.groups.includes(group))) ?? [];
+
+/** `Cocos Nucifera` or `Borage Seed`, with no word for what was made of it. */
+function wholePlant(name: string): FamilyTraits | null {
+  const words = name.split(' ');
+  const source = words.slice(0, words.findLastIndex((word) => !isPlantWord(word)) + 1).join(' ');
+  const products = plantProducts().get(source) ?? [];
+  if (!products.some(({ species }) => looksLatin(species) && (source !== name || species === source)))
+    return null;
+  // A bare `Lavandula Angustifolia` may well be the oil, which a harmless guess would hide.
+  return products.some(isEssential) ? null : { role: 'plant extract', groups: sharedGroups(products) };
 }
 
 function isSpecies(source: string) {

@@ -62,10 +62,7 @@ export function dropClaims(parts: readonly ReadPart[]): ReadPart[] {
       at++;
       continue;
     }
-    if (
-      (part.candidate.match?.rule && part.candidate.percent !== 0 && part.candidate.brackets.length === 0) ||
-      !SUSPECT.test(part.text)
-    ) {
+    if ((part.candidate.match && part.candidate.percent !== 0) || !SUSPECT.test(part.text)) {
       kept.push(part);
       continue;
     }

@@ -1,8 +1,8 @@
 import type { IngredientRule } from '../rule.ts';
 import { type Candidate, listedCandidate } from './match-entry.ts';
 import type { ReadPart } from './rejoin.ts';
-import { type Piece, unglue } from './unglue.ts';
-import { CONTAINS, PROSE, QUALIFIERS } from './vocabulary.ts';
+import { namesInside, type Piece, unglue } from './unglue.ts';
+import { CONTAINS, isProse, QUALIFIERS } from './vocabulary.ts';
 
 /** An entry of the list. */
 export interface Listed {
@@ -18,28 +18,37 @@ export interface Listed {
 const CODE = /^(?:(?:code )?f ?i ?l\b.*|(?:[a-z]{0,2} ?\d[a-z\d]* ?)+|[a-z]{0,2}|n a)$/;
 
 const isCode = ({ words, brackets }: Candidate) =>
-  words.length < 60 && CODE.test(words) && (words !== '' || brackets.length === 0);
+  words.length < 60 && CODE.test(words) && (brackets.length === 0 || /\d/.test(words));
 
-const isProse = ({ match, words }: Candidate) =>
-  !match && words.split(' ').some((word) => PROSE.has(word) || CONTAINS.has(word));
+const isSentence = ({ match, words }: Candidate) => !match && isProse(words);
 
 const isFiller = ({ words }: Candidate) =>
   words !== '' && words.split(' ').every((word) => QUALIFIERS.has(word));
 
-/** The names in a sentence that are listed rather than mentioned: those at its ends, where it meets a list. */
-function listedInProse(pieces: readonly Piece[], afterList: boolean, beforeList: boolean): Piece[] {
-  const first = pieces.findIndex(isProse);
-  const last = pieces.findLastIndex(isProse);
-  let announced = false;
-  return pieces.filter((piece, at) => {
+/** Sentences speak of "fragrance" or "water", but name linalool or a preservative only to declare it. */
+const isDeclared = ({ tags, groups }: IngredientRule) =>
+  tags.includes('known_allergen') ||
+  (groups.includes('fragrance allergens') && !tags.includes('essential_oil'));
+
+/** What is left of prose that is dropped: its brackets, if they declare an allergen. */
+const declaredInBrackets = (piece: Piece): Piece[] =>
+  piece.brackets.some(({ inside }) => namesInside(inside).some(isDeclared))
+    ? [{ ...piece, name: '', words: '' }]
+    : [];
+
+/** The names among prose, but for those that a sentence only mentions: "rinse with water". */
+function listedInProse(pieces: readonly Piece[], opensSentence: boolean, beforeList: boolean): Piece[] {
+  let mentioned = opensSentence;
+  return pieces.flatMap((piece, at) => {
     if (!piece.match) {
-      announced = CONTAINS.has(piece.words.slice(piece.words.lastIndexOf(' ') + 1));
-      return false;
+      const lastWord = piece.words.slice(piece.words.lastIndexOf(' ') + 1);
+      mentioned = isSentence(piece) && !CONTAINS.has(lastWord);
+      return declaredInBrackets(piece);
     }
-    if (announced || (at < first && afterList) || (at > last && beforeList)) return true;
-    // Names with nothing between them are a list that lost its commas.
     const next = pieces[at + 1];
-    return Boolean((piece.gap === 'space' && pieces[at - 1]?.match) || (next?.gap === 'space' && next.match));
+    // Names with nothing between them are a list that lost its commas.
+    if (next ? next.match && next.gap !== 'link' : beforeList) mentioned = false;
+    return !mentioned || isDeclared(piece.match.rule) ? piece : [];
   });
 }
 
@@ -111,12 +120,16 @@ export function findList(parts: readonly ReadPart[], inBrackets: boolean): Liste
     const beforeList = next !== 'stop' && next !== 'heading' && isKnown(at + 1);
     const amidList = afterList && beforeList && after === 'comma' && next === 'comma';
     const isFootnote = after === 'stop' && at > 0 && text.startsWith('*') && !beforeList && !isKnown(at);
-    if (own.some(isProse) || isFootnote) {
-      const names = inBrackets ? own.filter(({ match }) => match) : listedInProse(own, afterList, beforeList);
+    if (own.some(isSentence) || isFootnote) {
+      const names = inBrackets
+        ? own.filter(({ match }) => match)
+        : listedInProse(own, after === 'stop' && next !== 'comma', beforeList);
       if (!amidList || names.length > 0) own = names;
       inProse = !amidList && !(beforeList && names.length > 0);
     } else if (isKnown(at)) inProse = false;
-    else if (inProse || next === 'colon') own = own.filter(({ brackets }) => brackets.length > 0 && !inProse);
+    else if (inProse) own = own.flatMap(declaredInBrackets);
+    // An unknown name before a colon is a title.
+    else if (next === 'colon') own = own.filter(({ brackets }) => brackets.length > 0);
 
     for (const entry of mergeSynonyms(text, own)) {
       if (!entry.candidate.match && (isCode(entry.candidate) || isFiller(entry.candidate))) continue;

@@ -1,3 +1,7 @@
+import { nameSpelt, ruleWithWords } from '../dictionary.ts';
+import { plantProducts } from '../families/plant-names.ts';
+import type { IngredientRule } from '../rule.ts';
+import { isProse } from './vocabulary.ts';
 import { listedRule, LONGEST_NAME, type Match, matchFamily, matchLoosely } from '../match-name.ts';
 import { normaliseName } from '../normalise-name.ts';
 import { type PrintedName, printedName } from './printed-name.ts';
@@ -15,30 +19,42 @@ function bracketedNames({ brackets }: PrintedName): string[] {
   return brackets.slice(0, 2).flatMap(({ before, inside, after }) => {
     if (inside.length > LONGEST_NAME || inside.includes(',')) return [];
     const whole = `${before} ${inside} ${after}`.trim();
-    return after && before ? [whole, `${inside} ${after}`] : [whole];
+    return after && before && isCommonName(before) ? [whole, `${inside} ${after}`] : [whole];
   });
 }
 
+/** Whether words can be left out as a plant's other name, with no ingredient among them. */
+function isCommonName(name: string): boolean {
+  const words = normaliseName(name);
+  return plantProducts().has(words) || (!words.includes(' ') && !ruleWithWords(words));
+}
+
+const byName = (rule: IngredientRule): Match => ({ kind: 'name', rule });
+
 /** Reads text as one name that the table lists. */
 export function listedCandidate(text: string): Candidate {
-  const { name, brackets, percent } = printedName(text);
-  const words = normaliseName(name);
-  const candidate: Candidate = { text, name, brackets, percent, words, match: null };
-  let rule = listedRule(words);
-  for (const other of rule ? [] : bracketedNames(candidate)) rule ??= listedRule(normaliseName(other));
-  if (rule) candidate.match = { kind: 'name', rule };
-  return candidate;
+  let known = nameSpelt(text);
+  if (known && !text.includes('(')) {
+    return { text, name: text, brackets: [], percent: null, words: known.words, match: byName(known.rule) };
+  }
+  const printed = printedName(text);
+  const { name, brackets, percent } = printed;
+  if (name !== text) known ??= nameSpelt(name);
+  const words = known?.words ?? normaliseName(name);
+  let rule = known?.rule ?? listedRule(words);
+  for (const other of rule ? [] : bracketedNames(printed)) rule ??= listedRule(normaliseName(other));
+  return { text, name, brackets, percent, words, match: rule && byName(rule) };
 }
 
 /** Tries the families, then spelling repair, on a candidate that the table does not list. */
 export function matchUnlisted(candidate: Candidate): Candidate {
-  if (candidate.match || candidate.text.length > LONGEST_NAME * 2) return candidate;
-  const names = [candidate.name, ...bracketedNames(candidate)].filter(Boolean);
+  const { text, name, brackets, percent, words } = candidate;
+  if (candidate.match || text.length > LONGEST_NAME * 2 || isProse(words)) return candidate;
+  const others = bracketedNames(candidate);
   for (const attempt of [matchFamily, matchLoosely]) {
-    for (const name of names) {
-      const match = attempt(name, normaliseName(name));
-      if (match) return { ...candidate, match };
-    }
+    let match = words === '' ? null : attempt(name, words);
+    for (const other of others) match ??= attempt(other, normaliseName(other));
+    if (match) return { text, name, brackets, percent, words, match };
   }
   return candidate;
 }

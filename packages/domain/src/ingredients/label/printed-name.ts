@@ -13,6 +13,10 @@ export const AMOUNT = String.raw`(?<![\d.,])(\d{1,7}(?:[.,]\d{1,4}){0,2}|\.\d{1,
 const AMOUNTS = new RegExp(AMOUNT, 'gi');
 const BRACKET_PAIRS = new RegExp(BRACKETS, 'g');
 const BARE = /^[a-z\d](?:[a-z ,/-]|\d(?! ?[gimp]))*$/i;
+/** The commonest shape by far: `Aqua (Water)`, `Avena Sativa (Oat) Kernel Oil`. */
+const ONE_BRACKET = /^([a-z][a-z -]*[a-z]) ?\(([a-z ,/'-]+)\) ?([a-z][a-z /]*[a-z])?\**$/i;
+/** How much is kept on each side of a bracket: more than any name. */
+const CONTEXT = 200;
 const MARKS = /[*_"“”«»()[\]{}<>≤≥~^#=]+/g;
 const EDGES = /^[ '’+&/\\.,-]+|(?<![ '’+&/\\.,-])[ '’+&/\\.,-]+$/g;
 
@@ -32,11 +36,22 @@ function percentIn(text: string): number | null {
 
 export function printedName(text: string): PrintedName {
   if (BARE.test(text)) return { name: text.replace(EDGES, ''), brackets: [], percent: null };
+  const simple = ONE_BRACKET.exec(text);
+  if (simple) {
+    const [, before = '', inside = '', after = ''] = simple;
+    return {
+      name: after ? `${before} ${after}` : before,
+      brackets: [{ before, inside, after }],
+      percent: null,
+    };
+  }
+
   const outside = (part: string) => tidy(part.replace(BRACKET_PAIRS, ' '));
-  const brackets = [...text.matchAll(BRACKET_PAIRS)].map(({ 0: pair, index }) => ({
-    before: outside(text.slice(0, index)),
+  const pairs = [...text.matchAll(BRACKET_PAIRS)];
+  const brackets = pairs.map(({ 0: pair, index }) => ({
+    before: outside(text.slice(Math.max(0, index - CONTEXT), index)),
     inside: pair.slice(1, -1),
-    after: outside(text.slice(index + pair.length)),
+    after: outside(text.slice(index + pair.length, index + pair.length + CONTEXT)),
   }));
   // The percentage in `Extract (Aqua, Alcohol 20%)` is not the extract's.
   const own = text.replace(BRACKET_PAIRS, (pair) => (/[a-z]{4}/i.test(pair) ? ' ' : pair));

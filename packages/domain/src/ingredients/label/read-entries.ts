@@ -1,3 +1,4 @@
+import { nameSpelt } from '../dictionary.ts';
 import { originRule } from '../families/family.ts';
 import { type LabelEntry, rulesOf } from '../reading.ts';
 import type { IngredientRule, Tag } from '../rule.ts';
@@ -22,6 +23,7 @@ const WARNINGS: readonly Tag[] = [
 const needsWarning = ({ tags }: IngredientRule) => tags.some((tag) => WARNINGS.includes(tag));
 
 function bracketedEntries({ candidate: { brackets, match } }: Listed): LabelEntry[] {
+  if (brackets.length === 0) return [];
   return brackets.flatMap(({ before, inside, after }) => {
     // In `Mentha Piperita (Peppermint) Leaf Extract` the brackets only translate.
     if (
@@ -30,6 +32,7 @@ function bracketedEntries({ candidate: { brackets, match } }: Listed): LabelEntr
         (before && after && !inside.includes(',') && !match.rule.tags.includes('undisclosed_fragrance')))
     )
       return [];
+    if (match && nameSpelt(inside)?.rule === match.rule) return [];
     const entries = readEntries(inside, true);
     return ORIGIN.test(inside) ? entries.filter((entry) => rulesOf(entry).some(needsWarning)) : entries;
   });
@@ -49,9 +52,9 @@ function entriesOf(listed: Listed): LabelEntry[] {
     rule: candidate.match?.rule ?? null,
     within: synonyms,
   };
-  if (entry.rule && candidate.brackets.length === 0 && synonyms.length === 0) return [entry];
 
   const inside = bracketedEntries(listed);
+  if (entry.rule && inside.length === 0 && synonyms.length === 0) return [entry];
   const within = new Set(synonyms);
   if (!entry.rule) {
     const named = new Set(inside.flatMap(({ rule }) => rule ?? []));
@@ -69,7 +72,8 @@ function entriesOf(listed: Listed): LabelEntry[] {
       entry.rule = translation.rule;
     }
     // A name that could not be read may still give away something that matters.
-    for (const rule of namesInside(candidate.name)) if (needsWarning(rule)) within.add(rule);
+    for (const rule of namesInside(candidate.name))
+      if (needsWarning(rule) || rule.key === 'alcohol denat.') within.add(rule);
     const origin = originRule(candidate.name);
     if (origin) within.add(origin);
   }
@@ -88,12 +92,15 @@ function entriesOf(listed: Listed): LabelEntry[] {
 
 /** Reads cleaned text, or what a pair of brackets holds, through every stage. */
 export function readEntries(text: string, inBrackets = false): LabelEntry[] {
-  const lists: LabelEntry[][] = [];
+  const entries: LabelEntry[] = [];
+  let [list, start] = [0, 0];
   for (const listed of findList(dropClaims(rejoin(splitParts(text))), inBrackets)) {
-    (lists[listed.list] ??= []).push(...entriesOf(listed));
+    if (listed.list !== list) {
+      markUnderOnePercent(entries.slice(start));
+      [list, start] = [listed.list, entries.length];
+    }
+    for (const entry of entriesOf(listed)) entry.position = entries.push(entry);
   }
-  lists.forEach(markUnderOnePercent);
-  const entries = lists.flat();
-  entries.forEach((entry, at) => (entry.position = at + 1));
+  markUnderOnePercent(entries.slice(start));
   return entries;
 }

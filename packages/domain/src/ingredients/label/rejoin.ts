@@ -1,4 +1,4 @@
-import { ruleNamed } from '../dictionary.ts';
+import { ruleNamed, ruleWithWords } from '../dictionary.ts';
 import { isModifier } from '../families/chemical-words.ts';
 import { LONGEST_NAME } from '../match-name.ts';
 import { type Candidate, listedCandidate, matchUnlisted } from './match-entry.ts';
@@ -19,15 +19,14 @@ const glue = (left: Part, right: Part) => {
 function straddles(left: string, right: string): boolean {
   const [before, after] = [left.split(' ').slice(-3), right.split(' ').slice(0, 3)];
   return before.some((_, from) =>
-    after.some((_, to) => ruleNamed([...before.slice(from), ...after.slice(0, to + 1)].join(' '))),
+    after.some((_, to) => ruleWithWords([...before.slice(from), ...after.slice(0, to + 1)].join(' '))),
   );
 }
 
 /** Whether the separator between two parts fell inside one name. */
 function isOneName(left: ReadPart, right: ReadPart, joined: () => Candidate, wrapped: boolean): boolean {
-  const bothListed = left.candidate.match && right.candidate.match;
-  if (right.after !== 'line') return !bothListed && joinsAcrossMark(left, right, joined);
-  if (bothListed) return wrapped && ruleNamed(glue(left, right)) !== null;
+  if (right.after !== 'line') return joinsAcrossMark(left, right, joined);
+  if (left.candidate.match && right.candidate.match) return wrapped && ruleNamed(glue(left, right)) !== null;
 
   const [before, after] = [left.candidate.words, right.candidate.words];
   if (joined().match || left.text.endsWith('/') || right.text.startsWith('/')) return true;
@@ -44,8 +43,10 @@ function isOneName(left: ReadPart, right: ReadPart, joined: () => Candidate, wra
 function joinsAcrossMark(left: ReadPart, right: ReadPart, joined: () => Candidate): boolean {
   // An amount on its own, as in `Niacinamide - 5%`, belongs to the name before it.
   if (right.candidate.name === '' && right.candidate.brackets.length === 0) return true;
+  const [before, after] = [left.candidate.words, right.candidate.words];
+  if (right.after === 'dash' && !left.candidate.match && straddles(before, after)) return true;
   return (
-    ruleNamed(`${left.candidate.words} ${right.candidate.words}`) !== null &&
+    ruleWithWords(`${before} ${after}`) !== null &&
     right.candidate.name !== '' &&
     left.candidate.name !== '' &&
     joined().match !== null
@@ -61,7 +62,8 @@ export function rejoin(parts: readonly Part[]): ReadPart[] {
   for (const { text, after, mayContain } of parts) {
     const part = { text, after, mayContain, candidate: listedCandidate(text) };
     const last = read.at(-1);
-    const joinable = last && after !== 'heading' && last.mayContain === mayContain;
+    const plainlyTwo = last?.candidate.match && part.candidate.match && after !== 'line';
+    const joinable = last && !plainlyTwo && after !== 'heading' && last.mayContain === mayContain;
     if (joinable && last.text.length + text.length <= LONGEST_NAME) {
       let joined: Candidate | undefined;
       const join = () => (joined ??= listedCandidate(glue(last, part)));

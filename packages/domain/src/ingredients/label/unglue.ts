@@ -36,8 +36,8 @@ const MOST_WORDS_IN_NAME = 10;
 
 function gapOf(between: string): Gap {
   if (/[/\\]/.test(between)) return 'slash';
-  if (/[&+,]|- | -/.test(between)) return 'link';
-  return between === '-' ? 'hyphen' : 'space';
+  if (/[&+]|- | -/.test(between)) return 'link';
+  return between === '-' || between === ',' ? 'hyphen' : 'space';
 }
 
 function wordsIn(text: string): Word[] {
@@ -98,34 +98,45 @@ function belongTogether(left: Run, right: Run): boolean {
   const [last, first] = [left.words.at(-1), right.words[0]];
   if (!last || !first || !isTight(first)) return false;
   if (!left.rule && !right.rule) return true;
-  if (left.rule && right.rule) return false;
+  if (left.rule && right.rule) return first.key === 'alcohol' && /^(?:lanolin|tallow)$/.test(last.key);
   if ((left.rule ?? right.rule)?.tags.includes('undisclosed_fragrance')) return false;
   if (left.rule) {
-    return first.gap === 'hyphen' || isNumber(first.key) || isPlantWord(first.key) || isEnding(first.key);
+    const endsName = ({ key }: Word) => /^\d{1,3}$/.test(key) || isPlantWord(key) || isEnding(key);
+    return first.gap === 'hyphen' || right.words.every(endsName);
   }
-  if (PROSE.has(last.key) || CONTAINS.has(last.key) || QUALIFIERS.has(last.key)) return false;
+  if (left.words.some(isProseWord) || CONTAINS.has(last.key) || QUALIFIERS.has(last.key)) return false;
   if (left.words.every(({ key }) => /^\d+$/.test(key))) return false;
   if (right.words.length === 1 && /^(?:alcohol|urea|water|betaine)$/.test(first.key)) return true;
   const beforeNumber = isNumber(last.key) ? left.words.at(-2)?.key : last.key;
-  return first.gap === 'hyphen' || isModifier(beforeNumber ?? '') || /(?:yl|[sz]ed)$/.test(last.key);
+  return first.gap === 'hyphen' || isModifier(beforeNumber ?? '') || /(?:yl|[sz]ed|^d[ei])$/.test(last.key);
 }
 
 const isEnding = (word: string) => isHead(word) || /(?:polymer|ate|ide)s?$/.test(word);
 
 const textOf = (text: string, words: readonly Word[]) => text.slice(words[0]?.start, words.at(-1)?.end);
 
+const isProseWord = ({ key }: Word) => PROSE.has(key);
+
+function pieceOf(
+  { text, name, brackets, percent, words, match }: Candidate,
+  [first]: readonly Word[],
+): Piece {
+  return { text, name, brackets, percent, words, match, gap: first?.gap ?? 'space' };
+}
+
+function matchTogether(text: string, left: Run, right: Run): boolean {
+  if ((left.rule && right.rule) || right.words[0]?.gap === 'link') return false;
+  if (left.words.length + right.words.length > MOST_WORDS_IN_NAME) return false;
+  const words = [...left.words, ...right.words];
+  return !words.some(isProseWord) && matchEntry(textOf(text, words)).match !== null;
+}
+
 /** Joins runs that make one name: by their grammar, or because together they are a misprint or a family. */
 function joinRuns(text: string, runs: readonly Run[]): Run[] {
   const joined: Run[] = [];
   for (const run of runs) {
     const last = joined.at(-1);
-    const oneUnknown = last && !(last.rule && run.rule) && run.words[0]?.gap !== 'link';
-    const short = last && last.words.length + run.words.length <= MOST_WORDS_IN_NAME;
-    const together =
-      last &&
-      (belongTogether(last, run) ||
-        (oneUnknown && short && matchEntry(textOf(text, [...last.words, ...run.words])).match));
-    if (last && together) {
+    if (last && (belongTogether(last, run) || matchTogether(text, last, run))) {
       last.words.push(...run.words);
       last.rule = null;
     } else joined.push({ words: [...run.words], rule: run.rule });
@@ -134,42 +145,39 @@ function joinRuns(text: string, runs: readonly Run[]): Run[] {
 }
 
 /** An unknown run may still be two unlisted or misprinted names, or one and some prose. */
-function piecesOf(text: string, words: readonly Word[]): Piece[] {
-  const pieceOf = (some: readonly Word[]) => ({
-    ...matchEntry(textOf(text, some)),
-    gap: some[0]?.gap ?? 'space',
-  });
-  const whole = pieceOf(words);
-  if (whole.match || words.length > MOST_WORDS_IN_NAME * 2) return [whole];
+function piecesOf(text: string, words: readonly Word[], whole = matchEntry(textOf(text, words))): Piece[] {
+  if (whole.match || words.length > MOST_WORDS_IN_NAME * 2) return [pieceOf(whole, words)];
   for (let cut = Math.min(words.length - 1, MOST_WORDS_IN_NAME); cut > 0; cut--) {
     const [last, next] = [words[cut - 1], words[cut]];
-    if (!last || next?.gap !== 'space' || isEnding(next.key) || isPlantWord(next.key)) continue;
-    if (!(isEnding(last.key) || isPlantWord(last.key) || isNumber(last.key) || PROSE.has(next.key))) continue;
-    const head = pieceOf(words.slice(0, cut));
-    if (head.match) return [head, ...piecesOf(text, words.slice(cut))];
+    if (!last || next?.gap !== 'space' || words.slice(0, cut).some(isProseWord)) continue;
+    if (!(isProseWord(next) || isPlantWord(last.key) || isNumber(last.key) || isEnding(last.key))) continue;
+    if (isPlantWord(next.key) || isEnding(next.key)) continue;
+    const head = matchEntry(textOf(text, words.slice(0, cut)));
+    if (head.match) return [pieceOf(head, words), ...piecesOf(text, words.slice(cut))];
   }
-  return [whole];
+  return [pieceOf(whole, words)];
 }
 
 /** The entries in a part that is not one listed name: synonyms, names with no comma between, or one rare name. */
 export function unglue(candidate: Candidate): Piece[] {
   const { text } = candidate;
-  const runs = runsIn(wordsIn(text));
-  const allListed = runs.length > 1 && runs.every(({ rule }) => rule);
+  const all = wordsIn(text);
+  const runs = runsIn(all);
+  const allListed =
+    runs.length > 1 &&
+    runs.every((run, at) => run.rule && !(at > 0 && belongTogether(runs[at - 1] ?? run, run)));
   if (allListed && !/polymer\W*$/i.test(text)) {
-    return runs.map(({ words }) => ({
-      ...listedCandidate(textOf(text, words)),
-      gap: words[0]?.gap ?? 'space',
-    }));
+    return runs.map(({ words }) => pieceOf(listedCandidate(textOf(text, words)), words));
   }
   const whole = matchUnlisted(candidate);
-  if (whole.match || runs.length === 0) return [{ ...whole, gap: 'space' }];
-  const pieces = joinRuns(text, runs).flatMap(({ words }) => piecesOf(text, words));
-  return pieces.flatMap((piece) => {
-    const spaced = piece.match ? piece.text : respace(piece.text);
-    const found = spaced === piece.text ? [] : unglue(listedCandidate(spaced));
-    return found.some(({ match }) => match) ? found : piece;
-  });
+  if (whole.match || runs.length === 0) return [pieceOf(whole, [])];
+  return joinRuns(text, runs)
+    .flatMap(({ words }) => piecesOf(text, words, words.length === all.length ? whole : undefined))
+    .flatMap((piece) => {
+      const spaced = piece.match ? piece.text : respace(piece.text);
+      const found = spaced === piece.text ? [] : unglue(listedCandidate(spaced));
+      return found.some(({ match }) => match) ? found : piece;
+    });
 }
 
 /** Every listed name in some text, whatever stands around it. */

@@ -60,3 +60,12 @@ export const PROSE = wordSet(`
   para con por los las el uso piel ojos evitar producto hecho fabricado aplicar ver
   per della il gli niet voor van het een
 `);
+
+/** Whether normalised words read as a piece of a sentence. */
+export const isProse = (words: string): boolean =>
+  words
+    .split(' ')
+    .some(
+      (word, at, all) =>
+        (PROSE.has(word) || CONTAINS.has(word)) && !/^(?:extract|keratin|lipids)$/.test(all[at + 1] ?? ''),
+    );
