@@ -63,8 +63,6 @@ export function applyTo(draft: Draft, command: Command, options: ApplyOptions = 
   };
 }
 
-export const needsState = (edit: Edit) => !(edit.type in historyRules);
-
 export function parseCommand(input: unknown): { command: Command } | { refusal: Refusal } {
   const command = Command(input);
   if (!(command instanceof type.errors)) return { command };

@@ -10,10 +10,12 @@ export class Draft {
   state: UserState;
   private readonly written = new Map<string, Change<StateKind>>();
   private readonly copied = new Set<TableName>();
-  private readonly sizes = new Map<TableName, number>();
+  private readonly sizes: Partial<Record<TableName, number>>;
 
-  constructor(state: UserState) {
+  /** `sizes` gives the true size of each table that `state` holds only a part of. */
+  constructor(state: UserState, sizes: Partial<Record<TableName, number>> = {}) {
     this.state = state;
+    this.sizes = { ...sizes };
   }
 
   /** The last value of each record that changed. */
@@ -30,9 +32,7 @@ export class Draft {
   }
 
   size(name: TableName): number {
-    const size = this.sizes.get(name) ?? Object.keys(this.state[name]).length;
-    this.sizes.set(name, size);
-    return size;
+    return (this.sizes[name] ??= Object.keys(this.state[name]).length);
   }
 
   write(change: Change<StateKind>) {
@@ -55,8 +55,8 @@ export class Draft {
     if (row) table[id] = row;
     else delete table[id];
 
-    const size = this.sizes.get(name);
-    if (size !== undefined) this.sizes.set(name, size + Number(!before) - Number(!row));
+    const size = this.sizes[name];
+    if (size !== undefined) this.sizes[name] = size + Number(!before) - Number(!row);
     if (name === 'avoided' && this.state.profile) this.setProfile({ ...this.state.profile, id: 'profile' });
     return true;
   }

@@ -19,7 +19,7 @@ export function listRoutes(api: Api, records: RecordsService) {
     '/lists',
     { summary: 'The default lists, then the user’s own', response: response.array() },
     async ({ caller }) => {
-      const state = await records.state(caller, []);
+      const state = await records.state(caller, ['lists']);
       return orderedLists(state).map(({ id }) => present(caller, state, id));
     },
   );
@@ -48,7 +48,7 @@ export function listRoutes(api: Api, records: RecordsService) {
     { summary: 'Delete a list, moving its items to Owned', params },
     ({ caller, params: { id } }) =>
       records.change(caller, async ({ state, edit }) => {
-        await edit({ type: 'list.delete', listId: found((await state()).lists[id], 'List').id });
+        await edit({ type: 'list.delete', listId: found((await state(['lists'])).lists[id], 'List').id });
       }),
   );
 }

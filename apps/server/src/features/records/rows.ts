@@ -1,6 +1,4 @@
-import { Draft } from '@skinscan/domain/commands/draft';
-import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
-import { ROWS, STATE_KINDS, type Change, type Kind, type RowOf } from '@skinscan/domain/schemas/sync';
+import { ROWS, type Change, type Kind, type RowOf } from '@skinscan/domain/schemas/sync';
 import type { Kysely } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
 import { chunks } from './chunks.ts';
@@ -62,22 +60,18 @@ export async function readRows<K extends Kind>(
   return rows;
 }
 
-/**
- * Call it in a transaction. Copies are most of a state's bytes, so `productIds` narrows them to those
- * products and the ones in a routine: all that commands on those products can read.
- */
-export async function readState(
-  trx: Database,
-  userId: string,
-  productIds?: readonly string[],
-): Promise<UserState> {
-  const draft = new Draft(EMPTY_STATE);
-  for (const kind of STATE_KINDS)
-    if (kind !== 'copies') for (const row of await readRows(trx, userId, kind)) draft.put(kind, row);
-  const inRoutines = Object.values(draft.state.steps).map((step) => step.productId);
-  const wanted = productIds && [...new Set([...productIds, ...inRoutines])];
-  for (const copy of await readRows(trx, userId, 'copies', wanted)) draft.put('copies', copy);
-  return draft.state;
+export async function countRows<K extends Kind>(db: Database, userId: string, kinds: readonly K[]) {
+  const counts = await asRecordTables(db)
+    .selectNoFrom(({ selectFrom, fn }) =>
+      kinds.map((kind) =>
+        selectFrom(tableOf(kind))
+          .select(fn.countAll().as('count'))
+          .where('userId', '=', userId)
+          .as(kind as string),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return counts as Record<K, number>;
 }
 
 /** Writes the tables alone. Phones learn only of what goes through the journal. */

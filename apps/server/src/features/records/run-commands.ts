@@ -1,16 +1,17 @@
-import { applyTo, needsState } from '@skinscan/domain/commands/apply';
+import { applyTo } from '@skinscan/domain/commands/apply';
 import type { Command, Edit, Refusal } from '@skinscan/domain/commands/command';
-import { Draft } from '@skinscan/domain/commands/draft';
+import type { Draft } from '@skinscan/domain/commands/draft';
 import { applyToPhoto, type PhotoEffect } from '@skinscan/domain/commands/history';
 import { LIMITS } from '@skinscan/domain/commands/limits';
 import { tooMany } from '@skinscan/domain/commands/refusals';
-import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
+import type { UserState } from '@skinscan/domain/commands/state';
 import type { ProgressPhoto } from '@skinscan/domain/schemas/history';
 import type { Product } from '@skinscan/domain/schemas/product';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../database/database.ts';
 import { commit, readHead, wasDeleted, type Write } from './journal.ts';
-import { readRows, readState } from './rows.ts';
+import { readDraftFor } from './read-state.ts';
+import { countRows, readRows } from './rows.ts';
 
 export interface Run {
   trx: Database;
@@ -22,9 +23,6 @@ export interface Run {
 }
 
 const ACCOUNT_FULL: Refusal = { code: 'limit', message: 'This account cannot hold any more records.' };
-
-const productIdsOf = (edit: Edit) =>
-  'product' in edit ? [edit.product.id] : 'productId' in edit ? [edit.productId] : [];
 
 /** The server's catalogue has products that the phone's lacks, so it may know a fallback that the phone did not. */
 async function withFallback({ findInCatalogue }: Run, command: Command): Promise<Command> {
@@ -43,14 +41,7 @@ function openPhotos({ trx, userId }: Run) {
     return photo ?? ((await wasDeleted(trx, userId, 'photos', id)) ? null : undefined);
   }
 
-  async function isFull() {
-    const { count } = await trx
-      .selectFrom('progressPhotos')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .where('userId', '=', userId)
-      .executeTakeFirstOrThrow();
-    return count + added >= LIMITS.photos;
-  }
+  const isFull = async () => (await countRows(trx, userId, ['photos'])).photos + added >= LIMITS.photos;
 
   return {
     writes: () => [...written].map(([id, row]): Write => ({ kind: 'photos', id, row })),
@@ -79,13 +70,14 @@ function stateWrites(before: UserState, draft: Draft): Write[] {
 /** Applies commands in order and stores the result. Call it under the user's lock. */
 export async function runCommands(run: Run, commands: readonly Command[]) {
   const { trx, userId, now, merging } = run;
-  const edits = commands.map(({ edit }) => edit);
-  const before = edits.some(needsState)
-    ? await readState(trx, userId, edits.flatMap(productIdsOf))
-    : EMPTY_STATE;
+  const draft = await readDraftFor(
+    trx,
+    userId,
+    commands.map(({ edit }) => edit),
+  );
+  const before = draft.state;
   const isFull = (await readHead(trx, userId)).records >= LIMITS.records;
 
-  const draft = new Draft(before);
   const photos = openPhotos(run);
   const history: Write[] = [];
   const refusals = new Map<string, Refusal>();

@@ -1,7 +1,7 @@
 import type { Edit } from '@skinscan/domain/commands/command';
 import type { UserState } from '@skinscan/domain/commands/state';
 import type { Product } from '@skinscan/domain/schemas/product';
-import type { Kind } from '@skinscan/domain/schemas/sync';
+import type { Kind, StateKind } from '@skinscan/domain/schemas/sync';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
@@ -9,7 +9,8 @@ import { ApiError, notFound } from '../../http/api-error.ts';
 import type { Caller } from '../../http/route.ts';
 import { withUserLock } from '../auth/users.ts';
 import { wasDeleted } from './journal.ts';
-import { readRows, readState } from './rows.ts';
+import { readState } from './read-state.ts';
+import { readRows } from './rows.ts';
 import { runCommands, type Run } from './run-commands.ts';
 
 const STATUS_OF: Record<string, number> = { not_found: 404, duplicate: 409, default_list: 409, limit: 409 };
@@ -21,7 +22,7 @@ function openEditor(run: Run) {
   return {
     find,
     wasDeleted: (kind: Kind, id: string) => wasDeleted(trx, userId, kind, id),
-    state: () => readState(trx, userId, []),
+    state: (kinds: readonly StateKind[]) => readState(trx, userId, kinds),
 
     /** The catalogue's record comes first, because it is the one to keep a copy of. */
     async product(id: string): Promise<Product> {
@@ -31,7 +32,7 @@ function openEditor(run: Run) {
       return product;
     },
 
-    /** Resolves to the new state, with only the copies that the edit could read. A refusal is an ApiError. */
+    /** Resolves to the new state, with only the rows that the edit could read. A refusal is an ApiError. */
     async edit(edit: Edit): Promise<UserState> {
       const id = randomUUID();
       const { state, refusals } = await runCommands(run, [{ id, at: now.toISOString(), edit }]);
@@ -52,9 +53,9 @@ export function createRecordsService({ db, now }: Context, findInCatalogue: Run[
   return {
     rows: <K extends Kind>({ userId }: Caller, kind: K, ids?: readonly string[]) =>
       readRows(db, userId, kind, ids),
-    /** `productIds` narrows the copies, as in `readState`. */
-    state: (caller: Caller, productIds?: readonly string[]) =>
-      locked(caller, (trx) => readState(trx, caller.userId, productIds)),
+    /** The whole state, or one with only the tables of `kinds` filled. */
+    state: (caller: Caller, kinds?: readonly StateKind[]) =>
+      locked(caller, (trx) => readState(trx, caller.userId, kinds)),
     /** Everything that `work` reads and edits is one transaction. */
     change: <Result>(caller: Caller, work: (editor: Editor) => Promise<Result>) =>
       locked(caller, (trx) =>

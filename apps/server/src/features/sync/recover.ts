@@ -17,7 +17,8 @@ import {
 } from '@skinscan/domain/schemas/sync';
 import type { Database } from '../../database/database.ts';
 import { commit, readEntries, readHead, type Entry, type Write } from '../records/journal.ts';
-import { readRows, readState } from '../records/rows.ts';
+import { readState } from '../records/read-state.ts';
+import { readRows } from '../records/rows.ts';
 
 /** The year 2112 in microseconds. Versions count on from the highest stamp, and must stay exact. */
 const MAX_STAMP = 2 ** 52;

@@ -3,6 +3,7 @@ import { addStep, AT, createList, product, save, uuid } from '@skinscan/domain/c
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/test-server.ts';
+import { commit } from '../records/journal.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -94,4 +95,22 @@ test('a recovery skips records that are unsound, and takes the rest', async () =
   ];
   expect((await ana.post('/sync/recover', { records })).status).toBe(204);
   expect((await sync(ana, [])).state).toEqual([list(uuid(4))]);
+});
+
+test('a limit counts the rows that an edit does not touch', async () => {
+  const ana = await server.signUp();
+  const own = (n) => product(n, { source: 'user' });
+  const rows = Array.from({ length: LIMITS.ownProducts - 1 }, (_, n) => ({
+    kind: 'ownProducts',
+    id: own(n).id,
+    row: own(n),
+  }));
+  await commit(server.context.db, ana.user.id, rows, new Date());
+
+  const put = (n) =>
+    command({ type: 'product.put', productId: uuid(n), draft: { name: 'Balm', ingredientsText: 'Aqua' } });
+  const batch = [put(1), put(2), put(1)];
+  expect((await sync(ana, batch)).refused).toEqual([
+    { id: batch[1].id, code: 'limit', message: expect.stringContaining('up to 2,000 products') },
+  ]);
 });
