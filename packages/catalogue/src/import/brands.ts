@@ -19,7 +19,7 @@ export function mainBrand(list: string): string | null {
         .replace(/^[a-z]{2}:/, '')
         .replace(COMPANY_SUFFIX, ''),
     )
-    .filter((brand) => brandKey(brand) !== '');
+    .filter((brand) => !/^(null)?$/.test(brandKey(brand)));
   return brands.find((brand) => !OWNER.test(brandKey(brand))) ?? brands[0] ?? null;
 }
 

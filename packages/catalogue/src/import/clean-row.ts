@@ -59,7 +59,8 @@ export function cleanRow(row: SourceRow): CleanRow | SkippedRow {
   const barcode = parseBarcode(unformat(code));
   if (!barcode) return skip(whyNotABarcode(code));
 
-  const name = cleanLine(row.name);
+  // Some contributors' apps fill in the barcode for a missing name.
+  const name = cleanLine(row.name).replace(/^\d{8,14}$/, '');
   const text = cleanText(row.ingredientsText);
   const ingredientsText = /\p{L}/u.test(text) ? text : '';
   if (name === '' && ingredientsText === '') return skip('The row has neither a name nor ingredients');

@@ -194,6 +194,12 @@ test('the version follows the content, and only the last two builds are kept', a
   expect(readdirSync(join(dataDir, 'catalogue'))).toHaveLength(3);
 });
 
+test('imports that run at once leave a whole catalogue', async () => {
+  const dataDir = folder();
+  await Promise.all([1, 2, 3, 4].map(() => importCatalogue({ source: 'sample', dataDir })));
+  expect((await openFile((await findInstalled(dataDir)).packPath)).info.sample).toBe(true);
+});
+
 test('the pack holds the products with ingredients, in one file with no write-ahead log', async () => {
   const { installed } = await load('sample');
   const pack = await openFile(installed.packPath);

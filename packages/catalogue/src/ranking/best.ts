@@ -15,22 +15,23 @@ const MAX_REJECTED = 400;
 /** Readings from another rule table are only roughly right, so more candidates are scored, from lower down. */
 const STALE = { candidates: 4, points: 10 };
 
-/** The products of each tie in turn, by name. Several ties are fetched at once. */
-async function* inOrder(file: CatalogueFile, ties: Iterable<Tie>): AsyncGenerator<Product[]> {
+function* inBatches(ties: Iterable<Tie>): Generator<Tie[]> {
   let batch: Tie[] = [];
-  async function fetchBatch() {
-    const products = await file.productsAt(batch.flat());
-    return batch.flatMap(({ length }) =>
-      products.splice(0, length).sort((a, b) => a.name.localeCompare(b.name, 'en')),
-    );
-  }
   for (const tie of ties) {
     batch.push(tie);
     if (batch.flat().length < PRODUCTS_IN_A_FETCH) continue;
-    yield await fetchBatch();
+    yield batch;
     batch = [];
   }
-  yield await fetchBatch();
+  yield batch;
+}
+
+/** The products of each tie in turn, by name. */
+async function productsOf(file: CatalogueFile, ties: readonly Tie[]): Promise<Product[]> {
+  const products = await file.productsAt(ties.flat());
+  return ties.flatMap(({ length }) =>
+    products.splice(0, length).sort((a, b) => a.name.localeCompare(b.name, 'en')),
+  );
 }
 
 /** Stored readings only choose the candidates. Whether one is returned, and its score, come from its text. */
@@ -52,8 +53,8 @@ export async function best(
   const found: ScoredProduct[] = [];
   let rejected = 0;
   const isDone = () => found.length >= wanted || rejected >= MAX_REJECTED;
-  for await (const products of inOrder(file, ties)) {
-    for (const product of products) {
+  for (const batch of inBatches(ties)) {
+    for (const product of await productsOf(file, batch)) {
       if (isDone() || taken.has(product)) continue;
       const score = scoreLabel(product.ingredientsText, profile);
       if (score.value === null || score.value < minScore || score.banners.length > 0) {

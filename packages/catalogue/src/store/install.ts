@@ -3,8 +3,7 @@ import { basename, join } from 'node:path';
 import { FORMAT_VERSION } from '../format.ts';
 import { catalogueRoot, filesIn, findInstalled, pointerPath, type Pointer } from './installed.ts';
 
-const BUILDING = 'building-';
-const BUILT = 'built-';
+const BUILD = 'build-';
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
 async function flush(path: string) {
@@ -12,14 +11,14 @@ async function flush(path: string) {
   await file.sync().finally(() => file.close());
 }
 
-/** The build just replaced is kept, since a running server may not have let go of it yet. */
-async function removeOldBuilds(root: string, keep: readonly (string | undefined)[]) {
+/** A recent folder that the pointer does not name may belong to another import that is still running. */
+async function removeOldBuilds(root: string, { folder, replaced }: Pointer, outdated: string | undefined) {
   for (const name of await readdir(root)) {
+    if (name === folder || name === replaced || !name.startsWith(BUILD)) continue;
     const path = join(root, name);
-    const isAbandoned =
-      name.startsWith(BUILDING) && Date.now() - (await stat(path)).mtimeMs > ABANDONED_AFTER_MS;
-    if (isAbandoned || (name.startsWith(BUILT) && !keep.includes(name)))
+    if (name === outdated || Date.now() - (await stat(path)).mtimeMs > ABANDONED_AFTER_MS) {
       await rm(path, { recursive: true, force: true });
+    }
   }
 }
 
@@ -31,29 +30,28 @@ export async function installBuild<Built extends Pick<Pointer, 'info' | 'packInf
 ) {
   const root = catalogueRoot(dataDir);
   await mkdir(root, { recursive: true });
-  const scratch = await mkdtemp(join(root, BUILDING));
+  const path = await mkdtemp(join(root, BUILD));
   try {
-    const built = await build(scratch);
+    const built = await build(path);
+    await Promise.all(Object.values(filesIn(path)).map(flush));
+
+    const previous = await findInstalled(dataDir);
     const { info, packInfo } = built;
-    const folder = basename(scratch).replace(BUILDING, BUILT);
     const pointer: Pointer = {
       format: FORMAT_VERSION,
-      folder,
+      folder: basename(path),
+      replaced: previous?.folder,
       info,
       packInfo,
       source,
-      importedAt: info.builtAt,
     };
-    await Promise.all(Object.values(filesIn(scratch)).map(flush));
-    await writeFile(join(scratch, 'pointer.json'), JSON.stringify(pointer, null, 2), { flush: true });
-
-    const previous = await findInstalled(dataDir);
-    await rename(scratch, join(root, folder));
-    await rename(join(root, folder, 'pointer.json'), pointerPath(dataDir));
-    // The import has succeeded by now, and the next one clears whatever this leaves.
-    await removeOldBuilds(root, [folder, previous?.folder]).catch(() => {});
-    return { built, installed: { ...pointer, ...filesIn(join(root, folder)) } };
-  } finally {
-    await rm(scratch, { recursive: true, force: true });
+    await writeFile(join(path, 'pointer.json'), JSON.stringify(pointer, null, 2), { flush: true });
+    await rename(join(path, 'pointer.json'), pointerPath(dataDir));
+    // The import has succeeded by now, and a later one clears whatever this leaves.
+    await removeOldBuilds(root, pointer, previous?.replaced).catch(() => {});
+    return { built, installed: { ...pointer, ...filesIn(path) } };
+  } catch (error) {
+    await rm(path, { recursive: true, force: true });
+    throw error;
   }
 }

@@ -10,8 +10,8 @@ export interface Pointer {
   folder: string;
   info: CatalogueInfo;
   packInfo: CatalogueInfo;
-  /** When the source was last read, even if it had not changed. */
-  importedAt: string;
+  /** The folder of the build before, kept since a running server may not have let go of it yet. */
+  replaced?: string;
   source: string;
 }
 

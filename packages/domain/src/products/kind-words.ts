@@ -122,7 +122,7 @@ export const KIND_WORDS: readonly (readonly [ProductKind, RegExp])[] = [
   [
     'toner',
     terms(
-      'toners? tonique tonic* tonik тоник gesichtswasser astringent peel_pads daily_peel facial_spray (face|facial)_mist eau_florale thermal_(spring_)?water rose_?water eau_de_(rose|bleuet) hydrolat',
+      'toners? tonique tonic* tonik тоник gesichtswasser astringent lotion_(purifiante|clarifiante) peel_pads daily_peel facial_spray (face|facial)_mist eau_florale thermal_(spring_)?water rose_?water eau_de_(rose|bleuet) hydrolat',
     ),
   ],
   ['serum', terms('*serums? siero сыворотка ampoules? ampullen? (face|facial)_oil huile_visage')],
