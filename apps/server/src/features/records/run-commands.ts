@@ -1,5 +1,5 @@
 import { applyTo } from '@skinscan/domain/commands/apply';
-import type { Command, Edit, Refusal } from '@skinscan/domain/commands/command';
+import type { Command, Refusal } from '@skinscan/domain/commands/command';
 import type { Draft } from '@skinscan/domain/commands/draft';
 import { applyToPhoto, type PhotoEffect } from '@skinscan/domain/commands/history';
 import { LIMITS } from '@skinscan/domain/commands/limits';
