@@ -175,10 +175,11 @@ test('a recovery that is cut short erases nothing on either phone, and resumes',
   expect(await b.everything()).toEqual(before);
 });
 
-test('a database put back by hand, with no new epoch, is noticed too', async () => {
-  const { user, a, restore } = await backedUp(save('owned', cream));
+test('a database put back with no new epoch is noticed, even after another phone has edited it', async () => {
+  const { user, a, b, restore } = await backedUp(save('owned', cream));
   await editAndSync(a, save('owned', serum));
   await restore({ newEpoch: false });
+  await editAndSync(b, save('wishlist', cream));
   await a.sync();
-  expect((await user.get('/saved')).body).toHaveLength(2);
+  expect((await user.get('/saved')).body).toHaveLength(3);
 });

@@ -125,7 +125,10 @@ export async function simulate(server, seed, { count = (_event) => {}, afterArri
     // An edit that reached the lost database, and no phone, is applied again after it. That is not being tested.
     while (phones.some(({ view }) => view.unsent > 0))
       await calm(phones.filter(({ view }) => view.unsent > 0));
-    await restore();
+    const newEpoch = seed % 8 === 0;
+    // Only a new epoch turns away a late request from before the restore.
+    if (!newEpoch) await calm([]);
+    await restore({ newEpoch });
     count('restores');
     await live(troubles, STEPS / 3);
     await expectAgreement();

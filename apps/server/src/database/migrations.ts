@@ -1,7 +1,7 @@
 import { Migrator, type Migration } from 'kysely/migration';
 import { authTables } from '../features/auth/tables.ts';
 import { photoTables } from '../features/photos/tables.ts';
-import { recordTables } from '../features/records/tables.ts';
+import { pastHeadsTable, recordTables } from '../features/records/tables.ts';
 import { limitTables } from '../limits/tables.ts';
 import type { Database } from './database.ts';
 
@@ -10,6 +10,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-auth': authTables,
   '001-limits': limitTables,
   '002-records': recordTables,
+  '002-records-past-heads': pastHeadsTable,
   '003-photos': photoTables,
 };
 

@@ -13,6 +13,17 @@ export async function readHead(db: Database, userId: string) {
   return head ?? { userId, version: 0, records: 0 };
 }
 
+/** False for a version that this database never gave out: the database has since been put back in time. */
+export async function wasHead(db: Database, userId: string, version: number) {
+  if (version === 0 || version === (await readHead(db, userId)).version) return true;
+  const past = db
+    .selectFrom('pastHeads')
+    .select('version')
+    .where('userId', '=', userId)
+    .where('version', '=', version);
+  return (await past.executeTakeFirst()) !== undefined;
+}
+
 export async function readEntries(db: Database, userId: string, kind: Kind, ids: readonly string[]) {
   const ofKind = db
     .selectFrom('recordVersions')
@@ -56,6 +67,7 @@ function nextEntry(
 export async function commit(trx: Database, userId: string, writes: readonly Write[], now: Date) {
   if (writes.length === 0) return;
   let { version, records } = await readHead(trx, userId);
+  await trx.insertInto('pastHeads').values({ userId, version }).execute();
   version = Math.max(version, now.getTime() * 1000);
   for (const { stamp } of writes) if (typeof stamp === 'number') version = Math.max(version, stamp);
 

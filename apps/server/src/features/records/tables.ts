@@ -36,6 +36,8 @@ declare module '../../database/database.ts' {
       born: number | null;
     };
     syncHeads: { userId: string; version: number; records: number };
+    /** Each version that a user's head has moved on from. */
+    pastHeads: { userId: string; version: number };
     commandReceipts: {
       userId: string;
       id: string;
@@ -128,4 +130,14 @@ export const recordTables: Migration = {
       .addColumn('epoch', 'text', (c) => c.primaryKey())
       .execute();
   },
+};
+
+export const pastHeadsTable: Migration = {
+  up: ({ schema }) =>
+    schema
+      .createTable('pastHeads')
+      .addColumn('userId', 'text', (c) => c.notNull().references('users.id').onDelete('cascade'))
+      .addColumn('version', 'bigint', (c) => c.notNull())
+      .addPrimaryKeyConstraint('pastHeadsKey', ['userId', 'version'])
+      .execute(),
 };

@@ -10,7 +10,7 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import type { Caller } from '../../http/route.ts';
 import { withUserLock } from '../auth/users.ts';
-import { changesSince, readHead } from '../records/journal.ts';
+import { changesSince, readHead, wasHead } from '../records/journal.ts';
 import { runCommands, type Run } from '../records/run-commands.ts';
 import { readEpoch } from './epoch.ts';
 import { readReceipts, writeReceipts, type Receipts } from './receipts.ts';
@@ -46,9 +46,9 @@ export function createSyncService({ db, now }: Context, findInCatalogue: Run['fi
   async function answer(trx: Database, userId: string, request: SyncRequest): Promise<SyncAnswer> {
     const { since } = request;
     const epoch = await readEpoch(trx);
-    // A phone that is ahead of the server shows that the database was put back by hand, in the same epoch.
-    const isAhead = Math.max(since.state, since.history) > (await readHead(trx, userId)).version;
-    if (isAhead || (request.epoch ?? epoch) !== epoch) return { status: 'restored', epoch };
+    // A database put back by its own tools, or a replica that lagged, keeps the epoch but lacks the phone's version.
+    const sameHistory = (request.epoch ?? epoch) === epoch && (await wasHead(trx, userId, since.state));
+    if (!sameHistory) return { status: 'restored', epoch };
 
     const receipts = await settle(
       { trx, userId, now: now(), merging: true, findInCatalogue },
