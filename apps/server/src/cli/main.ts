@@ -32,6 +32,21 @@ program
   .argument('<email>')
   .action(async (email: string) => (await import('./signin-link.ts')).printSignInLink(email));
 
+program
+  .command('backup')
+  .description('copy the database and the photos to one file, while serving')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./backup.ts')).backupCommand(file));
+
+program
+  .command('restore')
+  .description('bring back the database and the photos from a backup')
+  .argument('<file>')
+  .option('--force', 'replace the accounts that are there now')
+  .action(async (file: string, options: { force?: boolean }) =>
+    (await import('./backup.ts')).restoreCommand(file, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -22,8 +22,11 @@ export const usesPostgres = ({ databaseUrl }: Settings) =>
 
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter;
 
-async function chooseDialect({ databaseUrl, dataDir }: Settings, log: Log) {
-  if (databaseUrl === undefined) return sqliteDialect(join(dataDir, 'skinscan.db'));
+export const sqlitePath = ({ dataDir }: Settings) => join(dataDir, 'skinscan.db');
+
+async function chooseDialect(settings: Settings, log: Log) {
+  const { databaseUrl } = settings;
+  if (databaseUrl === undefined) return sqliteDialect(sqlitePath(settings));
   if (databaseUrl === 'memory') return sqliteDialect(':memory:');
   const { postgresDialect } = await import('./postgres.ts');
   return postgresDialect(databaseUrl, log);

@@ -14,10 +14,14 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-photos': photoTables,
 };
 
-export async function migrate(db: Database) {
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+/** `names` stops short of this version, for the rows of an older backup. */
+export async function migrate(db: Database, names = MIGRATION_NAMES) {
+  const wanted = Object.entries(MIGRATIONS).filter(([name]) => names.includes(name));
   const migrator = new Migrator({
     db,
-    provider: { getMigrations: async () => MIGRATIONS },
+    provider: { getMigrations: async () => Object.fromEntries(wanted) },
     allowUnorderedMigrations: true,
   });
   const { error } = await migrator.migrateToLatest();

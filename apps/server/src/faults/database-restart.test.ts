@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { expect, test, vi } from 'vitest';
+import { addPhoto } from '../testing/full-account.ts';
 import { startTestServer } from '../testing/test-server.ts';
 
 const { TEST_PG_CTL } = process.env;
@@ -18,10 +18,9 @@ test.skipIf(!TEST_PG_CTL)(
     let writing = true;
     const writers = users.map(async (user) => {
       while (writing) {
-        const id = randomUUID();
-        const { status } = await user.post('/photos', { id, takenAt: new Date().toISOString() });
+        const { status, body } = await addPhoto(user);
         statuses.add(status);
-        if (status === 201) acknowledged.push(id);
+        if (status === 201) acknowledged.push(body.id);
         else await sleep(20);
       }
     });

@@ -26,15 +26,19 @@ export const runCommand = (args: string[], env: Environment) =>
     );
   });
 
-/** Starts `skinscan serve`, or another `script`, as a process of its own. `logTo` is a file descriptor. */
-export async function spawnServer(
-  env: Environment,
-  { script, logTo }: { script?: string; logTo?: number } = {},
-) {
-  const child = spawn(process.execPath, script ? [script] : [...SKINSCAN, 'serve'], {
-    env: environment(env),
-    stdio: ['ignore', 'pipe', logTo ?? 'pipe'],
-  });
+interface SpawnOptions {
+  /** Runs in place of `skinscan serve`. */
+  script?: string;
+  /** A file descriptor for standard error. */
+  logTo?: number;
+  /** A command that executes its remaining arguments. */
+  through?: string[];
+}
+
+/** Starts `skinscan serve` as a process of its own. */
+export async function spawnServer(env: Environment, { script, logTo, through = [] }: SpawnOptions = {}) {
+  const [command, ...args] = [...through, process.execPath, ...(script ? [script] : [...SKINSCAN, 'serve'])];
+  const child = spawn(command!, args, { env: environment(env), stdio: ['ignore', 'pipe', logTo ?? 'pipe'] });
   const exited = once(child, 'close').then(([status]) => status as number | null);
   let stderr = '';
   child.stderr?.on('data', (chunk) => (stderr += chunk));

@@ -8,10 +8,19 @@ export const PRIVATE_WORD = 'zanzibar';
 export const OWN_BARCODE = '5012345678900';
 const CATALOGUE_PRODUCT = '03600000000017';
 
-export const jpeg = (background = 'peru', side = 64) =>
-  sharp({ create: { width: side, height: side, channels: 3, background } })
+/** Noise, so that a larger side makes a larger file. */
+export function jpeg(side = 64) {
+  const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+  return sharp({ create: { width: side, height: side, channels: 3, background: 'grey', noise } })
     .jpeg()
     .toBuffer();
+}
+
+export const upload = (user: Pick<TestUser, 'put'>, photoId: string, file: Uint8Array) =>
+  user.put(`/photos/${photoId}/file`, file, { 'content-type': 'image/jpeg' });
+
+export const addPhoto = (user: Pick<TestUser, 'post'>, note?: string) =>
+  user.post('/photos', { id: randomUUID(), takenAt: new Date().toISOString(), note });
 
 async function made(reply: Promise<Reply>) {
   const { status, body } = await reply;
@@ -35,10 +44,8 @@ export async function fillAccount(user: Pick<TestUser, 'post' | 'put'>) {
   const step = await made(
     user.post('/routines/evening/steps', { productId: product.id, label: PRIVATE_WORD }),
   );
-  const photo = await made(
-    user.post('/photos', { id: randomUUID(), takenAt: new Date().toISOString(), note: PRIVATE_WORD }),
-  );
-  await made(user.put(`/photos/${photo.id}/file`, await jpeg(), { 'content-type': 'image/jpeg' }));
+  const photo = await made(addPhoto(user, PRIVATE_WORD));
+  await made(upload(user, photo.id, await jpeg()));
 
   const ids = { product, scanned, list, saved, step, photo };
   return Object.fromEntries(Object.entries(ids).map(([name, { id }]) => [name, id])) as Record<

@@ -34,6 +34,10 @@ export async function createTestStorage(services: Environment = process.env) {
   const env: Record<string, string> = {
     DATA_DIR: await mkdtemp(join(tmpdir(), 'skinscan-')),
     DATABASE_URL: '',
+    S3_ENDPOINT: '',
+    S3_BUCKET: '',
+    S3_ACCESS_KEY_ID: '',
+    S3_SECRET_ACCESS_KEY: '',
     HOST: '127.0.0.1',
     PORT: '0',
     CATALOGUE_SOURCE: 'sample',

@@ -75,13 +75,14 @@ export function createLinks(context: Context, sessions: Sessions, limiter: Limit
       try {
         await sendLinkMail(mail, email, link, code);
       } catch (err) {
-        log.error({ err }, 'sign-in mail not sent');
         if (isBadRecipient(err)) {
+          log.warn({ err }, 'mail server refused a recipient');
           throw new ApiError(400, 'email_refused', 'That address cannot receive e-mail. Check its spelling.');
         }
         await db.deleteFrom('signInLinks').where('codeHash', '=', hashCode(email, code)).execute();
         await refund();
-        throw new ApiError(503, 'mail_unavailable', 'The e-mail could not be sent. Try again in a moment.');
+        const message = 'The e-mail could not be sent. Try again in a moment.';
+        throw Object.assign(new ApiError(503, 'mail_unavailable', message), { cause: err });
       }
     },
 
