@@ -2,7 +2,7 @@ import type { Product, ProductKind } from '@skinscan/domain/schemas/product';
 import type { CatalogueInfo } from './catalogue.ts';
 
 /** Raise it when a reader of the old format could not read the new one. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /**
  * A product's `rank` is its place among equal search matches. Those with ingredients come first.
@@ -46,9 +46,11 @@ export interface ProductRow {
   ingredientsText: string;
 }
 
-/** What ranking needs to know of every product that has ingredients. Each array is indexed by rank. */
+/** What ranking needs to know of every product that has ingredients. `kinds` and `recognised` are indexed by rank. */
 export interface Summaries {
   ruleTableVersion: string;
+  /** The rules that had weights in that table. */
+  weightedKeys: string[];
   /** An index into PRODUCT_KINDS, or NEVER_SUGGESTED. */
   kinds: number[];
   recognised: number[];

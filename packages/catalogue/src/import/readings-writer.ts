@@ -12,8 +12,8 @@ const PRODUCTS_IN_A_PART = 30_000;
 /** Stores label readings, turned inside out: for each ingredient, the products that hold it. */
 export function openReadingsWriter(db: Database) {
   const insert = db.prepare('INSERT INTO holders VALUES (?, ?, ?, ?)');
-  const summaries: Summaries = {
-    ruleTableVersion: RULE_TABLE_VERSION,
+  const weightedKeys = new Set<string>();
+  const summaries = {
     kinds: [NEVER_SUGGESTED],
     recognised: [0],
   };
@@ -39,7 +39,10 @@ export function openReadingsWriter(db: Database) {
 
       const isCertain = new Map<string, boolean>();
       for (const entry of entries) {
-        for (const { key } of rulesOf(entry)) isCertain.set(key, isCertain.get(key) || !entry.mayContain);
+        for (const { key, weights } of rulesOf(entry)) {
+          isCertain.set(key, isCertain.get(key) || !entry.mayContain);
+          if (Object.keys(weights).length > 0) weightedKeys.add(key);
+        }
       }
       for (const [key, surely] of isCertain) {
         const holders = surely ? certain : possible;
@@ -52,7 +55,7 @@ export function openReadingsWriter(db: Database) {
 
     finish(): Summaries {
       flush();
-      return summaries;
+      return { ruleTableVersion: RULE_TABLE_VERSION, weightedKeys: [...weightedKeys], ...summaries };
     },
   };
 }

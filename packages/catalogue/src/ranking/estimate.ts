@@ -20,7 +20,7 @@ async function pointsByKey(readings: Readings, profile: PreparedProfile) {
     const hasBanner =
       effect.breaks.length + effect.avoids.length + effect.mayHide.length > 0 ||
       effect.pregnancyCaution ||
-      (byWords.length > 0 && byWords.some((target) => target.matchesWords(normaliseName(key))));
+      (byWords.length > 0 && byWords.some((target) => target.matchesWords(normaliseName(key), rule)));
     if (hasBanner) points.set(key, BANNER);
     else if (effect.points !== 0) points.set(key, effect.points);
   }

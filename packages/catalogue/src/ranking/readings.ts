@@ -18,6 +18,8 @@ const COUNTS = `
   SELECT json_group_object(ruleKey, count) AS counts
   FROM (SELECT ruleKey, sum(count) AS count FROM holders GROUP BY ruleKey)`;
 
+const COMMON_SHARE = 0.005;
+
 /** The label readings stored at import, loaded as they are needed. They may come from another rule table. */
 export function openReadings(file: CatalogueFile) {
   const summaries = once(async (): Promise<Summaries> => JSON.parse(await file.meta('summaries')));
@@ -28,10 +30,14 @@ export function openReadings(file: CatalogueFile) {
     return new Map(Object.entries(counts).map(([key, count]) => [key, count / (kinds.length - 1)]));
   });
 
-  /** Today's rule for each stored key that still has one. */
+  /**
+   * Today's rule for each stored key that has weights or is common. Looking up the thousands of others would
+   * take longer than meeting their few products' banners when the text is scored.
+   */
   const rules = once(async () => {
     const byKey = new Map<string, IngredientRule>();
-    for (const key of (await prevalence()).keys()) {
+    const common = [...(await prevalence())].filter(([, share]) => share >= COMMON_SHARE).map(([key]) => key);
+    for (const key of new Set([...(await summaries()).weightedKeys, ...common])) {
       const rule = ruleForKey(key);
       if (rule) byKey.set(key, rule);
     }
