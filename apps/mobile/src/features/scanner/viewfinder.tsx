@@ -34,7 +34,6 @@ export function Viewfinder({ onBarcode, onUnavailable }: Props) {
   function onRead({ data, type }: BarcodeScanningResult) {
     const barcode = confirm(data, type, Date.now());
     if (!barcode) return;
-    performance.mark('barcode decoded');
     Haptics.selectionAsync().catch(() => undefined);
     onBarcode(barcode);
   }

@@ -1,0 +1,27 @@
+// These ship only as ES modules, or as source.
+const ALSO_TRANSFORMED = ['ky', 'arktype', '@ark', 'arkregex', 'entities', 'sonner-native'];
+
+module.exports = {
+  testTimeout: 120_000,
+  // The query cache's five-minute timers outlive the screens.
+  forceExit: true,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    // src/client has no React in it, and runs under Vitest.
+    testMatch: ['<rootDir>/src/{features,platform,ui}/**/*.test.{ts,tsx}'],
+    resolver: '<rootDir>/src/testing/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@op-engineering/op-sqlite$': '<rootDir>/src/testing/op-sqlite.ts',
+      'generated/pack(\\.db|-info)$': '<rootDir>/src/testing/bundled-pack.ts',
+    },
+    transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
+      (pattern) => pattern.replace('(?!(', `(?!(${ALSO_TRANSFORMED.join('|')}|`),
+    ),
+  })),
+  globalSetup: '<rootDir>/src/testing/start-server.js',
+  globalTeardown: '<rootDir>/src/testing/stop-server.js',
+};

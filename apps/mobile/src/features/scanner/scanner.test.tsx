@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { Linking, Platform } from 'react-native';
+import { openApp, press, showToCamera, signIn, type } from '@/testing/app';
+import { phone } from '@/testing/phone';
+
+test('two agreeing reads tick, open the product and stop the camera', async () => {
+  const api = await signIn();
+  await api('POST', '/products', {
+    name: 'Shop Cream',
+    barcode: '0036000291452',
+    ingredientsText: 'Aqua, Glycerin',
+  });
+  await openApp();
+  await press('Scan a product');
+  await press('Torch', 'switch');
+  expect(phone.camera).toMatchObject({
+    enableTorch: true,
+    barcodeScannerSettings: { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] },
+  });
+
+  // iOS reports UPC-A as EAN-13.
+  const symbology = Platform.OS === 'ios' ? 'ean13' : 'upc_a';
+  await showToCamera('036000291452', symbology);
+  expect(Haptics.selectionAsync).not.toHaveBeenCalled();
+  await showToCamera('036000291452', symbology);
+
+  expect(await screen.findByRole('heading', { name: 'Shop Cream' })).toBeVisible();
+  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  expect(phone.camera).toBeNull();
+});
+
+test('with the camera denied, it links to Settings and takes a typed code', async () => {
+  phone.cameraPermission = { granted: false, canAskAgain: false, status: 'denied' };
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await signIn();
+  await openApp('/scan');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await type('Type barcode', 'hello');
+  await press('Look up');
+  expect(await screen.findByText(/A barcode is 8 to 14 digits/)).toBeVisible();
+  await type('Type barcode', '5012345678900');
+  await press('Look up');
+  await press('Add it yourself');
+  await type('Name', 'Typed Cream');
+  await type('Ingredients', 'Aqua, Glycerin');
+  await press('Save product');
+  expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Typed Cream' })).toBeVisible();
+});

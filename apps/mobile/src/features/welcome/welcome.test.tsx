@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { newEmail, openApp, PASSWORD, press, type } from '@/testing/app';
+import { phone } from '@/testing/phone';
+
+test('a new user signs up, takes the quiz, and leaves nothing behind at sign-out', async () => {
+  await openApp();
+  await type('E-mail address', newEmail());
+  await type('Password', PASSWORD);
+  await press('Create account');
+  await press(/^Dry/, 'radio');
+  await press('Next');
+  await press(/^Aging/, 'checkbox');
+  await press('Next');
+  await press(/^Vegan/, 'switch');
+  await press('Next');
+  await type('Ingredient or group', 'linalool');
+  await press('Next');
+  await press('Save profile');
+
+  await press('Profile', 'tab');
+  expect(await screen.findByRole('button', { name: /Avoid list.*linalool/ })).toBeVisible();
+  const databases = new Directory(Paths.document, 'databases');
+  expect(databases.list()).toHaveLength(1);
+
+  await press('Sign out');
+  expect(await screen.findByText('Does it suit your skin?')).toBeVisible();
+  expect(databases.list()).toEqual([]);
+  expect([...phone.keychain.keys()]).toEqual([]);
+});

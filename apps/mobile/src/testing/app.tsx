@@ -1,0 +1,54 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { randomUUID } from 'node:crypto';
+import { phone } from './phone';
+
+export const PASSWORD = 'correct horse battery';
+export const newEmail = () => `${randomUUID()}@example.com`;
+
+export async function callApi(method, path, body, accessToken) {
+  const response = await fetch(`${process.env.EXPO_PUBLIC_SERVER_URL}/api${path}`, {
+    method,
+    headers: {
+      'content-type': 'application/json',
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+    },
+    body: body && JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${path}: ${text}`);
+  return text && JSON.parse(text);
+}
+
+/** Makes an account with a profile and leaves its session in the keychain. Returns a way to call the API as that user. */
+export async function signIn(answers = {}) {
+  const tokens = await callApi('POST', '/auth/signup', { email: newEmail(), password: PASSWORD });
+  const api = (method, path, body?) => callApi(method, path, body, tokens.accessToken);
+  const preferences = { fragranceFree: false, alcoholFree: false, vegan: false, noEssentialOils: false };
+  await api('PUT', '/profile', {
+    skinType: 'dry',
+    concerns: ['aging'],
+    preferences,
+    avoidList: [],
+    ...answers,
+  });
+  phone.keychain.set('session', JSON.stringify(tokens));
+  return api;
+}
+
+/** Renders the whole app. expo-router's own helper would fake the timers, and the server is real. */
+export function openApp(path = '/') {
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  return render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Reports one frame's read, as the native scanner would. */
+export async function showToCamera(data, symbology) {
+  await waitFor(() => expect(phone.camera?.onBarcodeScanned).toBeDefined());
+  await act(() => phone.camera.onBarcodeScanned({ data, type: symbology }));
+}

@@ -1,0 +1,21 @@
+/** The state of the stand-in phone, which tests read and change. It is reset before each test. */
+export const phone = {
+  online: true,
+  keychain: new Map(),
+  networkListeners: new Set(),
+  cameraPermission: null,
+  /** The props of the camera on screen, or null when it is off. */
+  camera: null,
+
+  reset() {
+    this.online = true;
+    this.keychain.clear();
+    this.networkListeners.clear();
+    this.cameraPermission = { granted: true, canAskAgain: true, status: 'granted' };
+  },
+
+  setOnline(online) {
+    this.online = online;
+    for (const listener of this.networkListeners) listener({ isConnected: online });
+  },
+};

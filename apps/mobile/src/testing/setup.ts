@@ -1,0 +1,92 @@
+import { configure } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Headers, Request, Response } from 'whatwg-fetch';
+import { phone } from './phone';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+Object.assign(globalThis, { Headers, Request, Response });
+jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({
+  ExpoFetchModule: require('./native-fetch').createNativeFetch(() => require('./phone').phone.online),
+}));
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `skinscan://${path}`,
+  resolveScheme: () => 'skinscan',
+}));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// An icon is a glyph in a hidden Text, which the testing library would count into a button's name.
+jest.mock('@/ui/icon', () => ({ Icon: () => null }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const { keychain } = require('./phone').phone;
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-network', () => {
+  const { phone } = require('./phone');
+  return {
+    getNetworkStateAsync: async () => ({ isConnected: phone.online }),
+    addNetworkStateListener: (listener) => phone.networkListeners.add(listener),
+  };
+});
+
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  const { phone } = require('./phone');
+  const ask = async () => phone.cameraPermission;
+  return {
+    useCameraPermissions: () => [phone.cameraPermission, ask, ask],
+    CameraView(props) {
+      useImperativeHandle(props.ref, () => ({ takePictureAsync: (options) => phone.takePicture(options) }));
+      useEffect(() => {
+        phone.camera = props;
+        return () => void (phone.camera = null);
+      });
+      return null;
+    },
+  };
+});
+
+// The app's bundled pack is the server's sample pack.
+jest.mock('expo-asset', () => {
+  const actual = jest.requireActual('expo-asset');
+  const pack = { downloadAsync: async () => ({ localUri: 'file:///mock/cache/bundled.db' }) };
+  const fromModule = (asset) =>
+    asset === require('./bundled-pack').default ? pack : actual.Asset.fromModule(asset);
+  return { ...actual, Asset: Object.assign(Object.create(actual.Asset), { fromModule }) };
+});
+
+File.downloadFileAsync = async (url, destination) => {
+  destination.writeSync(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+  return destination;
+};
+
+beforeEach(async () => {
+  // The app answers a real server in its own time, so updates outside act() are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  phone.reset();
+  for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
+  await File.downloadFileAsync(
+    `${process.env.EXPO_PUBLIC_SERVER_URL}/api/catalogue/pack`,
+    new File(Paths.cache, 'bundled.db'),
+  );
+});
