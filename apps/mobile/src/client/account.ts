@@ -1,6 +1,8 @@
 import type { User } from '@skinscan/domain/schemas/auth';
 import type { Api } from './api.ts';
 import type { PhoneCatalogue } from './catalogue/phone-catalogue.ts';
+import { openCollectionOrder } from './collection/collection-order.ts';
+import { createRecommendations } from './collection/recommendations.ts';
 import { openUserDatabase, userDatabaseName } from './database.ts';
 import type { Notify } from './notices.ts';
 import type { Ports } from './ports.ts';
@@ -9,6 +11,7 @@ import { createProducts } from './products/products.ts';
 import { startScanQueue } from './products/scan-queue.ts';
 import { openScans } from './products/scans.ts';
 import { createSearch } from './products/search.ts';
+import { announceCatchingUp } from './sync/announce.ts';
 import { openRecords } from './sync/open-records.ts';
 
 interface Options {
@@ -29,6 +32,8 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
   ]);
   const sources = { api, network, records, catalogue, cache: createProductCache(sql) };
   const products = createProducts(sources);
+  const collectionOrder = await openCollectionOrder({ sql, records, catalogue, products });
+  const stopAnnouncing = announceCatchingUp(records, notify);
   const scanQueue = startScanQueue({ scans, products, network, notify });
 
   return {
@@ -39,12 +44,16 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
     search: createSearch(sources),
     scans,
     scanQueue,
+    collectionOrder,
+    recommend: createRecommendations(sources),
 
     /** How many things exist only on this phone, and would be lost by a sign-out. */
     unsentWork: async () => records.store.getState().unsent,
 
     async close() {
       scanQueue.stop();
+      collectionOrder.stop();
+      stopAnnouncing();
       await records.close();
       await sql.close();
     },

@@ -20,7 +20,7 @@ export const compareRanks = (a: Rank, b: Rank): number =>
   b.recognised - a.recognised ||
   a.name.localeCompare(b.name, 'en');
 
-const rankOf = ({ name, score: { value, flags, recognised } }: ScoredName): Rank => ({
+export const rankOf = ({ name, score: { value, flags, recognised } }: ScoredName): Rank => ({
   value,
   badFlags: flags.filter(({ kind, effect }) => kind !== 'limit' && effect < 0).length,
   recognised,

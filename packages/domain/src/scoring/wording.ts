@@ -2,7 +2,7 @@ import type { IngredientRule } from '../ingredients/rule.ts';
 import type { Concern, SkinType } from '../schemas/profile.ts';
 import type { RuleEffect } from './rule-effect.ts';
 
-const TRAIT_WORDS: Record<SkinType | Concern, string> = {
+export const TRAIT_WORDS: Record<SkinType | Concern, string> = {
   oily: 'oily skin',
   dry: 'dry skin',
   combination: 'combination skin',

@@ -1,12 +1,19 @@
+import { SyncStatus } from '@/features/account/sync-status';
 import { Screen } from '@/ui/screen';
 import { CatalogueNotice } from './catalogue-notice';
+import { FirstScan } from './first-scan';
+import { RecentScans } from './recent-scans';
+import { Recommendations } from './recommendations';
 import { ScanAndSearch } from './scan-and-search';
 
 export function HomeScreen() {
   return (
-    <Screen tab title="Skinscan">
+    <Screen tab title="Skinscan" actions={<SyncStatus />}>
       <ScanAndSearch />
       <CatalogueNotice />
+      <FirstScan />
+      <RecentScans />
+      <Recommendations />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { StyleSheet, View } from 'react-native';
+import { InYourCollection } from '@/features/collection/in-your-collection';
 import { SaveButton } from '@/features/collection/save-button';
 import { SavedBadge } from '@/features/collection/saved-badge';
 import { Verdict } from '@/features/verdict/verdict';
@@ -43,7 +44,9 @@ export function ProductPage({ product }: { product: Product }) {
         ingredientsText={product.ingredientsText}
         withoutData={withoutData}
         end={<ProductSource product={product} />}
-      />
+      >
+        <InYourCollection product={product} />
+      </Verdict>
     </Screen>
   );
 }

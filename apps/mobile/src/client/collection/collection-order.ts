@@ -1,0 +1,119 @@
+import type { Sql } from '@skinscan/catalogue/sql';
+import { savedProductIds, type CollectionSort, type Places } from '@skinscan/domain/collection/entries';
+import { profileVersion } from '@skinscan/domain/collection/profile-version';
+import { productFor } from '@skinscan/domain/commands/select';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { compareRanks } from '@skinscan/domain/scoring/compare-scores';
+import { createStore } from 'zustand/vanilla';
+import type { PhoneCatalogue } from '../catalogue/phone-catalogue.ts';
+import { currentVersions, type Products } from '../products/products.ts';
+import type { Records } from '../records.ts';
+import { createStoredScores, type RankedProduct } from './stored-scores.ts';
+
+const BATCH = 100;
+
+export const COLLECTION_SORT_TABLES = [
+  'CREATE TABLE collection_sort (sort TEXT NOT NULL)',
+  "INSERT INTO collection_sort VALUES ('date')",
+];
+
+export interface OrderView {
+  sort: CollectionSort;
+  /** Null until the stored scores have been read. */
+  places: Places | null;
+  /** True while so many products are being scored that the old order stays on screen for a moment. */
+  rescoring: boolean;
+}
+
+interface Options {
+  sql: Sql;
+  records: Pick<Records, 'store'>;
+  catalogue: Pick<PhoneCatalogue, 'store'>;
+  products: Pick<Products, 'listed'>;
+}
+
+/** Remembers how the collection is sorted. While that is by score, it keeps the order current in the background. */
+export async function openCollectionOrder({ sql, records, catalogue, products }: Options) {
+  const scores = createStoredScores(sql);
+  const [chosen] = await sql.all<{ sort: CollectionSort }>('SELECT sort FROM collection_sort');
+  const store = createStore<OrderView>(() => ({
+    sort: chosen?.sort ?? 'date',
+    places: null,
+    rescoring: false,
+  }));
+
+  const ranks = new Map<string, RankedProduct>();
+  /** The user's record of each product whose rank is known to hold for `checkedFor`. */
+  const checked = new Map<string, Product | undefined>();
+  let checkedFor = '';
+  let round = 0;
+  let running = Promise.resolve();
+
+  function publish() {
+    const ordered = [...ranks.values()].sort(compareRanks);
+    store.setState({ places: new Map(ordered.map(({ id }, place) => [id, place])), rescoring: false });
+  }
+
+  async function update(isOvertaken: () => boolean) {
+    const { state } = records.store.getState();
+    if (isOvertaken() || !state.profile) return;
+    if (!store.getState().places) {
+      for (const rank of await scores.lastKnown()) ranks.set(rank.id, rank);
+      if (ranks.size > 0) publish();
+    }
+
+    const basis = `${profileVersion(state.profile)} ${catalogue.store.getState().info?.version}`;
+    if (basis !== checkedFor) checked.clear();
+    checkedFor = basis;
+    const saved = new Set(savedProductIds(Object.values(state.saved)));
+    const unchecked = [...saved].filter((id) => checked.get(id) !== productFor(state, id));
+    const onRescore = () => store.setState({ rescoring: unchecked.length > BATCH });
+
+    for (let start = 0; start < unchecked.length; start += BATCH) {
+      const ids = unchecked.slice(start, start + BATCH);
+      const batch = [...currentVersions(ids, await products.listed(ids), state).values()];
+      if (isOvertaken()) return;
+      for (const rank of await scores.current(batch, state.profile, onRescore)) ranks.set(rank.id, rank);
+      for (const id of ids) checked.set(id, productFor(state, id));
+    }
+
+    const removed = [...ranks.keys()].filter((id) => !saved.has(id));
+    for (const id of removed) {
+      ranks.delete(id);
+      checked.delete(id);
+    }
+    publish();
+    await scores.forget(removed);
+  }
+
+  /** A newer round cuts the one under way short. Where the disk fails, the order so far serves. */
+  function refresh() {
+    const mine = ++round;
+    if (store.getState().sort === 'score')
+      running = running.then(() => update(() => mine !== round)).catch(publish);
+  }
+
+  const subscriptions = [
+    records.store.subscribe(({ state }, { state: before }) => {
+      const tables = ['profile', 'saved', 'ownProducts', 'copies'] as const;
+      if (tables.some((table) => state[table] !== before[table])) refresh();
+    }),
+    catalogue.store.subscribe(({ info }, before) => info !== before.info && refresh()),
+  ];
+  refresh();
+
+  return {
+    store,
+    setSort(sort: CollectionSort) {
+      store.setState({ sort });
+      refresh();
+      sql.write([{ sql: 'UPDATE collection_sort SET sort = ?', params: [sort] }]).catch(() => undefined);
+    },
+    /** Resolves when the rounds begun so far have ended. */
+    settled: () => running,
+    stop() {
+      round++;
+      for (const unsubscribe of subscriptions) unsubscribe();
+    },
+  };
+}

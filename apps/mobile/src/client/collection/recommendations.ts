@@ -1,0 +1,76 @@
+import type { ScoredProduct } from '@skinscan/catalogue/catalogue';
+import { profileVersion } from '@skinscan/domain/collection/profile-version';
+import {
+  isRecommendable,
+  knownProductIds,
+  MAX_RECOMMENDED,
+  MIN_RECOMMENDED_SCORE,
+  topRecommendations,
+  whyRecommended,
+} from '@skinscan/domain/collection/recommend';
+import { productFor } from '@skinscan/domain/commands/select';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import type { ScoringProfile } from '@skinscan/domain/scoring/score';
+import { scoreLabel } from '@skinscan/domain/scoring/score-reading';
+import { isCurrent, type ProductSources } from '../products/products.ts';
+import { mapInSlices } from './in-slices.ts';
+
+export interface Recommendation extends ScoredProduct {
+  why: string;
+}
+
+const stamp = ({ id, fetchedAt }: Product) => id + fetchedAt;
+
+/** The best products for a profile, from the pack, the cache and the user's own. It ranks again only after a change. */
+export function createRecommendations({
+  records,
+  catalogue,
+  cache,
+}: Omit<ProductSources, 'api' | 'network'>) {
+  let last: { inputs: string; result: Recommendation[] } | undefined;
+
+  async function rank(profile: ScoringProfile, known: Product[], own: Product[], cached: Product[]) {
+    const query = {
+      profile,
+      limit: MAX_RECOMMENDED,
+      minScore: MIN_RECOMMENDED_SCORE,
+      // The user's version of a product stands in for the pack's.
+      exclude: [...known, ...own],
+    };
+    const [packed = [], superseded = []] = await Promise.all([
+      catalogue.read((pack) => pack.best(query)),
+      catalogue.read((pack) => pack.findMany(cached.map(({ id }) => id))),
+    ]);
+    const covered = new Set([...superseded, ...own].map(({ id }) => id));
+    const others = [...own, ...cached.filter(({ id }) => !covered.has(id))];
+
+    const prepared = prepareProfile(profile);
+    const scored = await mapInSlices(others, (product) => ({
+      product,
+      score: scoreLabel(product.ingredientsText, prepared),
+    }));
+    const top = scored.some(isRecommendable) ? topRecommendations([...packed, ...scored], known) : packed;
+    return top.map((pick) => ({ ...pick, why: whyRecommended(pick.product.ingredientsText, prepared) }));
+  }
+
+  return async function recommend(profile: ScoringProfile): Promise<Recommendation[]> {
+    const cached = (await cache.all()).filter(
+      (product) => product.ingredientsText && isCurrent(catalogue)(product),
+    );
+    const { state } = records.store.getState();
+    const knownIds = knownProductIds(state);
+    const known = [...knownIds].flatMap((id) => productFor(state, id) ?? []);
+    const own = Object.values(state.ownProducts).filter(({ id }) => !knownIds.has(id));
+
+    const inputs = JSON.stringify([
+      profileVersion(profile),
+      catalogue.store.getState().info?.version,
+      [...knownIds],
+      own,
+      cached.map(stamp),
+    ]);
+    if (last?.inputs !== inputs) last = { inputs, result: await rank(profile, known, own, cached) };
+    return last.result;
+  };
+}

@@ -1,0 +1,66 @@
+import type { Sql } from '@skinscan/catalogue/sql';
+import { profileVersion } from '@skinscan/domain/collection/profile-version';
+import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { rankOf, type Rank } from '@skinscan/domain/scoring/compare-scores';
+import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import type { ScoringProfile } from '@skinscan/domain/scoring/score';
+import { scoreLabel } from '@skinscan/domain/scoring/score-reading';
+import { mapInSlices } from './in-slices.ts';
+
+export const SCORE_TABLES = [
+  `CREATE TABLE scores (
+    product_id TEXT PRIMARY KEY, name TEXT NOT NULL, value INTEGER, bad_flags INTEGER NOT NULL, recognised INTEGER NOT NULL,
+    profile_version TEXT NOT NULL, rule_table_version TEXT NOT NULL, ingredients_text TEXT NOT NULL
+  )`,
+];
+
+export interface RankedProduct extends Rank {
+  id: string;
+}
+
+const RANK = 'product_id AS id, name, value, bad_flags AS badFlags, recognised';
+
+/** The scores of saved products, kept on this phone only. They order the collection and are never shown. */
+export function createStoredScores(sql: Sql) {
+  return {
+    /** Whatever they were made from. */
+    lastKnown: () => sql.all<RankedProduct>(`SELECT ${RANK} FROM scores`),
+
+    /** Takes each stored score that still holds, and works out and stores the others. */
+    async current(products: readonly Product[], profile: ScoringProfile, onRescore: () => void) {
+      const versions = [profileVersion(profile), RULE_TABLE_VERSION];
+      const rows = await sql.all<RankedProduct & { text: string }>(
+        `SELECT ${RANK}, ingredients_text AS text FROM scores
+         WHERE product_id IN (SELECT wanted.value FROM json_each(?) AS wanted) AND profile_version = ? AND rule_table_version = ?`,
+        [JSON.stringify(products.map(({ id }) => id)), ...versions],
+      );
+      const stored = new Map(rows.map(({ text, ...rank }) => [rank.id, { text, rank }]));
+      const held: RankedProduct[] = [];
+      const missing: Product[] = [];
+      for (const product of products) {
+        const row = stored.get(product.id);
+        if (row?.text === product.ingredientsText) held.push({ ...row.rank, name: product.name });
+        else missing.push(product);
+      }
+      if (missing.length === 0) return held;
+
+      onRescore();
+      const prepared = prepareProfile(profile);
+      const made = await mapInSlices(missing, ({ id, name, ingredientsText }) => ({
+        id,
+        ...rankOf({ name, score: scoreLabel(ingredientsText, prepared) }),
+      }));
+      const inserts = made.map(({ id, name, value, badFlags, recognised }, index) => ({
+        sql: 'INSERT OR REPLACE INTO scores VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
+        params: [id, name, value, badFlags, recognised, ...versions, missing[index]!.ingredientsText],
+      }));
+      // A full phone can still sort.
+      await sql.write(inserts).catch(() => undefined);
+      return [...held, ...made];
+    },
+
+    forget: (ids: readonly string[]) =>
+      sql.write(ids.map((id) => ({ sql: 'DELETE FROM scores WHERE product_id = ?', params: [id] }))),
+  };
+}

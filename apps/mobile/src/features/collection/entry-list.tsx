@@ -1,0 +1,53 @@
+import { savedProductIds } from '@skinscan/domain/collection/entries';
+import type { SavedProduct } from '@skinscan/domain/schemas/records';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { useProducts } from '@/features/product/use-products';
+import { EntryRow } from './entry-row';
+import { useEntryActions } from './use-entry-actions';
+
+const FIRST_PAGE = 20;
+
+interface Props {
+  entries: readonly SavedProduct[];
+  /** Whether each row says which list it is in. */
+  namesLists: boolean;
+  header: ReactElement;
+}
+
+/** Only the rows scrolled to are looked up and scored, so a large collection opens as fast as a small one. */
+export function EntryList({ entries, namesLists, header }: Props) {
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const reached = useMemo(() => entries.slice(0, limit), [entries, limit]);
+  const products = useProducts(useMemo(() => savedProductIds(reached), [reached]));
+  const { openOptions, remove, sheet } = useEntryActions();
+  const rows = useMemo(
+    () =>
+      reached.flatMap((entry) => {
+        const product = products?.get(entry.productId);
+        return product ? { entry, product } : [];
+      }),
+    [reached, products],
+  );
+
+  return (
+    <>
+      {products && (
+        <FlatList
+          data={rows}
+          keyExtractor={({ entry }) => entry.id}
+          renderItem={({ item }) => (
+            <EntryRow {...item} namesList={namesLists} onOptions={openOptions} onRemove={remove} />
+          )}
+          ListHeaderComponent={header}
+          initialNumToRender={8}
+          maxToRenderPerBatch={4}
+          windowSize={7}
+          onEndReached={() => limit < entries.length && setLimit(limit * 2)}
+          onEndReachedThreshold={1}
+        />
+      )}
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { expiryOf, parseMonths } from '@skinscan/domain/collection/expiry';
+import type { EditOf } from '@skinscan/domain/commands/command';
+import { Day } from '@skinscan/domain/schemas/text';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { useUserState } from '@/features/account/context';
+import { useEdit } from '@/features/account/use-edit';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/choice';
+import { DayField } from '@/ui/day-field';
+import { Field } from '@/ui/field';
+import { FormError } from '@/ui/form';
+import { Inset, Wrap } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { describeUseBy, useExpiry } from './expiry';
+import { useToday } from './use-today';
+
+const USUAL_MONTHS = [3, 6, 12, 24];
+/** A year typed as "26" must not pass for the year 26. */
+const EARLIEST_DAY = '2000-01-01';
+
+function useOpenedOn(productId: string) {
+  const day = useUserState((state) => state.notes[productId]?.openedOn);
+  return day && isValid(parseISO(day)) ? day : undefined;
+}
+
+export function OpenedRow({ productId, onPress }: { productId: string; onPress(): void }) {
+  const openedOn = useOpenedOn(productId);
+  const expiry = useExpiry(productId);
+  return (
+    <Row
+      icon="calendar-clock-outline"
+      title={openedOn ? `Opened on ${format(parseISO(openedOn), 'd MMM yyyy')}` : 'Mark as opened'}
+      detail={expiry ? describeUseBy(expiry) : openedOn ? 'Add how long it keeps' : 'See when it will expire'}
+      onPress={onPress}
+    />
+  );
+}
+
+export function OpenedSheet({ productId, onClose }: { productId: string; onClose(): void }) {
+  const today = useToday();
+  const storedDay = useOpenedOn(productId);
+  const storedMonths = useUserState((state) => state.notes[productId]?.monthsAfterOpening);
+  const [openedOn, setOpenedOn] = useState(storedDay ?? today);
+  const [typedMonths, setTypedMonths] = useState(String(storedMonths ?? ''));
+  const [hasTried, setHasTried] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const edit = useEdit(setRefusal);
+
+  const months = typedMonths.trim() === '' ? undefined : parseMonths(typedMonths);
+  const isDay = Day.allows(openedOn) && openedOn >= EARLIEST_DAY && openedOn <= today;
+  const opened = isDay && months !== null ? { openedOn, monthsAfterOpening: months } : undefined;
+  const expiry = expiryOf(opened, today);
+
+  async function save(value: EditOf<'product.setOpened'>['opened'] | undefined) {
+    setHasTried(true);
+    if (value && (await edit({ type: 'product.setOpened', productId, opened: value }))) onClose();
+  }
+
+  const footer = (
+    <>
+      <FormError message={refusal} />
+      <Button kind="main" label="Save" onPress={() => save(opened)} />
+      {storedDay && <Button kind="link" label="Mark as not opened" onPress={() => save({})} />}
+    </>
+  );
+  return (
+    <Sheet title="When did you open it?" onClose={onClose} footer={footer}>
+      <Inset>
+        <DayField
+          label="Opened on"
+          value={openedOn}
+          min={EARLIEST_DAY}
+          max={today}
+          onChange={setOpenedOn}
+          error={hasTried && !isDay ? 'Enter a whole date, today or earlier' : undefined}
+        />
+        <Field
+          label="Months after opening"
+          hint="The pack shows it in an open jar, such as 12M."
+          inputMode="numeric"
+          value={typedMonths}
+          onChangeText={setTypedMonths}
+          error={hasTried && months === null ? 'Enter a whole number from 1 to 60' : undefined}
+        />
+        <Wrap>
+          {USUAL_MONTHS.map((usual) => (
+            <Chip
+              key={usual}
+              label={`${usual}M`}
+              selected={usual === months}
+              onPress={() => setTypedMonths(String(usual))}
+            />
+          ))}
+        </Wrap>
+        <Text
+          variant="strong"
+          colour={expiry?.status === 'expired' ? 'poor' : expiry ? 'ink' : 'muted'}
+          aria-live="polite"
+        >
+          {expiry ? describeUseBy(expiry) : 'No use-by date yet'}
+        </Text>
+      </Inset>
+    </Sheet>
+  );
+}

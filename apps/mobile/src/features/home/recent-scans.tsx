@@ -1,0 +1,96 @@
+import { parseBarcode } from '@skinscan/domain/barcodes/parse-barcode';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { useStore } from 'zustand';
+import type { Scan } from '@/client/products/scans';
+import { useAccount, useUserState } from '@/features/account/context';
+import { ProductRow } from '@/features/product/product-row';
+import { useProducts } from '@/features/product/use-products';
+import { Button, IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { useColours } from '@/ui/theme';
+
+const SHOWN_AT_FIRST = 3;
+
+/** Each scan with its product, where it has one: the one found, or one that the user has added since. */
+function useScannedProducts() {
+  const scans = useStore(useAccount().scans.store);
+  const ownProducts = useUserState((state) => state.ownProducts);
+  const ids = useMemo(
+    () =>
+      scans.map(
+        ({ code, productId }) => parseBarcode(code)?.keys.find((key) => ownProducts[key]) ?? productId,
+      ),
+    [scans, ownProducts],
+  );
+  const products = useProducts(useMemo(() => ids.filter((id) => id !== null), [ids]));
+  if (!products) return [];
+  return scans.flatMap((scan, index) => {
+    const id = ids[index];
+    if (id && ids.indexOf(id) < index) return [];
+    return { scan, product: id ? products.get(id) : undefined };
+  });
+}
+
+export function RecentScans() {
+  const scanned = useScannedProducts();
+  const [showsAll, setShowsAll] = useState(false);
+  if (scanned.length === 0) return null;
+
+  // A scan that waits for an answer is never folded away.
+  const first = scanned.filter(({ scan }, index) => index < SHOWN_AT_FIRST || scan.status === 'queued');
+  const toggle = first.length < scanned.length && (
+    <Button
+      kind="link"
+      label={showsAll ? 'Show fewer' : `Show all ${scanned.length}`}
+      onPress={() => setShowsAll(!showsAll)}
+    />
+  );
+  return (
+    <Section title="Recent scans" aside={toggle}>
+      {(showsAll ? scanned : first).map(({ scan, product }) =>
+        product ? (
+          <ProductRow key={scan.code} product={product} />
+        ) : (
+          <BarcodeRow key={scan.code} scan={scan} />
+        ),
+      )}
+    </Section>
+  );
+}
+
+const WITHOUT_PRODUCT = {
+  queued: { icon: 'cloud-clock-outline', title: 'Will look up when online', next: '' },
+  'not found': { icon: 'barcode-off', title: 'Product not found', next: ' · Add it yourself' },
+  // It has since left the catalogue, or the user has deleted it.
+  found: { icon: 'barcode', title: 'Scanned barcode', next: ' · Look it up' },
+} as const;
+
+function BarcodeRow({ scan: { code, status } }: { scan: Scan }) {
+  const { scans } = useAccount();
+  const { icon, title, next } = WITHOUT_PRODUCT[status];
+  const remove = () => scans.remove(code).catch(() => toast.error('That scan was not removed. Try again.'));
+  return (
+    <Row
+      title={title}
+      detail={code + next}
+      leading={
+        <View style={[styles.tile, { backgroundColor: useColours().wash }]}>
+          <Icon name={icon} size={26} colour="muted" />
+        </View>
+      }
+      onPress={() => router.push(`/product/${code}`)}
+      action={
+        <IconButton icon="close" colour="muted" label={`Remove the scan of ${code}`} onPress={remove} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,117 @@
+import { TRAIT_WORDS, someOf } from '@skinscan/domain/scoring/wording';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Recommendation } from '@/client/collection/recommendations';
+import { useCatalogue, useProfile } from '@/features/account/context';
+import { openProduct } from '@/features/product/links';
+import { Button } from '@/ui/button';
+import { Callout } from '@/ui/callout';
+import { Section } from '@/ui/layout';
+import { Press } from '@/ui/press';
+import { ProductImage } from '@/ui/product-image';
+import { ScoreTicket } from '@/ui/score';
+import { Loading } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { GUTTER, useColours } from '@/ui/theme';
+import { kindLabel } from '@/ui/words';
+import { useRecommendations } from './use-recommendations';
+
+const CARD_WIDTH = 216;
+
+export function Recommendations() {
+  const { skinType, concerns } = useProfile();
+  const traits = someOf([skinType, ...concerns].map((trait) => TRAIT_WORDS[trait]));
+  return (
+    <Section title="Recommended for you">
+      <Text variant="small" colour="muted" style={styles.basis}>
+        The best scores for {traits}
+      </Text>
+      <Shelf />
+    </Section>
+  );
+}
+
+function Shelf() {
+  const { data, isError, refetch } = useRecommendations();
+  const hasPack = useCatalogue((view) => view.info !== null);
+  const isDownloading = useCatalogue((view) => view.updating);
+
+  if (data?.length) {
+    return (
+      <FlatList
+        horizontal
+        role="list"
+        aria-label="Recommended for you"
+        data={data}
+        keyExtractor={({ product }) => product.id}
+        renderItem={({ item }) => <Card {...item} />}
+        initialNumToRender={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.shelf}
+        contentContainerStyle={styles.cards}
+      />
+    );
+  }
+  if (isError) {
+    return (
+      <Callout tone="fair" message="The recommendations could not be worked out.">
+        <Button kind="link" label="Try again" onPress={() => refetch()} />
+      </Callout>
+    );
+  }
+  if (!data || isDownloading) return <Loading label="Finding your best matches" />;
+  if (!hasPack) {
+    return (
+      <Callout
+        tone="neutral"
+        icon="cloud-off-outline"
+        message="Recommendations appear once this phone has downloaded the catalogue."
+      />
+    );
+  }
+  return (
+    <Callout
+      tone="neutral"
+      message="Nothing else in the catalogue scores 75 or more for you without a warning."
+    >
+      <Button kind="link" label="Review your answers" onPress={() => router.navigate('/profile')} />
+    </Callout>
+  );
+}
+
+const Card = memo(function Card({ product, score, why }: Recommendation) {
+  const colours = useColours();
+  const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.3);
+  return (
+    <View role="listitem" style={{ width, backgroundColor: colours.block }}>
+      <Press onPress={() => openProduct(product.id)} style={styles.card}>
+        <View style={styles.top}>
+          <ProductImage product={product} size={88} />
+          <ScoreTicket score={score} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text variant="small" colour="muted" numberOfLines={1}>
+            {[kindLabel(product.kind), product.brand].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <Text variant="small" colour="good" style={[styles.why, { borderColor: colours.rule }]}>
+          {why}
+        </Text>
+      </Press>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  basis: { marginTop: -10, marginBottom: 12, paddingHorizontal: GUTTER },
+  shelf: { flexGrow: 0 },
+  cards: { gap: 8, paddingHorizontal: GUTTER },
+  card: { flex: 1, gap: 10, padding: 12 },
+  top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  words: { minHeight: 64 },
+  why: { paddingTop: 8, borderTopWidth: 1 },
+});

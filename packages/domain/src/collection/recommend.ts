@@ -1,0 +1,64 @@
+import type { UserState } from '../commands/state.ts';
+import { readLabel } from '../ingredients/read-label.ts';
+import { productSet } from '../products/identities.ts';
+import type { Product } from '../schemas/product.ts';
+import type { Concern, SkinType } from '../schemas/profile.ts';
+import { compareScores } from '../scoring/compare-scores.ts';
+import { findingsIn } from '../scoring/findings.ts';
+import type { PreparedProfile } from '../scoring/rule-effect.ts';
+import type { Score } from '../scoring/score.ts';
+import { someOf, TRAIT_WORDS } from '../scoring/wording.ts';
+import { savedProductIds } from './entries.ts';
+
+export const MAX_RECOMMENDED = 10;
+export const MIN_RECOMMENDED_SCORE = 75;
+
+interface Scored {
+  product: Product;
+  score: Score;
+}
+
+/** The ids of products that are never recommended: the saved ones, and those that the user reacted to. */
+export const knownProductIds = ({ saved, notes }: Pick<UserState, 'saved' | 'notes'>): Set<string> =>
+  new Set([
+    ...savedProductIds(Object.values(saved)),
+    ...Object.values(notes).flatMap(({ id, reaction }) => (reaction === 'reacted' ? [id] : [])),
+  ]);
+
+export const isRecommendable = ({ product, score }: Scored) =>
+  product.kind !== 'not skincare' &&
+  (score.value ?? 0) >= MIN_RECOMMENDED_SCORE &&
+  score.banners.length === 0;
+
+/** The best of the candidates, with one size of each and no size of a known product. */
+export function topRecommendations(candidates: readonly Scored[], known: readonly Product[]): Scored[] {
+  const named = ({ product, score }: Scored) => ({ name: product.name, score });
+  const taken = productSet(known);
+  const top: Scored[] = [];
+  for (const candidate of candidates
+    .filter(isRecommendable)
+    .sort((a, b) => compareScores(named(a), named(b)))) {
+    if (taken.has(candidate.product)) continue;
+    taken.add(candidate.product);
+    if (top.push(candidate) === MAX_RECOMMENDED) break;
+  }
+  return top;
+}
+
+/** "Retinol and peptides for signs of ageing": the concern that gains most, or else the skin type, and from what. */
+export function whyRecommended(ingredientsText: string, profile: PreparedProfile): string {
+  const helpful = [...findingsIn(readLabel(ingredientsText), profile).weighted.values()].filter(
+    ({ effect }) => effect.points > 0,
+  );
+  const gainFor = (trait: SkinType | Concern) => {
+    const helpers = helpful
+      .map(({ rule }) => ({ name: rule.name, points: rule.weights[trait] ?? 0 }))
+      .filter(({ points }) => points > 0)
+      .sort((a, b) => b.points - a.points);
+    return { trait, helpers, points: helpers.reduce((sum, { points }) => sum + points, 0) };
+  };
+  const [skinType, ...concerns] = profile.traits.map(gainFor);
+  const best = [...concerns.sort((a, b) => b.points - a.points), skinType].find((gain) => gain?.points);
+  if (!best) return 'Nothing in it counts against you';
+  return `${someOf(best.helpers.slice(0, 2).map(({ name }) => name))} for ${TRAIT_WORDS[best.trait]}`;
+}
