@@ -80,6 +80,12 @@ export default defineConfig(
       ],
     },
   },
+  // Jest's mock factories and set-up files are CommonJS.
+  {
+    files: ['apps/mobile/src/testing/**', 'apps/mobile/**/*.test.*'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   mayNotImport('packages/domain/**', 'catalogue', 'server', 'mobile', 'node', 'react'),
   mayNotImport('packages/catalogue/**', 'server', 'mobile', 'react'),
   mayNotImport('apps/server/**', 'mobile', 'react'),
