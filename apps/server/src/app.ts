@@ -1,5 +1,6 @@
 import { Hono } from 'hono';
 import type { Context } from './context.ts';
+import { emptyWriteAheadLog } from './database/write-ahead-log.ts';
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createAuthService } from './features/auth/service.ts';
@@ -20,7 +21,7 @@ import { createRequestRate } from './limits/request-rate.ts';
 /** Puts the features together: the API under `/api`, and the web app everywhere else. */
 export async function createApp(context: Context) {
   const hono = new Hono();
-  const jobs: Job[] = [];
+  const jobs: Job[] = [emptyWriteAheadLog(context.db)];
 
   const auth = await createAuthService(context);
   const admit = createRequestRate(context, auth.limiter);

@@ -1,8 +1,11 @@
+import { readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { openContext } from '../context.ts';
 import { withUserLock } from '../features/auth/users.ts';
 import { readSettings } from '../settings.ts';
+import { fillAccount, PRIVATE_WORD } from '../testing/full-account.ts';
 import { createTestStorage } from '../testing/storage.ts';
 import { startTestServer } from '../testing/test-server.ts';
 
@@ -10,6 +13,22 @@ test('SQLite syncs every commit to disk', async () => {
   await using storage = await createTestStorage({});
   await using context = await openContext(readSettings(storage.env));
   expect((await sql`pragma synchronous`.execute(context.db)).rows).toEqual([{ synchronous: 2 }]);
+});
+
+test("SQLite's files are private, and soon hold no trace of a deleted account", async () => {
+  await using storage = await createTestStorage({});
+  await using server = await startTestServer({ env: storage.env });
+  const ana = await server.signUp(`${PRIVATE_WORD}@example.com`);
+  await fillAccount(ana);
+  await ana.delete('/account');
+  await server.runJobs();
+
+  for (const name of ['skinscan.db', 'skinscan.db-wal']) {
+    const path = join(storage.env.DATA_DIR, name);
+    expect((await stat(path)).mode & 0o777).toBe(0o600);
+    expect((await readFile(path)).includes(PRIVATE_WORD)).toBe(false);
+  }
+  expect((await sql`pragma busy_timeout`.execute(server.context.db)).rows).toEqual([{ timeout: 5000 }]);
 });
 
 test('a database from a newer version is refused, not damaged', async () => {

@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -11,10 +12,13 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+export const BUSY_TIMEOUT_MS = 5000;
 const MAX_PREPARED = 500;
 
 function open(path: string): SqliteDatabase {
-  const db = new Sqlite(path);
+  // SQLite would make the file readable by all, and gives its log the same mode.
+  if (path !== ':memory:' && !existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
+  const db = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
   db.pragma('journal_mode = WAL');
   // WAL's default does not sync each commit, so a power cut could lose an acknowledged write.
   db.pragma('synchronous = FULL');
@@ -31,7 +35,8 @@ function open(path: string): SqliteDatabase {
     get inTransaction() {
       return db.inTransaction;
     },
-    prepare: (sql) => prepared.memo(sql),
+    // Some pragmas act when they are prepared, so none is kept.
+    prepare: (sql) => (sql.startsWith('pragma') ? db.prepare(sql) : prepared.memo(sql)),
   };
 }
 
