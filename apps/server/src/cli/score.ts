@@ -1,6 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { LabelTooLongError, readLabel } from '@skinscan/domain/ingredients/read-label';
@@ -78,11 +76,22 @@ async function readProfile(file: string): Promise<PreparedProfile> {
   return orFault(file, () => prepare(parse(Profile, json)));
 }
 
+// Node's readline also breaks at U+2028, which a JSON string may hold.
+async function* linesOf(chunks: AsyncIterable<string>) {
+  let unfinished = '';
+  for await (const chunk of chunks) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  yield unfinished;
+}
+
 /** A bad line gets an error in its place, so that the output stays in step with the input. */
 async function* scoreLines(fallback: PreparedProfile) {
   let number = 0;
-  const input = Readable.from(decode(process.stdin, 'Standard input'));
-  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+  for await (const line of linesOf(decode(process.stdin, 'Standard input'))) {
     number++;
     if (line.trim() === '') continue;
     try {

@@ -16,7 +16,7 @@ const environment = (env: Environment) => ({
 });
 
 /** Runs `skinscan ARGS` to its end. */
-export const runCommand = (args: string[], env: Environment) =>
+export const runCommand = (args: string[], env: Environment, input?: string | Uint8Array) =>
   new Promise<{ status: number | null; stdout: string; stderr: string }>((resolve) => {
     const child = execFile(
       process.execPath,
@@ -24,6 +24,7 @@ export const runCommand = (args: string[], env: Environment) =>
       { env: environment(env) },
       (_, stdout, stderr) => resolve({ status: child.exitCode, stdout, stderr }),
     );
+    if (input !== undefined) child.stdin?.end(input);
   });
 
 interface SpawnOptions {

@@ -5,15 +5,18 @@ import { hasWords, joinWords, lookupKey, normaliseName } from './normalise-name.
 import type { Group, IngredientRule, Tag } from './rule.ts';
 import { listSources, type Source, sourceFrom } from './sources.ts';
 import { type AvoidWords, GROUPS, TAG_WORDS } from './table/groups.ts';
+import { RULES } from './table/rules.ts';
 
 /** What an entry of the avoid list names. */
 export interface AvoidTarget {
-  /** `source` is a plant or animal; `unknown` matches whole words of a listed name. */
+  /** `source` is a plant, an animal or a class of chemicals, with all that is made from it; `unknown` matches whole words of a listed name. */
   kind: 'ingredient' | 'group' | 'source' | 'unknown';
   /** Equal for two entries that name the same thing. */
   id: string;
   /** For display, and storable as an entry itself. */
   name: string;
+  /** Whether a parfum could hold it without the label saying so. */
+  isScent: boolean;
   matchesRule: (rule: IngredientRule) => boolean;
   /** Whether an entry's printed words, normalised, name it. `rule` is what the entry was read as. */
   matchesWords: (words: string, rule?: IngredientRule | null) => boolean;
@@ -30,6 +33,7 @@ function groupTarget({ name, words }: AvoidWords, matchesRule: AvoidTarget['matc
     kind: 'group',
     id: `group:${name}`,
     name,
+    isScent: false,
     matchesRule,
     // A recognised entry has its groups already: magnesium sulfate is not one of the "sulfates".
     matchesWords: (printed, rule) => !rule && phrases.some((phrase) => hasWords(printed, phrase)),
@@ -42,12 +46,23 @@ const ORIGIN_GROUPS: readonly Group[] = ['coconut', 'soy', 'wheat', 'lanolin'];
 /** Words too broad to find a group in a name that could not be read: `nonyl alcohol`, `xyz acids`. */
 const BY_RULE_ONLY: readonly Tag[] = ['drying_alcohol', 'exfoliant_aha_bha'];
 
+const isScent = ({ tags, groups }: IngredientRule) =>
+  groups.includes('fragrance allergens') || tags.includes('essential_oil');
+
+const scentNames = lazy(
+  () =>
+    ` ${RULES.filter(isScent)
+      .map(({ key }) => normaliseName(key))
+      .join(' ; ')} `,
+);
+
 function sourceTarget({ name, pattern }: Source): AvoidTarget {
   const matchesWords = (words: string) => pattern.test(words);
   return {
     kind: 'source',
     id: `source:${name.toLowerCase()}`,
     name,
+    isScent: pattern.test(scentNames()),
     matchesRule: ({ key, name: shown }) =>
       matchesWords(normaliseName(key)) || matchesWords(normaliseName(shown)),
     matchesWords,
@@ -58,14 +73,17 @@ function sourceTarget({ name, pattern }: Source): AvoidTarget {
 export const broadTargets = lazy((): readonly { target: AvoidTarget; words: readonly string[] }[] => {
   const groups = (Object.entries(GROUPS) as [Group, AvoidWords][]).map(([group, known]) => {
     const target = groupTarget(known, ({ groups }) => groups.includes(group));
+    target.isScent = group === 'fragrance allergens';
     if (ORIGIN_GROUPS.includes(group)) {
       const { matchesWords } = target;
+      target.kind = 'source';
       target.matchesWords = (words, rule) => matchesWords(words, rule) || hasWords(words, group);
     }
     return { target, words: [known.name, ...known.words] };
   });
   const tags = (Object.entries(TAG_WORDS) as [Tag, AvoidWords][]).map(([tag, known]) => {
     const target = groupTarget(known, ({ tags }) => tags.includes(tag));
+    target.isScent = tag === 'essential_oil';
     if (BY_RULE_ONLY.includes(tag)) target.matchesWords = never;
     return { target, words: [known.name, ...known.words] };
   });
@@ -90,6 +108,7 @@ export function ingredientTarget(named: IngredientRule): AvoidTarget {
     kind: 'ingredient',
     id: `ingredient:${named.key}`,
     name: named.name,
+    isScent: isScent(named),
     matchesRule: (rule) => rule.key === named.key || rule.like === named.key || isSameProduct(rule),
     matchesWords: never,
   };
@@ -107,15 +126,17 @@ function plantTarget(text: string, words: string): AvoidTarget | null {
 
 function wordsTarget(text: string, phrase: string): AvoidTarget {
   const key = joinWords(phrase);
+  const singular = phrase.replace(/(?<=[a-z]{4})s$/, '');
   const matchesWords = (words: string) => {
     if (phrase === '') return false;
     if (text.endsWith(CUT_SHORT)) return ` ${words}`.includes(` ${phrase}`);
-    return hasWords(words, phrase) || joinWords(words) === key;
+    return hasWords(words, phrase) || hasWords(words, singular) || joinWords(words) === key;
   };
   return {
     kind: 'unknown',
     id: `words:${key || text}`,
     name: text,
+    isScent: false,
     matchesRule: (rule) => matchesWords(normaliseName(rule.key)),
     matchesWords,
   };
@@ -129,6 +150,7 @@ function severalTarget(whole: AvoidTarget, text: string): AvoidTarget {
   const all = [whole, ...(targets.length === names.length || /[,;]/.test(text) ? targets : [])];
   return {
     ...whole,
+    isScent: all.some((target) => target.isScent),
     matchesRule: (rule) => all.some((target) => target.matchesRule(rule)),
     matchesWords: (words, rule) => all.some((target) => target.matchesWords(words, rule)),
   };

@@ -28,6 +28,13 @@ export const dictionary = lazy((): ReadonlyMap<string, IngredientRule> => {
   return rules;
 });
 
+export const OPENING_LENGTH = 5;
+
+/** How the look-up keys start, to give up early on words that begin no name. */
+export const keyOpenings = lazy(
+  (): ReadonlySet<string> => new Set([...dictionary().keys()].map((key) => key.slice(0, OPENING_LENGTH))),
+);
+
 export const ruleNamed = (name: string): IngredientRule | null => dictionary().get(lookupKey(name)) ?? null;
 
 /** Like `ruleNamed`, for a name that is already normalised. */

@@ -113,6 +113,8 @@ describe('a claim is not an ingredient', () => {
   });
 
   test('and takes no ingredient with it', () => {
+    expect(read('Aqua, Urea free from lead, Parfum, Limonene')).toBe('aqua | urea | parfum | limonene');
+    expect(read('Aqua no parabens Urea Parfum Limonene')).toBe('aqua | urea | parfum | limonene');
     expect(read('Aqua, Allergen-free Fragrance')).toBe('aqua | parfum');
     expect(read('Aqua, Parfum (phthalate free), Urea')).toBe('aqua | parfum | urea');
     expect(read('Free from parabens, Alcohol, Aqua, Parfum')).toBe('alcohol | aqua | parfum');
@@ -126,6 +128,12 @@ describe('nothing that is listed goes unseen', () => {
     ['Glycerin (with alcohol)', 'glycerin+alcohol'],
     ['Glycerin/Sorbitol', 'glycerin+sorbitol'],
     ['Xyzzy Complex (Glycerin, Retinol)', '?Xyzzy Complex | glycerin | retinol'],
+    ['Parfum (Fragrance) Olea Europaea (Olive) Leaf Extract', 'parfum | olea europaea leaf extract'],
+    ['Aqua, Linalool 3013 AL www.example.com', 'aqua | linalool'],
+    ['Aqua, Glycerin & Fragrance Directions: apply daily', 'aqua | glycerin | parfum'],
+    ['Aqua. Contains perfume, stabilisers (Methylisothiazolinone)', 'aqua | parfum | methylisothiazolinone'],
+    ['PEG-33 Stearate Alcohol', 'peg-33 stearate | alcohol'],
+    ['Aqua. Warning: this product contains xyzzy, plugh.', 'aqua | ?xyzzy | ?plugh'],
     ['Xyzzy Parfum Plugh', '?Xyzzy | parfum | ?Plugh'],
     ['Aqua, Glycerin. Made in Spain. Ingredientes: Agua, Perfume', 'aqua | glycerin | aqua | parfum'],
     ['Aqua, Glycerin Cetyl\nAlcohol, Urea', 'aqua | glycerin | cetyl alcohol | urea'],

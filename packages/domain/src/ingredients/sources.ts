@@ -1,9 +1,9 @@
 import { normaliseName } from './normalise-name.ts';
 
 /**
- * What people call a plant or an animal product, and the words that labels use for it.
+ * What people call a plant, an animal product or a class of chemicals, and the words that labels use for it.
  * Other plants are found through the table's aliases; these are the ones that people react to most,
- * so that every species and derivative counts. A word ending in `-` matches any word that starts so.
+ * so that every species and derivative counts. A `-` at either end of a word stands for any letters.
  */
 const LINES = `
 Almond | almonds: amygdalus, almond-, amande
@@ -44,12 +44,30 @@ Rose | roses: rosa
 Rosemary: rosmarinus
 Sesame: sesamum
 Shea: butyrospermum, vitellaria, karite
-Silk: serica, sericin
+Silk: serica, sericin, fibroin
 Snail | snail mucin: snail
 Sunflower: helianthus, sunflower-
 Tea tree: melaleuca alternifolia
 Witch hazel: hamamelis
 Ylang ylang | ylang: cananga
+Acrylates | methacrylates: acrylate-, methacrylate-, polyacrylate-, hema
+Aluminium | aluminum: alum
+Benzoates: benzoate, benzoic acid
+Benzophenones: benzophenone
+Ceramides | ceramide: ceramide
+Clay | clays: kaolin, bentonite, illite, montmorillonite
+Colophony | rosin: colophonium, rosinate, dihydroabietate, abietate
+EDTA: edetate
+Fatty alcohols: cetyl alcohol, cetearyl alcohol, stearyl alcohol, behenyl alcohol
+Glucosides | alkyl glucosides: glucoside
+Hyaluronic acid | hyaluronates: hyaluron-
+Peptides: -peptide
+Petroleum: petrolatum, paraffin-
+Phthalates: phthalate
+Salicylates | aspirin: salicyl-, salix
+Sulfites | sulphites | sulfite: bisulfite, metabisulfite
+Vitamin E | tocopherols: tocopher-, tocotrienol-
+Zinc: zinc
 `;
 
 export interface Source {
@@ -62,7 +80,7 @@ export interface Source {
 
 export const sourceFrom = (names: readonly string[], labelWords: readonly string[]): Source => {
   const typed = names.map(normaliseName);
-  const words = [...typed, ...labelWords].map((word) => word.replace(/-$/, '\\w*'));
+  const words = [...typed, ...labelWords].map((word) => word.replace(/^-|-$/, '\\w*'));
   return { name: names[0] ?? '', typed, pattern: new RegExp(`(?:^| )(?:${words.join('|')})(?: |$)`) };
 };
 

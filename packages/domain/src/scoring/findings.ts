@@ -3,7 +3,7 @@ import { normaliseName } from '../ingredients/normalise-name.ts';
 import { type LabelEntry, type LabelReading, rulesOf } from '../ingredients/reading.ts';
 import type { IngredientRule } from '../ingredients/rule.ts';
 import type { Preference } from '../schemas/profile.ts';
-import { type PreparedProfile, ruleEffect, type RuleEffect } from './rule-effect.ts';
+import { hasEffect, type PreparedProfile, ruleEffect, type RuleEffect } from './rule-effect.ts';
 
 /** One place where a label names something. */
 export interface Sighting {
@@ -29,11 +29,12 @@ function note<Key>(sightings: Map<Key, Sighting[]>, key: Key, sighting: Sighting
 
 /** Whether the printed words name an avoided thing, whatever the entry was read as. */
 function namesInPrint({ kind, matchesWords }: AvoidTarget, { name, text, rule }: LabelEntry): boolean {
-  // A recognised entry has its identity and its groups already; only its brackets can add to them.
-  if (kind === 'ingredient' || (kind === 'group' && rule && name === text)) return false;
+  // A recognised entry has its identity and its groups already.
+  if (kind === 'ingredient' || (kind === 'group' && rule)) return false;
+  if (matchesWords(normaliseName(name), rule)) return true;
+  // Claims outside brackets are gone already, but not the one in `Glycerin (coconut-free)`.
   return (
-    matchesWords(normaliseName(text), rule) ||
-    (name !== text && kind !== 'group' && matchesWords(normaliseName(name), rule))
+    name !== text && matchesWords(normaliseName(text).replace(/\w+ free\b|\b(?:no|without) \w+/g, ''), rule)
   );
 }
 
@@ -49,6 +50,7 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
   for (const entry of reading.entries) {
     for (const rule of rulesOf(entry)) {
       const effect = ruleEffect(rule, profile);
+      if (!hasEffect(effect)) continue;
       const sighting = { name: rule.name, entry };
       for (const preference of effect.breaks) note(findings.broken, preference, sighting);
       for (const target of effect.avoids) note(findings.avoided, target, sighting);
@@ -63,8 +65,9 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
     }
 
     for (const target of profile.avoids) {
-      const seen = findings.avoided.get(target)?.at(-1)?.entry === entry;
-      if (!seen && namesInPrint(target, entry)) note(findings.avoided, target, { name: entry.name, entry });
+      if (namesInPrint(target, entry) && findings.avoided.get(target)?.at(-1)?.entry !== entry) {
+        note(findings.avoided, target, { name: entry.name, entry });
+      }
     }
   }
 

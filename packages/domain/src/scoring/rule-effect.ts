@@ -1,5 +1,4 @@
 import { type AvoidTarget, resolveAvoidEntry } from '../ingredients/avoid.ts';
-import { ruleNamed } from '../ingredients/dictionary.ts';
 import type { IngredientRule } from '../ingredients/rule.ts';
 import { type Concern, type Preference, PREFERENCES, type SkinType } from '../schemas/profile.ts';
 import { PREFERENCE_RULES } from './preferences.ts';
@@ -29,9 +28,6 @@ export interface RuleEffect {
   pregnancyCaution: boolean;
 }
 
-const canHideInParfum = ({ kind, name }: AvoidTarget) =>
-  kind === 'ingredient' && (ruleNamed(name)?.groups.includes('fragrance allergens') ?? false);
-
 export function prepareProfile(profile: ScoringProfile): PreparedProfile {
   const targets = profile.avoidList.map(resolveAvoidEntry);
   const avoids = [...new Map(targets.map((target) => [target.id, target])).values()];
@@ -39,12 +35,30 @@ export function prepareProfile(profile: ScoringProfile): PreparedProfile {
     traits: [profile.skinType, ...new Set(profile.concerns)],
     preferences: PREFERENCES.filter((preference) => profile.preferences[preference]),
     avoids,
-    hideable: avoids.filter(canHideInParfum),
+    hideable: avoids.filter(({ isScent }) => isScent),
     pregnancyCaution: profile.pregnancyCaution ?? false,
   };
 }
 
+const NONE: readonly never[] = [];
+
+const NO_EFFECT: RuleEffect = {
+  points: 0,
+  weights: NONE,
+  breaks: NONE,
+  avoids: NONE,
+  mayHide: NONE,
+  pregnancyCaution: false,
+};
+
+export const hasEffect = (effect: RuleEffect): boolean => effect !== NO_EFFECT;
+
 export function ruleEffect(rule: IngredientRule, profile: PreparedProfile): RuleEffect {
+  const { tags } = rule;
+  const avoids = profile.avoids.filter((target) => target.matchesRule(rule));
+  // Most of a list is neutral: a rule has no weights without a reason.
+  if (!rule.reason && tags.length === 0 && avoids.length === 0) return NO_EFFECT;
+
   const weights = [];
   let total = 0;
   for (const trait of profile.traits) {
@@ -57,10 +71,10 @@ export function ruleEffect(rule: IngredientRule, profile: PreparedProfile): Rule
     points: total,
     weights,
     breaks: profile.preferences.filter((preference) =>
-      PREFERENCE_RULES[preference].tags.some((tag) => rule.tags.includes(tag)),
+      PREFERENCE_RULES[preference].tags.some((tag) => tags.includes(tag)),
     ),
-    avoids: profile.avoids.filter((target) => target.matchesRule(rule)),
-    mayHide: rule.tags.includes('undisclosed_fragrance') ? profile.hideable : [],
-    pregnancyCaution: profile.pregnancyCaution && rule.tags.includes('pregnancy_caution'),
+    avoids,
+    mayHide: tags.includes('undisclosed_fragrance') ? profile.hideable : NONE,
+    pregnancyCaution: profile.pregnancyCaution && tags.includes('pregnancy_caution'),
   };
 }

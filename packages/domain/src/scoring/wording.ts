@@ -23,7 +23,7 @@ const MOST_NAMED = 3;
 
 /** "a", "a and b", "a, b and c". */
 const allOf = (items: readonly string[]) =>
-  items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+  items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : (items[0] ?? '');
 
 /** Like `allOf`, but a long list ends in "and 4 more". */
 export const someOf = (items: readonly string[]) =>
@@ -31,10 +31,10 @@ export const someOf = (items: readonly string[]) =>
 
 /** Why an ingredient moves this person's score, and which of their answers it is about. */
 export function weightReason(rule: IngredientRule, { weights }: Pick<RuleEffect, 'weights'>): string {
-  const traits = (sign: number) =>
-    allOf(weights.filter(({ points }) => points * sign > 0).map(({ trait }) => TRAIT_WORDS[trait]));
-  const [good, bad] = [traits(1), traits(-1)];
-  return [rule.reason, good && `A plus for your ${good}.`, bad && `A minus for your ${bad}.`]
-    .filter(Boolean)
-    .join(' ');
+  const good: string[] = [];
+  const bad: string[] = [];
+  for (const { trait, points } of weights) (points > 0 ? good : bad).push(TRAIT_WORDS[trait]);
+  const plus = good.length > 0 ? ` A plus for your ${allOf(good)}.` : '';
+  const minus = bad.length > 0 ? ` A minus for your ${allOf(bad)}.` : '';
+  return (rule.reason ?? '') + plus + minus;
 }

@@ -71,7 +71,7 @@ export const plantProducts = lazy((): ReadonlyMap<string, readonly PlantProduct[
   return bySource;
 });
 
-const LATIN = /^[a-z]{2,}(?:a|ae|us|um|is|es|on|ii?|ns|e|x|er|o|ys|as|os)$/;
+const LATIN = /^[a-z]{2,}(?:a|ae|us|um|is|es|on|ii?|ns|e|x|er|o|ys|as|os|ps)$/;
 
 /** Whether a source reads as a genus and a species, with perhaps a variety. */
 export const looksLatin = (source: string): boolean => {

@@ -1,24 +1,28 @@
 import type { IngredientRule } from '../rule.ts';
-import { type Candidate, listedCandidate } from './match-entry.ts';
+import type { Candidate } from './match-entry.ts';
+import { namesInside } from './name-runs.ts';
 import type { ReadPart } from './rejoin.ts';
-import { namesInside, type Piece, unglue } from './unglue.ts';
-import { CONTAINS, isProse, QUALIFIERS } from './vocabulary.ts';
+import { mergeSynonyms, type Named } from './synonyms.ts';
+import { type Piece, unglue } from './unglue.ts';
+import { isProse, QUALIFIERS } from './vocabulary.ts';
 
 /** An entry of the list. */
-export interface Listed {
-  candidate: Candidate;
-  /** Other ingredients that its slashes name. */
-  synonyms: IngredientRule[];
+export interface Listed extends Named {
   mayContain: boolean;
   /** Counts the headings before it: a label can hold several lists. */
   list: number;
 }
 
+const NO_SYNONYMS: readonly never[] = [];
+
 /** Formula and batch codes, sizes, and stray letters. */
-const CODE = /^(?:(?:code )?f ?i ?l\b.*|(?:[a-z]{0,2} ?\d[a-z\d]* ?)+|[a-z]{0,2}|n a)$/;
+const FORMULA_CODE = /^(?:code )?f ?i ?l\b/;
+const HAS_WORD = /(?:^| )[^\d ]{3}|[^\d ]{5}|[^ -~]/;
 
 const isCode = ({ words, brackets }: Candidate) =>
-  words.length < 60 && CODE.test(words) && (brackets.length === 0 || /\d/.test(words));
+  (FORMULA_CODE.test(words) || !HAS_WORD.test(words)) &&
+  (brackets.length === 0 ||
+    (/\d/.test(words) && brackets.every(({ inside }) => namesInside(inside).length === 0)));
 
 const isSentence = ({ match, words }: Candidate) => !match && isProse(words);
 
@@ -40,10 +44,11 @@ const declaredInBrackets = (piece: Piece): Piece[] =>
 function listedInProse(pieces: readonly Piece[], opensSentence: boolean, beforeList: boolean): Piece[] {
   let mentioned = opensSentence;
   return pieces.flatMap((piece, at) => {
+    const announced = piece.gap === 'contains';
+    if (announced) mentioned = false;
     if (!piece.match) {
-      const lastWord = piece.words.slice(piece.words.lastIndexOf(' ') + 1);
-      mentioned = isSentence(piece) && !CONTAINS.has(lastWord);
-      return declaredInBrackets(piece);
+      mentioned = isSentence(piece);
+      return announced && !mentioned ? piece : declaredInBrackets(piece);
     }
     const next = pieces[at + 1];
     // Names with nothing between them are a list that lost its commas.
@@ -52,48 +57,11 @@ function listedInProse(pieces: readonly Piece[], opensSentence: boolean, beforeL
   });
 }
 
-/** `Aqua/Water/Eau` is one entry, and so is `Aqua Water`. */
-function mergeSynonyms(text: string, pieces: readonly Piece[]) {
-  const merged: { candidate: Candidate; synonyms: IngredientRule[] }[] = [];
-  // Past two different ingredients, slashes are the list's separator.
-  const slashesSeparate =
-    new Set(pieces.flatMap(({ match }) => (match?.kind === 'name' ? match.rule : []))).size > 2;
-  let from = 0;
-  let cursor = 0;
-  for (const piece of pieces) {
-    const start = text.indexOf(piece.text, cursor);
-    const adjacent = start >= 0 && !/[a-z]/i.test(text.slice(cursor, start));
-    if (start >= 0) cursor = start + piece.text.length;
-    const last = merged.at(-1);
-    const rule = piece.match?.rule;
-    const same = rule && rule === last?.candidate.match?.rule;
-    if (
-      !last ||
-      !adjacent ||
-      !(same || (piece.gap === 'slash' && !(slashesSeparate && rule && last.candidate.match))) ||
-      cursor - from > 400
-    ) {
-      merged.push({ candidate: piece, synonyms: [] });
-      from = Math.max(start, from);
-      continue;
-    }
-    const earlier = last.candidate.match;
-    const [match, other] =
-      earlier?.kind === 'name' || !piece.match || (earlier && piece.match.kind !== 'name')
-        ? [earlier, piece.match]
-        : [piece.match, earlier];
-    last.candidate = { ...listedCandidate(text.slice(from, cursor)), match };
-    // A translation often reads as a family's member, which would count the same thing twice.
-    if (other && (other.kind !== 'family' || other.rule.tags.some((tag) => !match?.rule.tags.includes(tag))))
-      last.synonyms.push(other.rule);
-  }
-  return merged;
-}
-
 /** Picks the ingredients out from the prose, headings and codes around them. */
 export function findList(parts: readonly ReadPart[], inBrackets: boolean): Listed[] {
   const pieces = parts.map(({ candidate }) => (candidate.match ? null : unglue(candidate)));
-  const isKnown = (at: number) => at in parts && (pieces[at]?.some(({ match }) => match) ?? true);
+  const isKnown = (at: number) =>
+    at >= 0 && at < parts.length && (pieces[at]?.some(({ match }) => match) ?? true);
   const listed: Listed[] = [];
   let list = 0;
   let inProse = false;
@@ -108,7 +76,7 @@ export function findList(parts: readonly ReadPart[], inBrackets: boolean): Liste
     }
     let own = pieces[at];
     if (!own) {
-      listed.push({ candidate, synonyms: [], mayContain, list });
+      listed.push({ candidate, synonyms: NO_SYNONYMS, mayContain, list });
       anyKnown = true;
       inProse = false;
       return;
@@ -125,15 +93,18 @@ export function findList(parts: readonly ReadPart[], inBrackets: boolean): Liste
         ? own.filter(({ match }) => match)
         : listedInProse(own, after === 'stop' && next !== 'comma', beforeList);
       if (!amidList || names.length > 0) own = names;
-      inProse = !amidList && !(beforeList && names.length > 0);
+      inProse = !amidList && !(names.length > 0 && (beforeList || names.at(-1)?.gap === 'contains'));
     } else if (isKnown(at)) inProse = false;
-    else if (inProse) own = own.flatMap(declaredInBrackets);
+    else if (own.some(({ gap }) => gap === 'contains')) {
+      own = listedInProse(own, false, beforeList);
+      inProse = false;
+    } else if (inProse) own = own.flatMap(declaredInBrackets);
     // An unknown name before a colon is a title.
     else if (next === 'colon') own = own.filter(({ brackets }) => brackets.length > 0);
 
     for (const entry of mergeSynonyms(text, own)) {
       if (!entry.candidate.match && (isCode(entry.candidate) || isFiller(entry.candidate))) continue;
-      listed.push({ ...entry, mayContain, list });
+      listed.push({ candidate: entry.candidate, synonyms: entry.synonyms, mayContain, list });
       anyKnown ||= entry.candidate.match !== null;
     }
   });

@@ -1,4 +1,4 @@
-import { nameSpelt, ruleWithWords } from '../dictionary.ts';
+import { type KnownName, nameSpelt, ruleWithWords } from '../dictionary.ts';
 import { plantProducts } from '../families/plant-names.ts';
 import type { IngredientRule } from '../rule.ts';
 import { isProse } from './vocabulary.ts';
@@ -29,17 +29,26 @@ function isCommonName(name: string): boolean {
   return plantProducts().has(words) || (!words.includes(' ') && !ruleWithWords(words));
 }
 
+const NONE: readonly never[] = [];
+
+/** `Aqua/Water/Eau`: every side is the same listed ingredient. */
+function synonymsOf(name: string): KnownName | undefined {
+  const [first, ...others] = name.split('/').map((side) => nameSpelt(side.trim()));
+  return others.every((other) => other?.rule === first?.rule) ? first : undefined;
+}
+
 const byName = (rule: IngredientRule): Match => ({ kind: 'name', rule });
 
 /** Reads text as one name that the table lists. */
 export function listedCandidate(text: string): Candidate {
   let known = nameSpelt(text);
   if (known && !text.includes('(')) {
-    return { text, name: text, brackets: [], percent: null, words: known.words, match: byName(known.rule) };
+    return { text, name: text, brackets: NONE, percent: null, words: known.words, match: byName(known.rule) };
   }
   const printed = printedName(text);
   const { name, brackets, percent } = printed;
   if (name !== text) known ??= nameSpelt(name);
+  if (name.includes('/')) known ??= synonymsOf(name);
   const words = known?.words ?? normaliseName(name);
   let rule = known?.rule ?? listedRule(words);
   for (const other of rule ? [] : bracketedNames(printed)) rule ??= listedRule(normaliseName(other));

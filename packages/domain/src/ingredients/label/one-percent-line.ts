@@ -2,8 +2,13 @@ import type { LabelEntry } from '../reading.ts';
 
 /** US drug labels may list by alphabet, where position says nothing. */
 function isAlphabetical(list: readonly LabelEntry[]): boolean {
-  const initials = list.map(({ name }) => name.charAt(0).toLowerCase());
-  const stepsBack = initials.filter((initial, at) => initial < (initials[at - 1] ?? '')).length;
+  let stepsBack = 0;
+  let previous = '';
+  for (const { name } of list) {
+    const initial = name.charAt(0).toLowerCase();
+    if (initial < previous) stepsBack++;
+    previous = initial;
+  }
   return list.length >= 6 && stepsBack <= list.length / 10;
 }
 

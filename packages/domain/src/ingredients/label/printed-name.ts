@@ -1,14 +1,21 @@
 import { BRACKETS } from './split-parts.ts';
 
+/** What a pair of brackets holds, and the name on each side of it. */
+export interface Brackets {
+  before: string;
+  inside: string;
+  after: string;
+}
+
 /** An entry's text, taken apart. */
 export interface PrintedName {
   /** Without brackets, amounts and footnote marks. */
   name: string;
-  brackets: { before: string; inside: string; after: string }[];
+  brackets: readonly Brackets[];
   percent: number | null;
 }
 
-export const AMOUNT = String.raw`(?<![\d.,])(\d{1,7}(?:[.,]\d{1,4}){0,2}|\.\d{1,4}) ?(%|(?:pp[mb]|mg|mcg|ml|gm?|iu)\b)(?: ?[wv] ?\/ ?[wv]\b)?`;
+export const AMOUNT = String.raw`(?<!\d|\d[.,])(\d{1,7}(?:[.,]\d{1,4}){0,2}|\.\d{1,4}) ?(%|(?:pp[mb]|mg|mcg|ml|gm?|iu)\b)(?: ?[wv] ?\/ ?[wv]\b)?`;
 
 const AMOUNTS = new RegExp(AMOUNT, 'gi');
 const BRACKET_PAIRS = new RegExp(BRACKETS, 'g');
@@ -35,7 +42,8 @@ function percentIn(text: string): number | null {
 }
 
 export function printedName(text: string): PrintedName {
-  if (BARE.test(text)) return { name: text.replace(EDGES, ''), brackets: [], percent: null };
+  if (BARE.test(text))
+    return { name: /[a-z\d]$/i.test(text) ? text : text.replace(EDGES, ''), brackets: [], percent: null };
   const simple = ONE_BRACKET.exec(text);
   if (simple) {
     const [, before = '', inside = '', after = ''] = simple;

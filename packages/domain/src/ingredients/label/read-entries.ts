@@ -1,42 +1,35 @@
 import { nameSpelt } from '../dictionary.ts';
-import { originRule } from '../families/family.ts';
 import { type LabelEntry, rulesOf } from '../reading.ts';
-import type { IngredientRule, Tag } from '../rule.ts';
+import type { IngredientRule } from '../rule.ts';
 import { dropClaims } from './claims.ts';
 import { findList, type Listed } from './find-list.ts';
+import { addsTo, hintsIn, needsWarning } from './hints.ts';
 import { markUnderOnePercent } from './one-percent-line.ts';
+import type { Candidate } from './match-entry.ts';
+import type { Brackets } from './printed-name.ts';
 import { rejoin } from './rejoin.ts';
 import { splitParts } from './split-parts.ts';
-import { namesInside } from './unglue.ts';
 
 /** Brackets that explain the name before them, and name no second ingredient. */
 const GLOSS = /^\W*(?:(?:pro[ -]?)?vit(?:amine?)?\b[^,]*|[abp]ha|nano)$/i;
 const ORIGIN = /\b(?:derived|from|source|origin)\b/i;
 
-const WARNINGS: readonly Tag[] = [
-  'fragrance',
-  'essential_oil',
-  'animal_derived',
-  'known_allergen',
-  'pregnancy_caution',
-];
-const needsWarning = ({ tags }: IngredientRule) => tags.some((tag) => WARNINGS.includes(tag));
-
-function bracketedEntries({ candidate: { brackets, match } }: Listed): LabelEntry[] {
-  if (brackets.length === 0) return [];
-  return brackets.flatMap(({ before, inside, after }) => {
-    // In `Mentha Piperita (Peppermint) Leaf Extract` the brackets only translate.
-    if (
-      match &&
-      (GLOSS.test(inside) ||
-        (before && after && !inside.includes(',') && !match.rule.tags.includes('undisclosed_fragrance')))
-    )
-      return [];
-    if (match && nameSpelt(inside)?.rule === match.rule) return [];
-    const entries = readEntries(inside, true);
-    return ORIGIN.test(inside) ? entries.filter((entry) => rulesOf(entry).some(needsWarning)) : entries;
-  });
+/** Whether brackets only say the entry's own name again, in other words. */
+function translates({ before, inside, after }: Brackets, rule: IngredientRule): boolean {
+  if (GLOSS.test(inside)) return true;
+  // The peppermint in `Mentha Piperita (Peppermint) Leaf Extract` is not the oil.
+  if (before && after && !/[,/]/.test(inside) && !/ferment/i.test(after))
+    return !rule.tags.includes('undisclosed_fragrance');
+  return inside.split(/[,/]/).every((name) => nameSpelt(name.trim())?.rule === rule);
 }
+
+const bracketedEntries = ({ brackets, match }: Candidate): LabelEntry[] =>
+  brackets.flatMap((pair) => {
+    if (match && translates(pair, match.rule)) return [];
+    const entries = readEntries(pair.inside, true);
+    // `Glycerin (from coconut oil)` holds no coconut oil, but a scent or an animal source carries over.
+    return ORIGIN.test(pair.inside) ? entries.filter((entry) => rulesOf(entry).some(needsWarning)) : entries;
+  });
 
 /** One entry, or several where its brackets hold a list of their own. */
 function entriesOf(listed: Listed): LabelEntry[] {
@@ -53,7 +46,9 @@ function entriesOf(listed: Listed): LabelEntry[] {
     within: synonyms,
   };
 
-  const inside = bracketedEntries(listed);
+  if (entry.rule && candidate.brackets.length + synonyms.length === 0) return [entry];
+
+  const inside = bracketedEntries(candidate);
   if (entry.rule && inside.length === 0 && synonyms.length === 0) return [entry];
   const within = new Set(synonyms);
   if (!entry.rule) {
@@ -71,20 +66,11 @@ function entriesOf(listed: Listed): LabelEntry[] {
       entry.match = translation.match;
       entry.rule = translation.rule;
     }
-    // A name that could not be read may still give away something that matters.
-    for (const rule of namesInside(candidate.name))
-      if (needsWarning(rule) || rule.key === 'alcohol denat.') within.add(rule);
-    const origin = originRule(candidate.name);
-    if (origin) within.add(origin);
+    for (const rule of hintsIn(candidate.name)) within.add(rule);
   }
   for (const each of inside) {
-    for (const rule of rulesOf(each)) {
-      const addsNothing =
-        each.match === 'family' &&
-        rule.tags.every((tag) => entry.rule?.tags.includes(tag)) &&
-        rule.groups.every((group) => entry.rule?.groups.includes(group));
-      if (!addsNothing) within.add(rule);
-    }
+    for (const rule of rulesOf(each))
+      if (each.match !== 'family' || addsTo(entry.rule, rule)) within.add(rule);
   }
   if (entry.rule) within.delete(entry.rule);
   return [{ ...entry, within: [...within] }];

@@ -11,7 +11,7 @@ export interface ReadPart extends Part {
 }
 
 const glue = (left: Part, right: Part) => {
-  if (right.after === 'comma') return `${left.text},${right.text}`;
+  if (right.after === 'comma' && !right.text.endsWith('%')) return `${left.text},${right.text}`;
   return left.text.endsWith('-') ? left.text + right.text : `${left.text} ${right.text}`;
 };
 

@@ -14,8 +14,8 @@ export interface Part {
 /** A pair of brackets, with at most one more level inside. */
 export const BRACKETS = String.raw`[([{](?:[^()[\]{}]|[([{][^()[\]{}]*[)\]}])*[)\]}]`;
 
-// The commas of `1,2-Hexanediol`, `0,5 %` and `10,000 ppm` stay.
-const COMMA = String.raw`[;|]|,(?!\d)|(?<!\d),|,(?!(?<!\d\d,)\d(?:,\d)?[ -]?[a-z]|\d{1,3}(?:,\d{3})? ?(?:%|pp[mb]|m?g\b|iu\b))`;
+// The commas of `1,2-Hexanediol`, `N,N-Bis`, `0,5 %` and `10,000 ppm` stay.
+const COMMA = String.raw`[;|]|(?!(?<=\bn),n\b)(?:,(?!\d)|(?<!\d),|,(?!(?<!\d\d,)\d(?:,\d)?[ -]?[a-z]|\d{1,3}(?:,\d{3})? ?(?:%|pp[mb]|m?g\b|iu\b)))`;
 const STOP = String.raw`[!?]|\n ?\n|\.(?!(?<=\d\.)\d)(?<!\b(?:c|c\. ?i|ci|f|f\.i|no|vit|st|var|ssp|subsp|spp?)\.)| (?=\*+ ?[a-z])`;
 const MARKER = `\\b(?:${HEADING})(?![a-z])|${MAY_CONTAIN}`;
 
@@ -29,7 +29,7 @@ const HAS_CONTENT = /[\p{L}\p{N}]/u;
 /** More than this in one pair of brackets is a list, or two brackets that each lost their partner. */
 const MOST_BRACKETED = 10;
 
-function breakOf([, , comma, stop, colon, dash, line, mayContain]: RegExpExecArray): Break {
+function breakOf({ 2: comma, 3: stop, 4: colon, 5: dash, 6: line, 7: mayContain }: RegExpExecArray): Break {
   if (comma || mayContain) return 'comma';
   if (stop) return 'stop';
   if (colon) return 'colon';
@@ -47,7 +47,7 @@ export function splitParts(text: string): Part[] {
 
   function cut(end: number, next: number, kind: Break) {
     const content = text.slice(start, end).trim();
-    if (HAS_CONTENT.test(content)) {
+    if (content !== '' && HAS_CONTENT.test(content)) {
       parts.push({ text: content, after, mayContain: start < mayContainUntil });
       after = kind;
     } else if (BREAKS.indexOf(kind) > BREAKS.indexOf(after)) after = kind;
@@ -64,7 +64,10 @@ export function splitParts(text: string): Part[] {
       if (mayContain) mayContainUntil = index < bracketEnd ? bracketEnd : Infinity;
       else if (kind === 'heading') mayContainUntil = 0;
     } else if (AND.test(brackets)) cut(index, end, 'comma');
-    else if (OPENS_WITH_MARKER.test(brackets) || brackets.split(',').length > MOST_BRACKETED) {
+    else if (
+      OPENS_WITH_MARKER.test(brackets) ||
+      (brackets.length > 40 && brackets.split(',').length > MOST_BRACKETED)
+    ) {
       // `[+/- Mica]` ends at its bracket, while `[+/-] Mica` runs on.
       if (HAS_CONTENT.test(brackets.replace(MARKERS, ''))) bracketEnd = end;
       cut(index, index + 1, 'comma');

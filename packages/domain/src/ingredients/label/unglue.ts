@@ -1,97 +1,14 @@
-import { dictionary } from '../dictionary.ts';
 import { isHead, isModifier, isNumber } from '../families/chemical-words.ts';
-import { isPlantWord } from '../families/plant-names.ts';
-import { lookupKey } from '../normalise-name.ts';
+import { isPlantWord, plantProducts } from '../families/plant-names.ts';
 import { respace } from '../repair.ts';
-import type { IngredientRule } from '../rule.ts';
 import { type Candidate, listedCandidate, matchEntry, matchUnlisted } from './match-entry.ts';
-import { AMOUNT } from './printed-name.ts';
-import { BRACKETS } from './split-parts.ts';
-import { CONTAINS, LINKS, PROSE, QUALIFIERS } from './vocabulary.ts';
-
-/** What stands before a word. A slash joins synonyms, and a link ("and", "&") stands for a comma. */
-type Gap = 'space' | 'hyphen' | 'slash' | 'link';
-
-interface Word {
-  key: string;
-  start: number;
-  /** Past any brackets, amount and footnote mark that follow the word. */
-  end: number;
-  gap: Gap;
-}
-
-/** A run of words that is one name, or that holds no name. */
-interface Run {
-  words: Word[];
-  rule: IngredientRule | null;
-}
+import { type Gap, isTight, MOST_WORDS_IN_NAME, type Run, runsIn, type Word, wordsIn } from './name-runs.ts';
+import { PROSE, QUALIFIERS } from './vocabulary.ts';
 
 /** One of the entries that a part turned out to hold. */
 export interface Piece extends Candidate {
   gap: Gap;
 }
-
-const WORDS = new RegExp(`${BRACKETS}|${AMOUNT}|\\*|([\\p{L}\\p{N}][\\p{L}\\p{N}\\p{M}'’]*)`, 'giu');
-const MOST_WORDS_IN_NAME = 10;
-
-function gapOf(between: string): Gap {
-  if (/[/\\]/.test(between)) return 'slash';
-  if (/[&+]|- | -/.test(between)) return 'link';
-  return between === '-' || between === ',' ? 'hyphen' : 'space';
-}
-
-function wordsIn(text: string): Word[] {
-  const words: Word[] = [];
-  for (const { 0: token, 3: letters, index } of text.matchAll(WORDS)) {
-    const last = words.at(-1);
-    const end = index + token.length;
-    if (letters) {
-      const gap = last ? gapOf(text.slice(last.end, index)) : 'space';
-      words.push({ key: lookupKey(letters), start: last ? index : 0, end, gap });
-    } else if (last) last.end = end;
-  }
-  return words;
-}
-
-/** The longest listed name that starts at a word. */
-function nameAt(words: readonly Word[], start: number): Run | null {
-  const rules = dictionary();
-  let found: Run | null = null;
-  let key = '';
-  for (let end = start; end < start + MOST_WORDS_IN_NAME; end++) {
-    const word = words[end];
-    if (!word) break;
-    key += isDigit(key.at(-1)) && isDigit(word.key[0]) ? ` ${word.key}` : word.key;
-    const rule = rules.get(key);
-    if (rule) found = { words: words.slice(start, end + 1), rule };
-  }
-  return found;
-}
-
-const isDigit = (character = '') => character >= '0' && character <= '9';
-
-/** Listed names from left to right, longest first, and the unknown runs between them. */
-function runsIn(words: readonly Word[]): Run[] {
-  const runs: Run[] = [];
-  let linked = false;
-  for (let at = 0, word = words[0]; word; word = words[at]) {
-    const name = nameAt(words, at);
-    at += name?.words.length ?? 1;
-    if (!name && LINKS.has(word.key)) {
-      linked = true;
-      continue;
-    }
-    if (linked) word.gap = 'link';
-    linked = false;
-    const last = runs.at(-1);
-    if (name) runs.push(name);
-    else if (last && !last.rule && isTight(word)) last.words.push(word);
-    else runs.push({ words: [word], rule: null });
-  }
-  return runs;
-}
-
-const isTight = (word: Word | undefined) => word?.gap === 'space' || word?.gap === 'hyphen';
 
 /** Whether a listed name is only the end or the start of a longer name, as `alcohol` is in `nonyl alcohol`. */
 function belongTogether(left: Run, right: Run): boolean {
@@ -102,11 +19,15 @@ function belongTogether(left: Run, right: Run): boolean {
   if ((left.rule ?? right.rule)?.tags.includes('undisclosed_fragrance')) return false;
   if (left.rule) {
     const endsName = ({ key }: Word) => /^\d{1,3}$/.test(key) || isPlantWord(key) || isEnding(key);
-    return first.gap === 'hyphen' || right.words.every(endsName);
+    const isPlant =
+      plantProducts().has(`${last.key} ${first.key}`) || (last.key === 'glycine' && first.key === 'max');
+    return isPlant || first.gap === 'hyphen' || right.words.every(endsName);
   }
-  if (left.words.some(isProseWord) || CONTAINS.has(last.key) || QUALIFIERS.has(last.key)) return false;
+  if (left.words.some(isProseWord) || QUALIFIERS.has(last.key)) return false;
   if (left.words.every(({ key }) => /^\d+$/.test(key))) return false;
-  if (right.words.length === 1 && /^(?:alcohol|urea|water|betaine)$/.test(first.key)) return true;
+  if (right.words.length === 1 && /^(?:alcohol|urea|water|betaine)$/.test(first.key)) {
+    return !/(?:ate|ide|acid|extract|oil)$/.test(last.key);
+  }
   const beforeNumber = isNumber(last.key) ? left.words.at(-2)?.key : last.key;
   return first.gap === 'hyphen' || isModifier(beforeNumber ?? '') || /(?:yl|[sz]ed|^d[ei])$/.test(last.key);
 }
@@ -125,7 +46,8 @@ function pieceOf(
 }
 
 function matchTogether(text: string, left: Run, right: Run): boolean {
-  if ((left.rule && right.rule) || right.words[0]?.gap === 'link') return false;
+  if ((left.rule && right.rule) || !(isTight(right.words[0]) || right.words[0]?.gap === 'slash'))
+    return false;
   if (left.words.length + right.words.length > MOST_WORDS_IN_NAME) return false;
   const words = [...left.words, ...right.words];
   return !words.some(isProseWord) && matchEntry(textOf(text, words)).match !== null;
@@ -153,7 +75,9 @@ function piecesOf(text: string, words: readonly Word[], whole = matchEntry(textO
     if (!(isProseWord(next) || isPlantWord(last.key) || isNumber(last.key) || isEnding(last.key))) continue;
     if (isPlantWord(next.key) || isEnding(next.key)) continue;
     const head = matchEntry(textOf(text, words.slice(0, cut)));
-    if (head.match) return [pieceOf(head, words), ...piecesOf(text, words.slice(cut))];
+    // A listed word that is still here was joined to the next on purpose.
+    if (head.match && !(cut === 1 && head.match.kind === 'name'))
+      return [pieceOf(head, words), ...piecesOf(text, words.slice(cut))];
   }
   return [pieceOf(whole, words)];
 }
@@ -179,7 +103,3 @@ export function unglue(candidate: Candidate): Piece[] {
       return found.some(({ match }) => match) ? found : piece;
     });
 }
-
-/** Every listed name in some text, whatever stands around it. */
-export const namesInside = (text: string): IngredientRule[] =>
-  runsIn(wordsIn(text)).flatMap(({ rule }) => rule ?? []);

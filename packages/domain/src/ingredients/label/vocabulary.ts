@@ -28,7 +28,7 @@ export const FREE_FROM = anyOf(`
 
 /** Says that the next thing is absent. A pattern for printed text. */
 export const WITHOUT = anyOf(`
-  without, no(?![ .:]*\\d)(?!\\.), non(?=[ -]alco), zero, sans, ohne, sin, sem, senza, zonder, bez,
+  without, no(?![ .:]*\\d)(?!\\.), non(?=[ -]alco), sans, ohne, sin, sem, senza, zonder, bez,
   (?<![\\d.]|\\d.)0 ?%
 `);
 
@@ -62,10 +62,9 @@ export const PROSE = wordSet(`
 `);
 
 /** Whether normalised words read as a piece of a sentence. */
-export const isProse = (words: string): boolean =>
-  words
-    .split(' ')
-    .some(
-      (word, at, all) =>
-        (PROSE.has(word) || CONTAINS.has(word)) && !/^(?:extract|keratin|lipids)$/.test(all[at + 1] ?? ''),
-    );
+export function isProse(words: string): boolean {
+  const all = words.split(' ');
+  const at = all.findIndex((word) => PROSE.has(word) || CONTAINS.has(word));
+  // Grape skin extract and hair keratin are ingredients.
+  return at >= 0 && !/^(?:extract|keratin|lipids)$/.test(all[at + 1] ?? '');
+}

@@ -1,0 +1,132 @@
+import { describe, expect, test } from 'vitest';
+import { AvoidEntry } from '../schemas/profile.ts';
+import { scoreLabel } from '../scoring/score-reading.ts';
+import {
+  avoidEntryFor,
+  resolveAvoidEntry,
+  sameAvoidEntry,
+  suggestAvoidEntries,
+  suggestGroupFor,
+} from './avoid.ts';
+import { readLabel } from './read-label.ts';
+import { RULES } from './table/rules.ts';
+import { profileWith } from './testing/profiles.ts';
+
+const avoids = (entry: string, label: string) =>
+  scoreLabel(label, profileWith({ avoidList: [entry] })).flags.some(({ kind }) => kind === 'avoid');
+
+test.each([
+  ['vitamin B3', 'Niacinamide'],
+  ['  NIACINAMIDE ', 'Nicotinamide'],
+  ['niacinamide', 'Niacinamde'],
+  ['oxybenzone', 'Benzophenone-3'],
+  ['parabens', 'Methylparaben'],
+  ['parabens', 'Xyzzylparaben'],
+  ['fragrance', 'Limonene'],
+  ['alcohol', 'Alcohol Denat.'],
+  ['coconut', 'Cocos Nucifera Oil'],
+  ['coconut', 'Cocos Nucifera Root Extract'],
+  ['coconut', 'Glycerin (from Coconut)'],
+  ['nuts', 'Prunus Amygdalus Dulcis Oil'],
+  ['peanuts', 'Arachis Hypogaea Oil'],
+  ['lavender', 'Lavandula Hybrida Oil'],
+  ['lavender oil', 'Lavandula Angustifolia Flower Oil'],
+  ['tea tree', 'Melaleuca Alternifolia Leaf Oil'],
+  ['cucumber', 'Cucumis Sativus Fruit Extract'],
+  ['honey', 'Mel'],
+  ['collagen', 'Hydrolyzed Collagen'],
+  ['linalool', 'Parfum (Limonene, Linalool)'],
+  ['carmine', 'Talc [+/- CI 75470]'],
+  ['parabens, sulfates', 'Sodium Laureth Sulfate'],
+  ['Niacinamide (Vitamin B3)', 'Niacinamide'],
+  ['xyzzy', 'Xyzzy Root'],
+  ['glycols', 'Butylene Glycol'],
+])('%j finds %j', (entry, label) => expect(avoids(entry, `Aqua, ${label}`)).toBe(true));
+
+test.each([
+  ['alcohol', 'Cetearyl Alcohol'],
+  ['urea', 'Imidazolidinyl Urea'],
+  ['retinol', 'Retinal'],
+  ['sulfates', 'Magnesium Sulfate'],
+  ['rose', 'Rosmarinus Officinalis Leaf Extract'],
+  ['coconut', 'Theobroma Cacao (Cocoa) Seed Butter'],
+  ['coconut', 'Glycerin (coconut-free)'],
+  ['xyz', 'Xyzzy Root'],
+  ['parabens', 'Glycerin. Without parabens'],
+  ['.*', 'Glycerin'],
+])('%j does not find %j', (entry, label) => expect(avoids(entry, `Aqua, ${label}`)).toBe(false));
+
+test('an entry says what it names', () => {
+  expect(['vitamin b3', 'paraben', 'lavender', 'xyzzy'].map(resolveAvoidEntry)).toMatchObject([
+    { kind: 'ingredient', name: 'Niacinamide' },
+    { kind: 'group', name: 'Parabens' },
+    { kind: 'source', name: 'Lavender' },
+    { kind: 'unknown', name: 'xyzzy' },
+  ]);
+});
+
+test('two entries are the same when they name the same thing', () => {
+  expect(sameAvoidEntry('Vitamin B3', 'niacinamide')).toBe(true);
+  expect(sameAvoidEntry('Xyzzy', 'xyzzy ')).toBe(true);
+  expect(sameAvoidEntry('Methylparaben', 'parabens')).toBe(false);
+});
+
+describe('"Avoid this"', () => {
+  test('stores a name that finds the ingredient, for the whole table', () => {
+    const missed = RULES.filter((rule) => {
+      const entry = avoidEntryFor({ name: rule.key, rule });
+      return !AvoidEntry.allows(entry) || !resolveAvoidEntry(entry).matchesRule(rule);
+    });
+    expect(missed.map(({ key }) => key)).toEqual([]);
+  });
+
+  test.each([
+    'PEG-33 Stearate',
+    'Cocos Nucifera (Coconut) Root Extract',
+    'Hydroxypropyl Methacrylate/Stearyl Acrylate/Styrene Crosspolymer',
+    'Xyzzy (Plugh) Root',
+    'Xyzzyxyzzyxyzzyxyzzyxyzzyxyzzyxyzzyxyzzyxyzzy',
+    'Xyzzy Plugh Xyzzy Plugh Xyzzy Plugh Xy😀 Plugh',
+    'Sodum Chloride',
+    'PEG-33 Stearrate',
+    'ヒアルロン酸',
+  ])('works on %j', (label) => {
+    const [entry] = readLabel(label).entries.map(avoidEntryFor);
+    expect(AvoidEntry.allows(entry)).toBe(true);
+    expect(avoids(entry ?? '', label)).toBe(true);
+  });
+});
+
+describe('suggestions', () => {
+  test.each([
+    ['parab', 'Parabens'],
+    ['niacinam', 'Niacinamide'],
+    ['vitamin b3', 'Niacinamide'],
+    ['niacinimide', 'Niacinamide'],
+    ['lavendar', 'Lavender'],
+    ['fragr', 'Fragrance'],
+  ])('%j leads with %j', (typed, name) => expect(suggestAvoidEntries(typed)[0]?.name).toBe(name));
+
+  test('are distinct, storable, known and no more than asked for', () => {
+    for (const typed of 'abcdefghilmnoprstuvwz') {
+      const names = suggestAvoidEntries(typed, 20).map(({ name }) => name);
+      expect(new Set(names).size).toBe(names.length);
+      expect(names.length).toBeLessThanOrEqual(20);
+      expect(
+        names.filter((name) => !AvoidEntry.allows(name) || resolveAvoidEntry(name).kind === 'unknown'),
+      ).toEqual([]);
+    }
+  });
+
+  test('there are none for nothing', () => expect(suggestAvoidEntries(' .* ')).toEqual([]));
+
+  test('a full list is offered the group that frees most room', () => {
+    expect(
+      suggestGroupFor(['Methylparaben', 'Urea', 'propylparaben', 'Butylparaben', 'Linalool', 'Citral']),
+    ).toEqual({
+      name: 'Parabens',
+      replaces: ['Methylparaben', 'propylparaben', 'Butylparaben'],
+    });
+    expect(suggestGroupFor(['Methylparaben', 'Urea'])).toBeNull();
+  });
+});

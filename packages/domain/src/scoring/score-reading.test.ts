@@ -1,0 +1,175 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { ruleNamed } from '../ingredients/dictionary.ts';
+import { RULES } from '../ingredients/table/rules.ts';
+import { profileWith } from '../ingredients/testing/profiles.ts';
+import { CONCERNS, SKIN_TYPES } from '../schemas/profile.ts';
+import { compareScores } from './compare-scores.ts';
+import { bandOf, scoreLabel } from './score-reading.ts';
+import type { Score } from './score.ts';
+
+const score = (text: string, answers: Parameters<typeof profileWith>[0] = {}) =>
+  scoreLabel(text, profileWith(answers));
+const bannersOf = ({ banners }: Score) => banners.map(({ kind }) => kind);
+const weightsOf = (name: string) => ruleNamed(name)?.weights ?? {};
+
+test('a score is 70 plus the weights for the skin type and each concern', () => {
+  const { oily = 0, acne = 0, redness = 0 } = weightsOf('niacinamide');
+  const { value, flags } = score('Aqua, Niacinamide', { skinType: 'oily', concerns: ['acne', 'redness'] });
+  expect(value).toBe(70 + oily + acne + redness);
+  expect(flags).toMatchObject([{ kind: 'weight', ingredient: 'Niacinamide', positions: [2] }]);
+  expect(flags[0]?.reason).toContain('A plus for your oily skin, acne and redness.');
+});
+
+test.each([
+  [100, 'good'],
+  [75, 'good'],
+  [74, 'fair'],
+  [50, 'fair'],
+  [49, 'poor'],
+  [0, 'poor'],
+  [null, 'unknown'],
+])('%j is %s', (value, band) => expect(bandOf(value)).toBe(band));
+
+test('the cap comes before the penalties, so a rich cream cannot hide its perfume', () => {
+  const rich = RULES.filter(({ weights }) => (weights.dry ?? 0) > 0).slice(0, 80);
+  const cream = [...rich.map(({ name }) => name), 'Parfum'].join(', ');
+  expect(score(cream, { skinType: 'dry' }).value).toBe(100);
+  expect(score(cream, { skinType: 'dry', preferences: { fragranceFree: true } }).value).toBe(80);
+  expect(score(cream, { skinType: 'dry', avoidList: ['fragrance'] }).value).toBe(70);
+});
+
+test('the floor has a line of its own', () => {
+  const { value, flags } = score('Aqua, Talc, Mica', { avoidList: ['aqua', 'talc', 'mica'] });
+  expect(value).toBe(0);
+  expect(flags.at(-1)).toMatchObject({ kind: 'limit', effect: 20 });
+});
+
+describe('counts once', () => {
+  test('a rule, however often and under whatever names it is listed', () => {
+    const answers = { skinType: 'oily' } as const;
+    const repeated = score('Niacinamide, Nicotinamide, NIACINAMIDE (Vitamin B3)', answers);
+    expect(repeated.value).toBe(score('Niacinamide', answers).value);
+    expect(repeated.flags).toMatchObject([{ positions: [1, 2, 3] }]);
+  });
+
+  test('a preference, however many ingredients break it', () => {
+    const label = 'Aqua, Parfum, Limonene';
+    expect(score(label, { preferences: { fragranceFree: true } }).value).toBe((score(label).value ?? 0) - 20);
+  });
+
+  test('an avoid entry, however many it finds and however often it was typed', () => {
+    expect(score('Methylparaben, Propylparaben', { avoidList: ['parabens', 'Paraben'] }).value).toBe(40);
+  });
+});
+
+test('sensitive skin and the concern sensitivity both add, in one flag', () => {
+  const { sensitive = 0, sensitivity = 0 } = weightsOf('parfum');
+  expect(sensitive * sensitivity).toBeGreaterThan(0);
+  const { flags } = score('Parfum', { skinType: 'sensitive', concerns: ['sensitivity'] });
+  expect(flags).toMatchObject([{ effect: sensitive + sensitivity }]);
+});
+
+test('the value is null only when nothing is recognised, and an avoid match shows even then', () => {
+  expect(score('')).toMatchObject({ value: null, band: 'unknown', banners: [], total: 0 });
+  expect(score('Xyzzy, Plugh, Aqua')).toMatchObject({ value: 70, recognised: 1, total: 3 });
+  const unread = score('Xyzzy, Plugh', { avoidList: ['plugh'] });
+  expect(unread).toMatchObject({ value: null, flags: [{ kind: 'avoid' }] });
+  expect(bannersOf(unread)).toEqual(['avoid', 'mostly_unread']);
+});
+
+describe('a banner', () => {
+  test.each([
+    ['fragranceFree', 'Linalool'],
+    ['fragranceFree', 'Lavandula Angustifolia Oil'],
+    ['alcoholFree', 'Alcohol Denat.'],
+    ['vegan', 'Cera Alba'],
+    ['vegan', 'Xyzzy Collagen'],
+    ['noEssentialOils', 'Rosa Damascena Flower Oil'],
+    ['noEssentialOils', 'Huile essentielle de xyzzy'],
+  ])('shows that %s is broken by %s', (preference, name) => {
+    expect(bannersOf(score(`Aqua, ${name}`, { preferences: { [preference]: true } }))).toEqual([
+      'preference',
+    ]);
+  });
+
+  test('warns when under half is recognised', () => {
+    expect(bannersOf(score('Aqua, Xyzzy'))).toEqual([]);
+    expect(score('Aqua, Xyzzy, Plugh').banners[0]?.message).toContain('could not check most of this list');
+  });
+
+  test('says "may contain" where the label does, which costs the penalty but earns no weights', () => {
+    const { value, banners } = score('Aqua [+/- CI 75470, Niacinamide]', {
+      preferences: { vegan: true },
+      avoidList: ['carmine'],
+    });
+    expect(value).toBe(20);
+    expect(banners.map(({ message }) => message.slice(0, 11))).toEqual(['May contain', 'May contain']);
+  });
+
+  test('says that parfum may hide an avoided allergen, at no cost', () => {
+    const avoidList = ['linalool'];
+    const hidden = score('Aqua, Parfum', { avoidList });
+    expect(hidden.value).toBe(score('Aqua, Parfum').value);
+    expect(hidden.banners[0]?.message).toContain('may hide linalool');
+    expect(bannersOf(score('Aqua, Parfum', { avoidList: ['fragrance allergens'] }))).toEqual(['may_hide']);
+    expect(bannersOf(score('Aqua, Parfum', { avoidList: ['essential oils'] }))).toEqual(['may_hide']);
+    expect(bannersOf(score('Aqua, Parfum, Linalool', { avoidList }))).toEqual(['avoid']);
+    expect(bannersOf(score('Aqua, Limonene', { avoidList }))).toEqual([]);
+    expect(bannersOf(score('Aqua, Parfum', { avoidList: ['urea'] }))).toEqual([]);
+  });
+
+  test('gives the pregnancy notice only when asked, at no cost', () => {
+    const cautious = score('Aqua, Retinyl Palmitate', { pregnancyCaution: true });
+    expect(cautious.banners).toMatchObject([
+      { kind: 'pregnancy', message: expect.stringContaining('Ask your clinician') },
+    ]);
+    expect(score('Aqua, Retinyl Palmitate')).toMatchObject({ value: cautious.value, banners: [] });
+  });
+});
+
+test('the flags explain the whole number, and order does not change it', async () => {
+  const names = RULES.filter(({ reason }) => reason).map(({ name }) => name);
+  const profile = fc.record({
+    skinType: fc.constantFrom(...SKIN_TYPES),
+    concerns: fc.subarray([...CONCERNS]),
+    preferences: fc.record({
+      fragranceFree: fc.boolean(),
+      alcoholFree: fc.boolean(),
+      vegan: fc.boolean(),
+      noEssentialOils: fc.boolean(),
+    }),
+    avoidList: fc.subarray(['fragrance', 'coconut', 'retinoids', 'nuts']),
+  });
+  await fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...names), { minLength: 1, maxLength: 60, size: 'max' }),
+      profile,
+      (list, answers) => {
+        const { value, flags } = scoreLabel(list.join(', '), answers);
+        expect(flags.reduce((sum, { effect }) => sum + effect, 70)).toBe(value);
+        expect(value).toBe(Math.min(100, Math.max(0, value ?? NaN)));
+        expect(scoreLabel(list.toReversed().join(', '), answers).value).toBe(value);
+      },
+    ),
+    { seed: 70, numRuns: 300 },
+  );
+});
+
+test('ties sort by fewer bad flags, then more recognised, then name', () => {
+  const bad = { kind: 'weight', ingredient: 'Menthol', effect: -1, reason: '', positions: [] } as const;
+  const product = (name: string, changes: Partial<Score>) => ({
+    name,
+    score: { ...score('Aqua'), ...changes },
+  });
+  const ranked = [
+    product('z', { value: 71, flags: [bad] }),
+    product('y', { recognised: 2 }),
+    product('a', {}),
+    product('B', {}),
+    product('a', { flags: [bad], recognised: 9 }),
+    product('a', { value: 0 }),
+    product('a', { value: null }),
+  ];
+  expect(ranked.toReversed().sort(compareScores)).toEqual(ranked);
+});
