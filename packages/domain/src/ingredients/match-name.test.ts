@@ -85,9 +85,11 @@ test('a listed rule comes back from its key', () => {
 
 describe.skipIf(!hasSharedData)("on every name in the EU's inventory", { timeout: 60_000 }, () => {
   const inventory = lazy(() =>
-    cosing('inventory').map(({ inci_name: name = '' }) => {
+    cosing('inventory').map(({ inci_name: printed = '' }) => {
+      // One row has its description run into its name.
+      const name = printed.toLowerCase().replace(/ is the .*/s, '');
       const { entries } = readLabel(name);
-      return { name: name.toLowerCase(), entries, rules: entries.flatMap(rulesOf) };
+      return { name, entries, rules: entries.flatMap(rulesOf) };
     }),
   );
 

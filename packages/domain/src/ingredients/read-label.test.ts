@@ -134,6 +134,8 @@ describe('nothing that is listed goes unseen', () => {
     ['Aqua. Contains perfume, stabilisers (Methylisothiazolinone)', 'aqua | parfum | methylisothiazolinone'],
     ['PEG-33 Stearate Alcohol', 'peg-33 stearate | alcohol'],
     ['Aqua. Warning: this product contains xyzzy, plugh.', 'aqua | ?xyzzy | ?plugh'],
+    ['Aqua, Oil from xyzzy', 'aqua | ?Oil from xyzzy'],
+    ['\x1b[32mAqua\x1b[0m', 'aqua'],
     ['Xyzzy Parfum Plugh', '?Xyzzy | parfum | ?Plugh'],
     ['Aqua, Glycerin. Made in Spain. Ingredientes: Agua, Perfume', 'aqua | glycerin | aqua | parfum'],
     ['Aqua, Glycerin Cetyl\nAlcohol, Urea', 'aqua | glycerin | cetyl alcohol | urea'],

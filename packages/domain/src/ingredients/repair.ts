@@ -7,7 +7,7 @@ import { joinWords } from './normalise-name.ts';
 import type { IngredientRule } from './rule.ts';
 import { indexSpellings, type NearSpelling, nearSpellings } from './spelling.ts';
 
-const knownWords = lazy(() => {
+export const knownWords = lazy(() => {
   const words = new Set<string>();
   for (const name of knownNames()) for (const word of name.words.split(' ')) words.add(word);
   return words;
@@ -40,7 +40,7 @@ function misreadingsOf(typed: string): NearSpelling[] {
   return near;
 }
 
-const isRealWord = (word: string) =>
+export const isRealWord = (word: string) =>
   knownWords().has(word) || LOOK_ALIKES.has(word) || isPlantWord(word) || isModifier(word) || isHead(word);
 
 /** The more letters are in doubt, the more of them may be wrong. */

@@ -2,6 +2,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 
 const LINE_TAG = /<\/?(?:br|p|li|ul|ol|div|td|tr|h\d)\b[^<>]{0,200}>/gi;
 const INLINE_TAG = /<\/?(?:b|i|u|a|em|strong|span|font|sup)\b[^<>]{0,200}>/gi;
+const TERMINAL_COLOUR = /\x1b\[[\d;]{0,12}m/g;
 const PLAIN = /^[ -%'-;=-~]*$/;
 
 /** `1. Aqua 2. Glycerin`: the numbers count up, which those in names do not. */
@@ -24,6 +25,7 @@ function withPlainMarks(text: string): string {
   return decodeHTMLStrict(decodeHTMLStrict(text))
     .replace(LINE_TAG, '\n')
     .replace(INLINE_TAG, '')
+    .replace(TERMINAL_COLOUR, '')
     .replace(/[¹²³⁰⁴-⁹†‡°º˚]/g, '*')
     .replace(/[®™©]/g, ' ')
     .replace(/\p{M}{4,}/gu, '')

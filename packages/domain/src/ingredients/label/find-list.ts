@@ -13,6 +13,8 @@ export interface Listed extends Named {
   list: number;
 }
 
+const MATERIAL = /^(?:\w+ ){0,2}(?:oils?|extracts?|butter|wax|proteins?|huile|extrait|aceite) /;
+
 const NO_SYNONYMS: readonly never[] = [];
 
 /** Formula and batch codes, sizes, and stray letters. */
@@ -92,7 +94,9 @@ export function findList(parts: readonly ReadPart[], inBrackets: boolean): Liste
       const names = inBrackets
         ? own.filter(({ match }) => match)
         : listedInProse(own, after === 'stop' && next !== 'comma', beforeList);
-      if (!amidList || names.length > 0) own = names;
+      // `Oil from peanuts` reads like prose, but the list has not ended.
+      const isEntry = amidList || (afterList && after === 'comma' && MATERIAL.test(candidate.words));
+      if (!isEntry || names.length > 0) own = names;
       inProse = !amidList && !(names.length > 0 && (beforeList || names.at(-1)?.gap === 'contains'));
     } else if (isKnown(at)) inProse = false;
     else if (own.some(({ gap }) => gap === 'contains')) {
