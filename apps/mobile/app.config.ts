@@ -35,6 +35,8 @@ const config: ExpoConfig = {
     ['expo-router', { asyncRoutes: false }],
     'expo-asset',
     'expo-font',
+    // Reminders are local, so the app needs no push entitlement.
+    ['expo-notifications', { icon: './assets/mark.png', color: INK, enableRemoteNotifications: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     [

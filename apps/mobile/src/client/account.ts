@@ -12,6 +12,7 @@ import { startScanQueue } from './products/scan-queue.ts';
 import { openScans } from './products/scans.ts';
 import { createSearch } from './products/search.ts';
 import { announceCatchingUp } from './sync/announce.ts';
+import { openReminders } from './reminders.ts';
 import { openRecords } from './sync/open-records.ts';
 
 interface Options {
@@ -24,7 +25,7 @@ interface Options {
 
 /** Everything that a signed-in user has on this phone. */
 export async function openAccount({ ports, user, api, catalogue, notify }: Options) {
-  const { network } = ports;
+  const { network, notifications } = ports;
   const sql = await openUserDatabase(ports.databases, user.id);
   const [records, scans] = await Promise.all([
     openRecords({ sql, api, ports, notify }),
@@ -35,6 +36,7 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
   const collectionOrder = await openCollectionOrder({ sql, records, catalogue, products });
   const stopAnnouncing = announceCatchingUp(records, notify);
   const scanQueue = startScanQueue({ scans, products, network, notify });
+  const reminders = notifications && (await openReminders({ sql, records, notifications, ports }));
 
   return {
     user,
@@ -46,6 +48,7 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
     scanQueue,
     collectionOrder,
     recommend: createRecommendations(sources),
+    reminders,
 
     /** How many things exist only on this phone, and would be lost by a sign-out. */
     unsentWork: async () => records.store.getState().unsent,
@@ -54,6 +57,7 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
       scanQueue.stop();
       collectionOrder.stop();
       stopAnnouncing();
+      await reminders?.close();
       await records.close();
       await sql.close();
     },

@@ -64,6 +64,12 @@ export function createClient(ports: Ports, notify: Notify) {
     await active?.session.signOut();
     await closeAccount();
     await finishWipe();
+    return signedOut(ended);
+  }
+
+  /** Every start without a user comes here too, so a cancellation that fails is tried again. */
+  async function signedOut(ended?: SessionEnd): Promise<ClientView> {
+    await ports.notifications?.replaceAll([]).catch(() => undefined);
     return { phase: 'signed out', ended };
   }
 
@@ -79,7 +85,7 @@ export function createClient(ports: Ports, notify: Notify) {
     inTurn(async () => {
       await finishWipe();
       const tokens = await storedTokens(ports);
-      return tokens ? enter(tokens) : { phase: 'signed out' };
+      return tokens ? enter(tokens) : signedOut();
     });
 
   /** Signs in with tokens from any source, in place of whoever is signed in. */

@@ -4,12 +4,14 @@ import { SCORE_TABLES } from './collection/stored-scores.ts';
 import type { Databases } from './ports.ts';
 import { PRODUCT_CACHE_TABLES } from './products/product-cache.ts';
 import { SCAN_TABLES } from './products/scans.ts';
+import { REMINDER_TABLES } from './reminders.ts';
 import { SYNC_TABLES } from './sync/storage.ts';
 
 /** Step n takes a database from version n to n + 1. A released step never changes: add another. */
 const MIGRATIONS: readonly (readonly string[])[] = [
   [...PRODUCT_CACHE_TABLES, ...SCAN_TABLES, ...SYNC_TABLES],
   [...SCORE_TABLES, ...COLLECTION_SORT_TABLES],
+  REMINDER_TABLES,
 ];
 
 export const userDatabaseName = (userId: string) => `user-${userId}.db`;

@@ -1,4 +1,5 @@
 import type { Sql } from '@skinscan/catalogue/sql';
+import type { Reminder } from '@skinscan/domain/routines/reminders';
 
 /** Everything that the client needs from a device. `src/platform` has the phone's and the web's. */
 export interface Ports {
@@ -10,6 +11,8 @@ export interface Ports {
   databases: Databases;
   secrets: Secrets;
   network: Network;
+  /** Null where the platform cannot deliver them. */
+  notifications: Notifications | null;
   packs: Packs;
 }
 
@@ -30,6 +33,16 @@ export interface Network {
   isOnline(): boolean;
   /** Calls back when the connection changes or the app returns to the front. Returns the way to stop. */
   onChange(listener: () => void): () => void;
+}
+
+/** Local notifications. Reminders are the only ones that the app schedules. */
+export interface Notifications {
+  isAllowed(): Promise<boolean>;
+  /** Shows the system's question, unless the user has settled it. */
+  ask(): Promise<void>;
+  replaceAll(reminders: readonly Reminder[]): Promise<void>;
+  /** Returns the way to stop. */
+  onTap(listener: () => void): () => void;
 }
 
 /** Catalogue files on the device. Each has a name of its own, so a new one never touches the one in use. */

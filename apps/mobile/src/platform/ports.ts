@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '@/client/ports';
 import { createNetwork } from './network';
+import { notifications } from './notifications';
 import { secrets } from './secrets';
 import { serverUrl } from './server-url';
 import { createStorage } from './storage';
@@ -12,5 +13,6 @@ export const createPorts = (): Ports => ({
   newId: randomUUID,
   secrets,
   network: createNetwork(),
+  notifications,
   ...createStorage(),
 });

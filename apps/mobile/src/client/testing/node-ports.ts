@@ -38,6 +38,7 @@ export function createNodePhone(serverUrl: string, overrides: Partial<Ports> = {
         return () => listeners.delete(listener);
       },
     },
+    notifications: null,
     packs: {
       names: async () => readdirSync(packsFolder),
       open: async (name) => openSqlite(join(packsFolder, name), { readonly: true }),

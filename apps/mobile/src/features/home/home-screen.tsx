@@ -1,4 +1,5 @@
 import { SyncStatus } from '@/features/account/sync-status';
+import { TodayRoutine } from '@/features/routines/today-routine';
 import { Screen } from '@/ui/screen';
 import { CatalogueNotice } from './catalogue-notice';
 import { FirstScan } from './first-scan';
@@ -12,6 +13,7 @@ export function HomeScreen() {
       <ScanAndSearch />
       <CatalogueNotice />
       <FirstScan />
+      <TodayRoutine />
       <RecentScans />
       <Recommendations />
     </Screen>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { InYourCollection } from '@/features/collection/in-your-collection';
 import { SaveButton } from '@/features/collection/save-button';
 import { SavedBadge } from '@/features/collection/saved-badge';
+import { AddToRoutineButton } from '@/features/routines/add-to-routine-button';
 import { Verdict } from '@/features/verdict/verdict';
 import { Button } from '@/ui/button';
 import { Badge } from '@/ui/callout';
@@ -34,6 +35,7 @@ export function ProductPage({ product }: { product: Product }) {
   const footer = (
     <Wrap>
       <SaveButton product={product} style={styles.footerButton} />
+      <AddToRoutineButton product={product} style={styles.footerButton} />
     </Wrap>
   );
   return (

@@ -5,12 +5,21 @@ import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import type { Account } from '@/client/account';
 import { AccountContext, useAccount, useClient, useRecords } from '@/features/account/context';
+import { useReminderTaps } from '@/features/routines/use-reminder-taps';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
 
 /** The screens that score or show a user's things, and so need a skin profile. */
-const NEED_PROFILE = ['(tabs)', 'scan', 'search', 'product/[code]', 'add-product'];
+const NEED_PROFILE = [
+  '(tabs)',
+  'scan',
+  'search',
+  'product/[code]',
+  'add-product',
+  'add-step',
+  'routine-calendar',
+];
 
 export function AccountLayout() {
   const account = useStore(useClient().store, (view) => (view.phase === 'signed in' ? view.account : null));
@@ -43,6 +52,7 @@ function SignedIn({ account }: { account: Account }) {
 function AccountRoutes() {
   const hasProfile = useRecords((view) => view.state.profile !== null);
   const hasSynced = useRecords((view) => view.hasSynced);
+  useReminderTaps();
   // The quiz would overwrite a profile that the server has and this phone has not yet seen.
   if (!hasProfile && !hasSynced) return <FirstSync />;
 

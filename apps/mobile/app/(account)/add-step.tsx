@@ -1,0 +1,1 @@
+export { AddStepScreen as default } from '@/features/routines/add-step-screen';

@@ -1,0 +1,83 @@
+import { monthOf, monthRange, shiftMonth, tickedDays } from '@skinscan/domain/routines/calendar';
+import { PERIODS } from '@skinscan/domain/schemas/records';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/ui/button';
+import { Inset } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { GUTTER } from '@/ui/theme';
+import { DaySheet } from './day-sheet';
+import { MonthGrid, PeriodBar } from './month-grid';
+import { useRoutineTime } from './use-routine-time';
+import { useTicks } from './use-ticks';
+
+export function CalendarScreen() {
+  const today = useRoutineTime().day;
+  const [month, setMonth] = useState(monthOf(today));
+  const [opened, setOpened] = useState<string>();
+  const { from, to } = monthRange(month);
+  const ticked = tickedDays(useTicks(from, to) ?? [], month);
+
+  return (
+    <Screen title="Calendar">
+      <View style={styles.header}>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={styles.fill}
+        >
+          {format(parseISO(from), 'MMMM yyyy')}
+        </Text>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          onPress={() => setMonth(shiftMonth(month, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          disabled={month >= monthOf(today)}
+          onPress={() => setMonth(shiftMonth(month, 1))}
+        />
+      </View>
+      <MonthGrid month={month} today={today} ticked={ticked} onOpen={setOpened} />
+      <Inset style={styles.summary}>
+        <View style={styles.totals}>
+          {PERIODS.map((period) => (
+            <View key={period} style={styles.total}>
+              <PeriodBar period={period} done />
+              <Text variant="small" colour="muted">
+                <Text variant="title">{ticked[period].size}</Text>{' '}
+                {ticked[period].size === 1 ? period : `${period}s`}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <Text variant="small" colour="muted">
+          One ticked step marks a routine. Tap a day to see it, or to tick what you forgot.
+        </Text>
+      </Inset>
+      {opened && <DaySheet day={opened} onClose={() => setOpened(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: 6,
+    paddingBottom: 8,
+  },
+  summary: { marginTop: 24 },
+  totals: { flexDirection: 'row', gap: GUTTER },
+  total: { flex: 1, gap: 6 },
+});

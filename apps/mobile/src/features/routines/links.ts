@@ -1,0 +1,6 @@
+import type { Period } from '@skinscan/domain/schemas/records';
+import { router } from 'expo-router';
+
+export const openRoutine = (period: Period) => router.navigate(`/routines?period=${period}`);
+export const openAddStep = (period: Period) => router.push(`/add-step?period=${period}`);
+export const openCalendar = () => router.push('/routine-calendar');

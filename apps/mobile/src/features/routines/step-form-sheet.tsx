@@ -1,0 +1,109 @@
+import { describeConflict, findConflicts } from '@skinscan/domain/routines/conflicts';
+import { daysOf } from '@skinscan/domain/routines/days';
+import type { RoutineItem } from '@skinscan/domain/routines/routine';
+import { StepDetails, Weekday } from '@skinscan/domain/schemas/records';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Callout } from '@/ui/callout';
+import { FormError, FormField, useSchemaForm } from '@/ui/form';
+import { Inset } from '@/ui/layout';
+import { ConfirmSheet, Sheet } from '@/ui/sheet';
+import { DayPicker } from './day-picker';
+
+const Form = StepDetails.merge({
+  days: Weekday.array().atLeastLength({ rule: 1, meta: { message: 'Choose at least one day' } }),
+});
+
+interface Props {
+  title: string;
+  /** The step as it starts, and the routine that it is in or will join. */
+  item: RoutineItem;
+  routine: readonly RoutineItem[];
+  saveLabel: string;
+  failure: string | undefined;
+  onSave(details: StepDetails): Promise<void>;
+  onClose(): void;
+  above?: ReactNode;
+  /** `leave` closes the sheet, asking first if something was typed, and then does what it is given. */
+  below?(leave: (then: () => void) => void): ReactNode;
+}
+
+export function StepFormSheet({
+  title,
+  item,
+  routine,
+  saveLabel,
+  failure,
+  onSave,
+  onClose,
+  above,
+  below,
+}: Props) {
+  const { step } = item;
+  const { control, handleSubmit, formState } = useSchemaForm(Form, {
+    label: step.label,
+    note: step.note ?? '',
+    days: [...daysOf(step)],
+  });
+  const { isDirty, isSubmitting } = formState;
+  const days = useController({ control, name: 'days' });
+  const [discard, setDiscard] = useState<() => void>();
+
+  function leave(then?: () => void) {
+    const go = () => {
+      onClose();
+      then?.();
+    };
+    if (isDirty) setDiscard(() => go);
+    else go();
+  }
+
+  if (discard) {
+    return (
+      <ConfirmSheet
+        title="Discard your changes?"
+        message="What you entered for this step has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={discard}
+        onClose={() => setDiscard(undefined)}
+      />
+    );
+  }
+
+  const edited = { ...item, step: { ...step, days: days.field.value } };
+  const [conflict] = routine.flatMap((other) => findConflicts([edited, other]));
+  const footer = (
+    <>
+      <FormError message={failure} />
+      <Button kind="main" label={saveLabel} busy={isSubmitting} onPress={() => handleSubmit(onSave)()} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={() => leave()} footer={footer}>
+      <View style={styles.form}>
+        {above}
+        <DayPicker
+          days={days.field.value}
+          error={days.fieldState.error?.message}
+          onChange={days.field.onChange}
+        />
+        {conflict && <Callout tone="fair" {...describeConflict(conflict)} />}
+        <Inset gap={16}>
+          <FormField control={control} name="label" label="Label" placeholder="Cleanse, treat, protect…" />
+          <FormField
+            control={control}
+            name="note"
+            label="Note (optional)"
+            placeholder="Two drops, on dry skin"
+          />
+        </Inset>
+        {below?.(leave)}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: 16 } });

@@ -1,0 +1,34 @@
+import { productFor, stepsOf } from '@skinscan/domain/commands/select';
+import { readLabel } from '@skinscan/domain/ingredients/read-label';
+import { activesOf } from '@skinscan/domain/routines/actives';
+import type { RoutineItem } from '@skinscan/domain/routines/routine';
+import type { Product } from '@skinscan/domain/schemas/product';
+import type { Period } from '@skinscan/domain/schemas/records';
+import { useMemo } from 'react';
+import { useUserState } from '@/features/account/context';
+import { useProducts } from '@/features/product/use-products';
+
+/** A routine's steps in order, with their products. The saved copies stand in until the catalogue has answered. */
+export function useSteps(period: Period) {
+  const table = useUserState((state) => state.steps);
+  const ownProducts = useUserState((state) => state.ownProducts);
+  const copies = useUserState((state) => state.copies);
+  const steps = useMemo(() => stepsOf({ steps: table }, period), [table, period]);
+  const current = useProducts(useMemo(() => steps.map(({ productId }) => productId).sort(), [steps]));
+  return useMemo(
+    () =>
+      steps.flatMap((step) => {
+        const product = current?.get(step.productId) ?? productFor({ ownProducts, copies }, step.productId);
+        return product ? [{ step, product }] : [];
+      }),
+    [steps, current, ownProducts, copies],
+  );
+}
+
+export const activesIn = ({ name, ingredientsText }: Product) => activesOf(name, readLabel(ingredientsText));
+
+/** The same with each product's actives, which costs a reading of its label. */
+export function useRoutine(period: Period): RoutineItem[] {
+  const steps = useSteps(period);
+  return useMemo(() => steps.map((item) => ({ ...item, actives: activesIn(item.product) })), [steps]);
+}
