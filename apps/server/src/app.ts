@@ -2,6 +2,8 @@ import { Hono } from 'hono';
 import type { Context } from './context.ts';
 import { emptyWriteAheadLog } from './database/write-ahead-log.ts';
 import { accountRoutes } from './features/account/routes.ts';
+import { analysisRoutes } from './features/analysis/routes.ts';
+import { createAnalysisService } from './features/analysis/service.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { createAuthService } from './features/auth/service.ts';
 import { catalogueRoutes } from './features/catalogue/routes.ts';
@@ -40,6 +42,7 @@ export async function createApp(context: Context) {
 
   const records = mountRecords(api, context, catalogue, fileRemoval);
   productRoutes(api, createProductsService(context, catalogue, records));
+  analysisRoutes(api, await createAnalysisService(context, records));
 
   healthRoutes(api, context, () => catalogue.current().info);
 

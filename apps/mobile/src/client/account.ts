@@ -1,4 +1,5 @@
 import type { User } from '@skinscan/domain/schemas/auth';
+import { createAnalyses } from './analyses.ts';
 import type { Api } from './api.ts';
 import type { PhoneCatalogue } from './catalogue/phone-catalogue.ts';
 import { openCollectionOrder } from './collection/collection-order.ts';
@@ -46,6 +47,7 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
     search: createSearch(sources),
     scans,
     scanQueue,
+    analyses: createAnalyses({ sql, api, records, catalogue }),
     collectionOrder,
     recommend: createRecommendations(sources),
     reminders,

@@ -1,4 +1,4 @@
-import { Tokens, type Credentials } from '@skinscan/domain/schemas/auth';
+import { Tokens, type Credentials, type LinkProof } from '@skinscan/domain/schemas/auth';
 import { createStore } from 'zustand/vanilla';
 import { openAccount, wipeAccount, type Account } from './account.ts';
 import { ApiError, createApi } from './api.ts';
@@ -16,6 +16,7 @@ import {
 
 /** Names a user whose data must go, so that a wipe cut short by a crash is finished at the next start. */
 const WIPE_KEY = 'wipe';
+const MAIL_TIMEOUT_MS = 30_000;
 const CATALOGUE_CHECK_MS = 5 * 60_000;
 
 export type ClientView =
@@ -91,13 +92,14 @@ export function createClient(ports: Ports, notify: Notify) {
   /** Signs in with tokens from any source, in place of whoever is signed in. */
   const signInWith = (tokens: Tokens) =>
     inTurn(async () => {
+      await active?.session.signOut();
       if (active) await closeAccount();
       await storeTokens(ports, tokens);
       return enter(tokens);
     });
 
-  async function signInAt(path: string, json: Credentials) {
-    const tokens = await publicApi.json('post', path, Tokens, { json }).catch((error: unknown) => {
+  async function signInAt(path: string, json: Credentials | LinkProof, api = publicApi) {
+    const tokens = await api.json('post', path, Tokens, { json }).catch((error: unknown) => {
       if (error instanceof ApiError && error.status !== undefined && error.status < 500) throw error;
       throw new ApiError('unreachable', 'Can’t reach sign-in, try again');
     });
@@ -118,7 +120,10 @@ export function createClient(ports: Ports, notify: Notify) {
     start,
     signUp: (credentials: Credentials) => signInAt('auth/signup', credentials),
     signIn: (credentials: Credentials) => signInAt('auth/signin', credentials),
-    signInWith,
+    requestLink: (email: string) =>
+      publicApi.send('post', 'auth/link', { json: { email }, timeoutMs: MAIL_TIMEOUT_MS }),
+    /** Sent from the current session if there is one: that tells the server that its password is the mailbox owner's. */
+    redeemLink: (proof: LinkProof) => signInAt('auth/link/redeem', proof, active?.session.api),
     /** Leaves nothing of the user on the phone. Ask first if the account has unsent work. */
     signOut: (ended?: 'deleted') => inTurn(() => leave(ended)),
 

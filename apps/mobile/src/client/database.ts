@@ -1,6 +1,7 @@
 import type { Sql } from '@skinscan/catalogue/sql';
 import { COLLECTION_SORT_TABLES } from './collection/collection-order.ts';
 import { SCORE_TABLES } from './collection/stored-scores.ts';
+import { ANALYSIS_TABLES } from './analyses.ts';
 import type { Databases } from './ports.ts';
 import { PRODUCT_CACHE_TABLES } from './products/product-cache.ts';
 import { SCAN_TABLES } from './products/scans.ts';
@@ -9,7 +10,7 @@ import { SYNC_TABLES } from './sync/storage.ts';
 
 /** Step n takes a database from version n to n + 1. A released step never changes: add another. */
 const MIGRATIONS: readonly (readonly string[])[] = [
-  [...PRODUCT_CACHE_TABLES, ...SCAN_TABLES, ...SYNC_TABLES],
+  [...PRODUCT_CACHE_TABLES, ...SCAN_TABLES, ...ANALYSIS_TABLES, ...SYNC_TABLES],
   [...SCORE_TABLES, ...COLLECTION_SORT_TABLES],
   REMINDER_TABLES,
 ];

@@ -12,6 +12,7 @@ import {
 import { IconButton } from './button';
 import { Callout } from './callout';
 import { Field, type FieldProps } from './field';
+import { messageOf } from './words';
 
 /** A form checked by the same schema that the server uses. */
 export function useSchemaForm<Values extends FieldValues>(
@@ -19,7 +20,15 @@ export function useSchemaForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
 ) {
   const standard = schema as unknown as Parameters<typeof standardSchemaResolver<Values, unknown, Values>>[0];
-  return useForm<Values>({ resolver: standardSchemaResolver(standard), defaultValues });
+  const form = useForm<Values>({ resolver: standardSchemaResolver(standard), defaultValues });
+
+  /** A press handler that runs `send` on valid values, and keeps its failure as the form's root error. */
+  const submitWith = (send: (values: Values) => Promise<void>) => () =>
+    void form.handleSubmit((values) =>
+      send(values).catch((error: unknown) => form.setError('root', { message: messageOf(error) })),
+    )();
+
+  return { ...form, submitWith };
 }
 
 interface Props<Values extends FieldValues> extends FieldProps {

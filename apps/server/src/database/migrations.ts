@@ -1,4 +1,5 @@
 import { Migrator, type Migration } from 'kysely/migration';
+import { analysisTables } from '../features/analysis/tables.ts';
 import { authTables } from '../features/auth/tables.ts';
 import { photoTables } from '../features/photos/tables.ts';
 import { pastHeadsTable, recordTables } from '../features/records/tables.ts';
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-records': recordTables,
   '002-records-past-heads': pastHeadsTable,
   '003-photos': photoTables,
+  '004-analysis': analysisTables,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

@@ -22,10 +22,8 @@ export const RefreshRequest = type({ refreshToken: text(2000) });
 
 export const LINK_CODE_LENGTH = 6;
 export const LinkRequest = type({ email: Email });
-export const LinkProof = type({ token: text(200) }).or({
-  email: Email,
-  code: requiredText(20, 'Enter the code from the e-mail'),
-});
+export const LinkCode = type({ email: Email, code: requiredText(20, 'Enter the code from the e-mail') });
+export const LinkProof = type({ token: text(200) }).or(LinkCode);
 export type LinkProof = typeof LinkProof.infer;
 
 /** `currentPassword` is not needed in a session that came from a recent link. */

@@ -1,5 +1,6 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { StyleSheet, View } from 'react-native';
+import { AnalysisSection } from '@/features/analysis/analysis-section';
 import { InYourCollection } from '@/features/collection/in-your-collection';
 import { SaveButton } from '@/features/collection/save-button';
 import { SavedBadge } from '@/features/collection/saved-badge';
@@ -48,6 +49,7 @@ export function ProductPage({ product }: { product: Product }) {
         end={<ProductSource product={product} />}
       >
         <InYourCollection product={product} />
+        <AnalysisSection product={product} />
       </Verdict>
     </Screen>
   );

@@ -16,6 +16,7 @@ export function ProfileScreen() {
       </Section>
       <Section title="Account">
         <Row icon="email-outline" title="Signed in as" detail={user.email} />
+        <Row icon="lock-outline" title="Change password" onPress={() => router.push('/password')} />
         <SignOutRow />
       </Section>
       <Section title="Skinscan">

@@ -72,6 +72,8 @@ function Routes({ client }: { client: Client }) {
         <Stack.Protected guard={view.phase === 'signed out'}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
+        <Stack.Screen name="email-sign-in" />
+        <Stack.Screen name="link" />
       </Stack>
     </ClientContext>
   );

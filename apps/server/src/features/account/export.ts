@@ -14,6 +14,7 @@ const FORMAT_VERSION = 1;
 /** The server's own bookkeeping. Every other table with a `userId` is exported, so a new one cannot be missed. */
 const BOOKKEEPING = new Set<string>([
   'sessions',
+  'analysisRegenerations',
   'recordVersions',
   'syncHeads',
   'commandReceipts',

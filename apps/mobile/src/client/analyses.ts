@@ -1,0 +1,56 @@
+import type { Sql } from '@skinscan/catalogue/sql';
+import { AiAnalysis, ANALYSIS_TIMEOUT_MS } from '@skinscan/domain/schemas/analysis';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { REQUEST_TIMEOUT_MS, type Api } from './api.ts';
+import type { PhoneCatalogue } from './catalogue/phone-catalogue.ts';
+import type { Records } from './records.ts';
+
+export const ANALYSIS_TABLES = [
+  'CREATE TABLE analyses (product_id TEXT PRIMARY KEY, analysis TEXT NOT NULL)',
+];
+
+interface Options {
+  sql: Sql;
+  api: Api;
+  records: Records;
+  catalogue: PhoneCatalogue;
+}
+
+/** The server writes analyses, and the phone keeps them to be read offline. */
+export function createAnalyses({ sql, api, records, catalogue }: Options) {
+  const applies = (analysis: AiAnalysis, product: Product) =>
+    analysis.ingredientsText === product.ingredientsText &&
+    analysis.profileVersion === records.store.getState().state.profile?.updatedAt;
+
+  return {
+    async stored(product: Product): Promise<AiAnalysis | null> {
+      const [row] = await sql.all<{ analysis: string }>(
+        'SELECT analysis FROM analyses WHERE product_id = ?',
+        [product.id],
+      );
+      const analysis = row && (JSON.parse(row.analysis) as AiAnalysis);
+      return analysis && applies(analysis, product) ? analysis : null;
+    },
+
+    /** Rejects with a message for the user. */
+    async request(product: Product, regenerate: boolean): Promise<void> {
+      // The server must first have the profile and the product as this phone shows them.
+      await records.sync();
+      const analysis = await api.json('post', 'analysis', AiAnalysis, {
+        json: { productId: product.id, regenerate },
+        timeoutMs: ANALYSIS_TIMEOUT_MS + REQUEST_TIMEOUT_MS,
+      });
+      if (analysis.status === 'failed') throw new Error('The analysis service gave no usable answer.');
+      if (!applies(analysis, product)) {
+        void catalogue.update();
+        throw new Error('This phone and the server are not in step yet. Try again in a moment.');
+      }
+      await sql.write([
+        {
+          sql: 'INSERT OR REPLACE INTO analyses VALUES (?, ?)',
+          params: [product.id, JSON.stringify(analysis)],
+        },
+      ]);
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import type { AiAnalysis } from '@skinscan/domain/schemas/analysis';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccount, useProfile } from '@/features/account/context';
+import { useScoredLabel } from '@/features/product/use-products';
+import { Button } from '@/ui/button';
+import { Callout } from '@/ui/callout';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Loading } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { GUTTER, useColours } from '@/ui/theme';
+import { count, messageOf } from '@/ui/words';
+
+const AUTHORS = { model: 'AI-generated', table: 'Generated automatically from the ingredient table' };
+
+export function AnalysisSection({ product }: { product: Product }) {
+  const { analyses } = useAccount();
+  const queries = useQueryClient();
+  const { score } = useScoredLabel(product.ingredientsText);
+  const { data: analysis } = useQuery({
+    queryKey: ['analysis', product.id, product.ingredientsText, useProfile().updatedAt],
+    queryFn: () => analyses.stored(product),
+  });
+  const { mutate, variables, error, isPending } = useMutation({
+    mutationFn: (regenerate: boolean) => analyses.request(product, regenerate),
+    onSuccess: () => queries.invalidateQueries({ queryKey: ['analysis', product.id] }),
+  });
+  if (score.value === null) return null;
+
+  return (
+    <Section
+      title="Analysis"
+      aside={analysis && !isPending && <Button kind="link" label="Regenerate" onPress={() => mutate(true)} />}
+    >
+      {error && (
+        <Callout
+          tone="fair"
+          title="The analysis failed"
+          message={`${messageOf(error)} The score does not depend on it.`}
+        >
+          <Button kind="link" label="Retry" onPress={() => mutate(variables)} />
+        </Callout>
+      )}
+      {isPending ? (
+        <Loading label="Analysing" />
+      ) : analysis ? (
+        <Written analysis={analysis} />
+      ) : (
+        !error && (
+          <Row
+            icon="text-search"
+            title="Analyse"
+            detail="A short summary for your skin, and how to use it"
+            onPress={() => mutate(false)}
+          />
+        )
+      )}
+    </Section>
+  );
+}
+
+function Written({ analysis: { summary, breakdown, author } }: { analysis: AiAnalysis }) {
+  const colours = useColours();
+  const [showsBreakdown, setShowsBreakdown] = useState(false);
+  const label = (
+    <Text variant="small" colour="muted">
+      {`${AUTHORS[author]}; not medical advice.`}
+    </Text>
+  );
+  return (
+    <>
+      <View style={[styles.summary, { backgroundColor: colours.block, borderColor: colours.rule }]}>
+        <Text>{summary}</Text>
+        {label}
+      </View>
+      {breakdown.length > 0 && (
+        <Row
+          title="Breakdown"
+          detail={`Notes on ${count(breakdown.length, 'ingredient')}`}
+          onPress={() => setShowsBreakdown(true)}
+        />
+      )}
+      {showsBreakdown && (
+        <Sheet title="Breakdown" footer={label} onClose={() => setShowsBreakdown(false)}>
+          {breakdown.map(({ ingredient, role, note }, index) => (
+            <Row key={index} title={ingredient} detail={role}>
+              <Text variant="small">{note}</Text>
+            </Row>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: 8, padding: GUTTER, borderBottomWidth: 1 } });

@@ -1,0 +1,74 @@
+import { ANALYSIS_TIMEOUT_MS } from '@skinscan/domain/schemas/analysis';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../database/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { withUserLock } from '../auth/users.ts';
+
+const REGENERATIONS_A_DAY = 5;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function createAnalysisStore({ db, now }: Context) {
+  const after = (ms: number) => new Date(now().getTime() + ms).toISOString();
+
+  return {
+    find: (userId: string, productId: string, inputsHash: string) =>
+      db
+        .selectFrom('analyses')
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('productId', '=', productId)
+        .where('inputsHash', '=', inputsHash)
+        .executeTakeFirst(),
+
+    /** Takes a place before the provider is called, so that requests at the same moment cannot all get the last one. */
+    reserveRegeneration: (userId: string) =>
+      withUserLock(db, userId, async (trx) => {
+        await trx
+          .deleteFrom('analysisRegenerations')
+          .where('userId', '=', userId)
+          .where('countsUntil', '<=', after(0))
+          .execute();
+        const counted = await trx
+          .selectFrom('analysisRegenerations')
+          .select('countsUntil')
+          .where('userId', '=', userId)
+          .orderBy('countsUntil')
+          .execute();
+        if (counted[0] && counted.length >= REGENERATIONS_A_DAY) {
+          const wait = Math.ceil((Date.parse(counted[0].countsUntil) - now().getTime()) / 1000);
+          throw new ApiError(
+            429,
+            'regeneration_limit',
+            `You can regenerate ${REGENERATIONS_A_DAY} times in 24 hours. Try again later.`,
+            wait,
+          );
+        }
+        const id = randomUUID();
+        await trx
+          .insertInto('analysisRegenerations')
+          .values({ id, userId, countsUntil: after(3 * ANALYSIS_TIMEOUT_MS) })
+          .execute();
+        return id;
+      }),
+
+    releaseRegeneration: (userId: string, id: string) =>
+      db.deleteFrom('analysisRegenerations').where('userId', '=', userId).where('id', '=', id).execute(),
+
+    save: (row: Tables['analyses'], regenerationId: string | undefined) =>
+      withUserLock(db, row.userId, async (trx) => {
+        await trx
+          .insertInto('analyses')
+          .values(row)
+          .onConflict((conflict) => conflict.columns(['userId', 'productId']).doUpdateSet(row))
+          .execute();
+        if (!regenerationId) return;
+        await trx
+          .updateTable('analysisRegenerations')
+          .set({ countsUntil: after(DAY_MS) })
+          .where('userId', '=', row.userId)
+          .where('id', '=', regenerationId)
+          .execute();
+      }),
+  };
+}

@@ -1,0 +1,95 @@
+import type { LabelReading } from '@skinscan/domain/ingredients/reading';
+import { activesOf } from '@skinscan/domain/routines/actives';
+import { MAX_SUMMARY_LENGTH } from '@skinscan/domain/schemas/analysis';
+import type { ProductKind } from '@skinscan/domain/schemas/product';
+import type { Score, ScoringProfile } from '@skinscan/domain/scoring/score';
+import { someOf, TRAIT_WORDS } from '@skinscan/domain/scoring/wording';
+import { fit, nameOf } from './table-facts.ts';
+
+interface Subject {
+  name: string;
+  kind: ProductKind;
+  reading: LabelReading;
+  profile: ScoringProfile;
+  score: Score;
+}
+
+const KINDS: Record<ProductKind, { noun: string; use?: string }> = {
+  cleanser: {
+    noun: 'cleanser',
+    use: 'Use it first. It is washed off, so its ingredients have little time to act.',
+  },
+  toner: { noun: 'toner', use: 'Use it after cleansing and before a serum.' },
+  serum: { noun: 'serum', use: 'Use it after cleansing and before moisturiser.' },
+  moisturiser: { noun: 'moisturiser', use: 'Use it after any serum, and before sunscreen in the morning.' },
+  'eye care': { noun: 'product for the eye area', use: 'Pat it on before moisturiser.' },
+  mask: { noun: 'mask', use: 'Use it once or twice a week, after cleansing.' },
+  sunscreen: {
+    noun: 'sunscreen',
+    use: 'Use it last in the morning, generously, and again when you stay out.',
+  },
+  lip: { noun: 'lip product', use: 'Use it as often as you need.' },
+  body: { noun: 'body product', use: 'It is made for the body, which tolerates more than the face.' },
+  'not skincare': { noun: 'product' },
+};
+
+function whatItIs({ kind, reading: { entries } }: Subject) {
+  const isWater = entries[0]?.rule?.key === 'aqua';
+  const base = entries
+    .slice(isWater ? 1 : 0, 3)
+    .filter(({ rule }) => rule)
+    .map(nameOf);
+  return `A ${isWater ? 'water-based ' : ''}${KINDS[kind].noun}${base.length > 0 ? ` built on ${someOf(base)}` : ''}.`;
+}
+
+/** Concerns that the same ingredients serve share a sentence. */
+function whatHelps({ reading, profile }: Subject): string[] {
+  const rules = [
+    ...new Set(reading.entries.flatMap(({ rule, mayContain }) => (rule && !mayContain ? rule : []))),
+  ];
+  const byHelpers = Map.groupBy(profile.concerns, (concern) => {
+    const weight = ({ weights }: (typeof rules)[number]) => weights[concern] ?? 0;
+    const best = rules.filter((rule) => weight(rule) > 0).toSorted((a, b) => weight(b) - weight(a));
+    return someOf(best.slice(0, 3).map(({ name }) => name));
+  });
+  return [...byHelpers]
+    .toSorted(([a], [b]) => Number(a === '') - Number(b === ''))
+    .map(([helpers, concerns]) => {
+      const about = someOf(concerns.map((concern) => TRAIT_WORDS[concern]));
+      return helpers ? `For your ${about} it has ${helpers}.` : `Nothing in it is aimed at your ${about}.`;
+    });
+}
+
+function whatToWatch({ score }: Subject) {
+  const unsuited = score.flags
+    .filter(({ kind, effect }) => kind === 'weight' && effect < 0)
+    .map(({ ingredient }) => ingredient);
+  if (unsuited.length > 0) return `Watch ${someOf(unsuited)}, which may not suit your skin.`;
+  const unread = score.total - score.recognised;
+  if (unread > 0) return `We could not check ${unread} of its ${score.total} ingredients.`;
+  return score.banners.length === 0 && 'Nothing in it is known to trouble skin like yours.';
+}
+
+function howToUse({ name, kind, reading }: Subject) {
+  if (kind === 'not skincare') return undefined;
+  const actives = activesOf(name, reading);
+  if (actives.retinoid)
+    return `With ${actives.retinoid}, start on two evenings a week, not with exfoliating acids, and wear sunscreen by day.`;
+  if (actives.exfoliant)
+    return `${actives.exfoliant} exfoliates: build up slowly, keep it apart from retinoids, and wear sunscreen by day.`;
+  if (actives['vitamin C'] && kind === 'serum')
+    return 'Use it in the morning under sunscreen, apart from exfoliating acids.';
+  return KINDS[kind].use;
+}
+
+/** What it is, what serves this person, what to watch and how to use it. Warnings get the room first. */
+export function summarise(subject: Subject): string {
+  const opening = whatItIs(subject);
+  const warnings = fit(
+    [...subject.score.banners.map(({ message }) => message), whatToWatch(subject)],
+    MAX_SUMMARY_LENGTH - opening.length - 1,
+  );
+  const use = fit([howToUse(subject)], MAX_SUMMARY_LENGTH - `${opening} ${warnings} `.length);
+  const help = fit(whatHelps(subject), MAX_SUMMARY_LENGTH - `${opening} ${warnings} ${use} `.length);
+  return fit([opening, help, warnings, use], MAX_SUMMARY_LENGTH);
+}
