@@ -59,7 +59,7 @@ function AccountRoutes() {
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={hasProfile}>
+      <Stack.Protected guard={hasProfile} redirectTo="/quiz">
         {NEED_PROFILE.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}

@@ -66,14 +66,12 @@ function Routes({ client }: { client: Client }) {
   return (
     <ClientContext value={client}>
       <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={view.phase === 'signed in'}>
+        <Stack.Protected guard={view.phase === 'signed in'} redirectTo="/welcome">
           <Stack.Screen name="(account)" />
         </Stack.Protected>
-        <Stack.Protected guard={view.phase === 'signed out'}>
+        <Stack.Protected guard={view.phase === 'signed out'} redirectTo="/">
           <Stack.Screen name="welcome" />
         </Stack.Protected>
-        <Stack.Screen name="email-sign-in" />
-        <Stack.Screen name="link" />
       </Stack>
     </ClientContext>
   );
