@@ -62,7 +62,9 @@ function sourceTarget({ name, pattern }: Source): AvoidTarget {
     kind: 'source',
     id: `source:${name.toLowerCase()}`,
     name,
-    isScent: pattern.test(scentNames()),
+    get isScent() {
+      return pattern.test(scentNames());
+    },
     matchesRule: ({ key, name: shown }) =>
       matchesWords(normaliseName(key)) || matchesWords(normaliseName(shown)),
     matchesWords,

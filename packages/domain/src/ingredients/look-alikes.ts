@@ -1,16 +1,16 @@
 import { wordSet } from './normalise-name.ts';
 
 /**
- * Words of real ingredient names that the table lacks, and that are a letter or two from a word that it has.
+ * Real words, mostly of ingredients' names, that the table lacks, and that are a letter or two from a word that it has.
  * They are never repaired. The test of repairs on the EU's inventory names any word that is missing here.
  */
 export const LOOK_ALIKES = wordSet(`
-  arachidonic baicalein bassia betulinic biotite bisulfate caffeic cd cellulase conium cornamide
-  cornamphopropionate coumaric cuminol cupric decenal dedm dehydroabietate dicarbamate dichlorohydrate
-  difarnesene dihydromyrcene dimethicones dimethiconyl dm eel ethylal farnesal germanium glucarate
-  glucarolactone glucuronate glucuronolactone glutaminate grapeseed grapeseedate hayflower hea hexanediyl
-  hydroxycitronellol hydroxydecenoic isopentanal kernelamide laccate lactoferricin lignum marrow
-  methylanthranilate nicotinoyl oleraceae pegmatite pei phosphinate picolinamide polydicyclopentadiene
-  prenyl propanediyl propynol safflowerate salmo schizandra tallol tartarate trilaneth uncaria vetiverol
-  xanthine
+  arachidonic baicalein bassia betulinic biotite bisulfate caffeic cd cellulase citrat citrodora coerulea
+  conium cornamide cornamphopropionate coumaric cuminol cupric decenal dedm dehydroabietate dicarbamate
+  dichlorohydrate difarnesene dihydromyrcene dimethicones dimethiconyl dm eel eglantaria ethylal farnesal
+  germanium glucarate glucarolactone glucuronate glucuronolactone glutaminate grapeseed grapeseedate
+  guianensis hayflower hea hexanediyl hydroxycitronellol hydroxydecenoic isopentanal kernelamide korainsis
+  laccate lactoferricin lignum limone marrow methylanthranilate nation nicotinoyl oleraceae pegmatite pei
+  phosphinate picolinamide polydicyclopentadiene prenyl propanediyl propynol safflowerate salmo schizandra
+  tallol tartarate trilaneth uncaria vetiverol xanthine
 `);

@@ -44,16 +44,19 @@ describe('a family', () => {
     ['Cocos Nucifera Root Extract', 'coconut'],
     ['PEG-33 Lanolin', 'animal_derived'],
     ['Lavandula Stoechas Flower/Leaf Oil', 'essential_oil'],
+    ['Citrus Keraji Fruit Oil', 'essential_oil'],
     ['Cucumber Essential Oil', 'essential_oil'],
     ['Behenyl Methicone', 'silicones'],
     ['Heptylparaben', 'parabens'],
     ['Retinyl Behenate', 'pregnancy_caution'],
   ])('does not hide that %s is %s', (name, fact) => expect(factsOf(name)).toContain(fact));
 
-  test.each(['Rosa Canina Seed Oil', 'Citrus Junos Seed Oil', 'Lavandula Stoechas Flower Extract'])(
-    'does not take %s for an essential oil',
-    (name) => expect(factsOf(name)).not.toContain('essential_oil'),
-  );
+  test.each([
+    'Rosa Canina Seed Oil',
+    'Citrus Junos Seed Oil',
+    'Prunus Mume Kernel Oil',
+    'Lavandula Stoechas Flower Extract',
+  ])('does not take %s for an essential oil', (name) => expect(factsOf(name)).not.toContain('essential_oil'));
 });
 
 describe('spelling repair', () => {
@@ -63,6 +66,7 @@ describe('spelling repair', () => {
     ['Sodum Chloride', 'sodium chloride'],
     ['Phenoxyethanoi', 'phenoxyethanol'],
     ['Lina1ool', 'linalool'],
+    ['Prunus Armenaca Kernel Oil', 'prunus armeniaca kernel oil'],
     ['Umonene', 'limonene'],
     ['PEG-100 Stearrate', 'peg-100 stearate'],
   ])('reads %s as %s, and says so', (name, key) =>

@@ -136,6 +136,7 @@ describe('nothing that is listed goes unseen', () => {
     ['Aqua. Warning: this product contains xyzzy, plugh.', 'aqua | ?xyzzy | ?plugh'],
     ['Aqua, Oil from xyzzy', 'aqua | ?Oil from xyzzy'],
     ['\x1b[32mAqua\x1b[0m', 'aqua'],
+    ['Aqua, Xyzzy Skin Powder', 'aqua | ?Xyzzy Skin Powder'],
     ['Xyzzy Parfum Plugh', '?Xyzzy | parfum | ?Plugh'],
     ['Aqua, Glycerin. Made in Spain. Ingredientes: Agua, Perfume', 'aqua | glycerin | aqua | parfum'],
     ['Aqua, Glycerin Cetyl\nAlcohol, Urea', 'aqua | glycerin | cetyl alcohol | urea'],

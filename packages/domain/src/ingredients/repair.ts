@@ -1,6 +1,7 @@
 import { dictionary, knownNames } from './dictionary.ts';
 import { isHead, isModifier } from './families/chemical-words.ts';
 import { isPlantWord } from './families/plant-names.ts';
+import { PROSE } from './label/vocabulary.ts';
 import { lazy } from './lazy.ts';
 import { LOOK_ALIKES } from './look-alikes.ts';
 import { joinWords } from './normalise-name.ts';
@@ -18,6 +19,9 @@ const nameIndex = lazy(() => indexSpellings(dictionary().keys()));
 /** Shorter words are often pieces of a word that a line break or a camera cut up. */
 const SHORTEST_WORD = 4;
 
+/** More unknown words than this are another language, not a misprint. */
+const MOST_DOUBTFUL = 3;
+
 /** Shorter names are too like ordinary words: `later` is not water. */
 const SHORTEST_NAME = 6;
 
@@ -29,9 +33,10 @@ const MISREADINGS = [
   ['d', 'cl'],
 ] as const;
 
-function misreadingsOf(typed: string): NearSpelling[] {
+function misreadingsOf(typed: string, doubtful: readonly string[]): NearSpelling[] {
   const near: NearSpelling[] = [];
-  for (const [seen, printed] of MISREADINGS) {
+  for (const [seen, printed] of doubtful.length === 1 ? MISREADINGS : []) {
+    if (!doubtful[0]?.includes(seen)) continue;
     for (let at = typed.indexOf(seen); at >= 0; at = typed.indexOf(seen, at + 1)) {
       const spelling = typed.slice(0, at) + printed + typed.slice(at + seen.length);
       if (dictionary().has(spelling)) near.push({ spelling, edits: 1 });
@@ -71,10 +76,10 @@ export function repairName(words: string): IngredientRule | null {
   const all = words.split(' ');
   const doubtful = all.filter((word) => !isRealWord(word));
   const mostEdits = editsAllowed(typed, doubtful.join(''));
-  if (doubtful.length === 0 || mostEdits === 0) return null;
+  if (doubtful.length === 0 || doubtful.length > MOST_DOUBTFUL || mostEdits === 0) return null;
   const kept = all.filter((word) => word.length >= SHORTEST_WORD && !doubtful.includes(word));
   const numbers = numbersIn(words);
-  const near = [...misreadingsOf(typed), ...nearSpellings(typed, nameIndex(), mostEdits)].filter(
+  const near = [...misreadingsOf(typed, doubtful), ...nearSpellings(typed, nameIndex(), mostEdits)].filter(
     ({ spelling }) =>
       spelling.length >= SHORTEST_NAME &&
       spelling.replace(/\D/g, '') === numbers &&
@@ -87,10 +92,12 @@ export function repairName(words: string): IngredientRule | null {
 export const respace = (text: string): string =>
   text.replace(/[a-z]{9,60}/gi, (printed) => {
     const word = printed.toLowerCase();
-    if (isRealWord(word)) return printed;
+    if (knownWords().has(word) || PROSE.has(word)) return printed;
     for (let cut = SHORTEST_WORD; cut <= word.length - SHORTEST_WORD; cut++) {
-      const [first, second] = [word.slice(0, cut), word.slice(cut)];
-      if (!knownWords().has(first) || !knownWords().has(second) || isModifier(first)) continue;
+      const first = word.slice(0, cut);
+      const second = word.slice(cut);
+      if (!knownWords().has(first) || !knownWords().has(second)) continue;
+      if (isModifier(first) || isRealWord(word)) continue;
       if (dictionary().has(first) || dictionary().has(second))
         return `${printed.slice(0, cut)} ${printed.slice(cut)}`;
     }
@@ -100,9 +107,9 @@ export const respace = (text: string): string =>
 /** The words with each misprinted one put right, for a name that only a family rule knows; null if none is. */
 export function repairWords(words: string): string | null {
   const all = words.split(' ');
-  const wrong = all.filter((word) => !/\d/.test(word) && !isRealWord(word));
-  const [word] = wrong;
-  if (!word || wrong.length > 1 || all.length < 2 || word.length < 6) return null;
+  const isWrong = (word: string) => !/\d/.test(word) && !isRealWord(word);
+  const word = all.length > 1 ? all.find(isWrong) : undefined;
+  if (!word || word.length < SHORTEST_NAME || all.findLast(isWrong) !== word) return null;
   const right = clearlyNearest(nearSpellings(word, wordIndex(), 1), (spelling) => spelling);
   return right && all.map((each) => (each === word ? right : each)).join(' ');
 }

@@ -40,8 +40,9 @@ export function scoreReading(reading: LabelReading, profile: ScoringProfile | Pr
   const penalties = [...avoidPenalties(findings), ...preferencePenalties(findings)];
   const banners = [...penalties.map(({ banner }) => banner), ...notices(findings, reading)];
   const penaltyFlags = penalties.map(({ flag }) => flag);
-  const shown = { banners, recognised, total: entries.length };
-  if (recognised === 0) return { value: null, band: 'unknown', flags: penaltyFlags, ...shown };
+  const total = entries.length;
+  if (recognised === 0)
+    return { value: null, band: 'unknown', flags: penaltyFlags, banners, recognised, total };
 
   const weights = weightFlags(findings);
   const points = sumOf(weights);
@@ -52,7 +53,7 @@ export function scoreReading(reading: LabelReading, profile: ScoringProfile | Pr
   );
   const flags = [...weights, ...cap, ...penaltyFlags];
   flags.push(...limitFlags(value - BASE_SCORE - sumOf(flags), 'A score does not go below 0.'));
-  return { value, band: bandOf(value), flags, ...shown };
+  return { value, band: bandOf(value), flags, banners, recognised, total };
 }
 
 const sumOf = (flags: readonly Flag[]) => flags.reduce((sum, { effect }) => sum + effect, 0);

@@ -3,7 +3,7 @@ import type { Role } from '../rule.ts';
 import { isHead, isHeavy, isModifier, isNumber } from './chemical-words.ts';
 import type { FamilyTraits } from './family.ts';
 import { isPlantWord, plantProducts } from './plant-names.ts';
-import { knownPlantFamily } from './plants.ts';
+import { knownPlantFamily, unknownPlantFamily } from './plants.ts';
 
 const COLOUR =
   /^(?:ci ?[1-7]\d{4}(?: \d)?|(?:(?:ext )?(?:f ?)?d (?:and )?c |acid |basic |direct |disperse |solvent |pigment |hc )?(?:red|yellow|blue|green|orange|violet|black|brown) (?:no? )?\d{1,3})(?: (?:al|aluminum|aluminium|calcium|barium))?(?: lake)?$/;
@@ -77,7 +77,8 @@ function isOneName(words: readonly string[]): boolean {
 export function chemicalFamily(name: string): FamilyTraits | null {
   if (COLOUR.test(name)) return { role: 'colour' };
   const oil = OIL_ESTERS.exec(name)?.[1];
-  if (oil && (ruleWithWords(oil) ?? knownPlantFamily(oil))) return { role: 'emollient' };
+  if (oil && (ruleWithWords(oil) ?? knownPlantFamily(oil) ?? unknownPlantFamily(oil)))
+    return { role: 'emollient' };
   const words = name.split(' ');
   if (words.length < 2 || (words.length === 2 && isNumber(words[0] ?? '')) || !isOneName(words)) return null;
   // Small esters are mostly scents and solvents, which the table has to judge one by one.

@@ -1,6 +1,6 @@
 import { knownNames } from '../dictionary.ts';
 import { lazy } from '../lazy.ts';
-import { normaliseName, wordSet } from '../normalise-name.ts';
+import { wordSet } from '../normalise-name.ts';
 import type { IngredientRule } from '../rule.ts';
 
 const SEEDS = wordSet('seed seeds kernel nut fruit hip hips germ bran bean berry pulp grain');
@@ -59,9 +59,13 @@ export function parsePlantName(name: string): PlantName | null {
 /** What the table lists from each plant, under its Latin name and its common ones. */
 export const plantProducts = lazy((): ReadonlyMap<string, readonly PlantProduct[]> => {
   const bySource = new Map<string, PlantProduct[]>();
+  let previous: IngredientRule | undefined;
+  let inci: PlantName | null = null;
   for (const { words, rule } of knownNames()) {
     const name = parsePlantName(words);
-    const inci = name && parsePlantName(normaliseName(rule.key));
+    // A rule's first name is its INCI name.
+    if (rule !== previous) inci = name;
+    previous = rule;
     if (!name || !inci) continue;
     const product = { ...inci, source: name.source, ending: name.ending, rule, species: inci.source };
     const others = bySource.get(name.source);

@@ -60,11 +60,11 @@ function closest(name: PlantName, products: readonly PlantProduct[]): PlantProdu
   const samePart = alike.filter(({ parts }) => parts.some((part) => name.parts.includes(part)));
   if (name.form !== 'oil') return samePart[0];
   if (!name.parts.every(isSeedPart)) return alike.find(isEssential) ?? samePart[0];
-  return (
-    samePart.find(isEssential) ??
-    samePart[0] ??
-    alike.find((oil) => !isEssential(oil) && oil.parts.every(isSeedPart))
-  );
+  // Citrus fruit is pressed for its scent and olives for their fat, so the relatives vote.
+  const voters = samePart.length === 0 && name.parts.includes('fruit') ? alike : samePart;
+  const essential = voters.filter(isEssential);
+  if (essential.length > 0 && essential.length * 2 >= voters.length) return essential[0];
+  return [...samePart, ...alike].find((oil) => !isEssential(oil) && oil.parts.every(isSeedPart));
 }
 
 /** Any essential oil of the table, to lend its weights to one that says what it is. */
@@ -82,7 +82,9 @@ function traitsOf(name: PlantName, relative: PlantProduct | undefined): FamilyTr
   return pressed ? { role: 'emollient' } : null;
 }
 
-/** An unlisted product of a plant that the table knows, or of a plant in the same genus. */
+const genusProducts = (species: string) => plantGenera().get(genusOf(species)) ?? [];
+
+/** An unlisted product of a plant that the table knows. */
 export function knownPlantFamily(words: string): FamilyTraits | null {
   if (FOREIGN_ESSENTIAL_OIL.test(words)) return typicalEssentialOil();
   const name = parsePlantName(words);
@@ -91,9 +93,8 @@ export function knownPlantFamily(words: string): FamilyTraits | null {
   const sibling = closest(name, own);
   if (sibling) return { ...sibling.rule, like: sibling.rule.key };
 
-  const cousins = plantGenera().get(genusOf(own[0]?.species ?? name.source)) ?? [];
-  if (own.length === 0 && (cousins.length === 0 || !isSpecies(name.source))) return null;
-  const traits = traitsOf(name, closest(name, cousins));
+  const [listed] = own;
+  const traits = listed ? traitsOf(name, closest(name, genusProducts(listed.species))) : null;
   return traits && { ...traits, groups: [...(traits.groups ?? []), ...sharedGroups(own)] };
 }
 
@@ -102,8 +103,14 @@ const sharedGroups = (products: readonly PlantProduct[]) =>
 
 /** `Cocos Nucifera` or `Borage Seed`, with no word for what was made of it. */
 function wholePlant(name: string): FamilyTraits | null {
-  const words = name.split(' ');
-  const source = words.slice(0, words.findLastIndex((word) => !isPlantWord(word)) + 1).join(' ');
+  let source = name;
+  for (
+    let end = name.lastIndexOf(' ');
+    end > 0 && isPlantWord(source.slice(end + 1));
+    end = source.lastIndexOf(' ')
+  ) {
+    source = source.slice(0, end);
+  }
   const products = plantProducts().get(source) ?? [];
   if (!products.some(({ species }) => looksLatin(species) && (source !== name || species === source)))
     return null;
@@ -116,9 +123,12 @@ function isSpecies(source: string) {
   return epithets.length <= 3 && epithets.every(isPlantNameWord);
 }
 
-/** A plant that the table has never heard of, known only by the shape of its name. */
+/** A plant that the table lacks, known by its genus or only by the shape of its name. */
 export function unknownPlantFamily(words: string): FamilyTraits | null {
   const name = parsePlantName(words);
-  if (!name || !looksLatin(name.source) || !name.source.split(' ').every(isPlantNameWord)) return null;
+  if (!name) return null;
+  const cousins = genusProducts(name.source);
+  if (cousins.length > 0) return isSpecies(name.source) ? traitsOf(name, closest(name, cousins)) : null;
+  if (!looksLatin(name.source) || !name.source.split(' ').every(isPlantNameWord)) return null;
   return name.parts.length > 0 || name.form === 'extract' ? traitsOf(name, undefined) : null;
 }

@@ -51,7 +51,9 @@ export function listedCandidate(text: string): Candidate {
   if (name.includes('/')) known ??= synonymsOf(name);
   const words = known?.words ?? normaliseName(name);
   let rule = known?.rule ?? listedRule(words);
-  for (const other of rule ? [] : bracketedNames(printed)) rule ??= listedRule(normaliseName(other));
+  if (!rule && brackets.length > 0) {
+    for (const other of bracketedNames(printed)) rule ??= listedRule(normaliseName(other));
+  }
   return { text, name, brackets, percent, words, match: rule && byName(rule) };
 }
 

@@ -69,9 +69,10 @@ function joinRuns(text: string, runs: readonly Run[]): Run[] {
 /** An unknown run may still be two unlisted or misprinted names, or one and some prose. */
 function piecesOf(text: string, words: readonly Word[], whole = matchEntry(textOf(text, words))): Piece[] {
   if (whole.match || words.length > MOST_WORDS_IN_NAME * 2) return [pieceOf(whole, words)];
-  for (let cut = Math.min(words.length - 1, MOST_WORDS_IN_NAME); cut > 0; cut--) {
+  const prose = words.findIndex(isProseWord);
+  for (let cut = Math.min(prose < 0 ? words.length - 1 : prose, MOST_WORDS_IN_NAME); cut > 0; cut--) {
     const [last, next] = [words[cut - 1], words[cut]];
-    if (!last || next?.gap !== 'space' || words.slice(0, cut).some(isProseWord)) continue;
+    if (!last || next?.gap !== 'space') continue;
     if (!(isProseWord(next) || isPlantWord(last.key) || isNumber(last.key) || isEnding(last.key))) continue;
     if (isPlantWord(next.key) || isEnding(next.key)) continue;
     const head = matchEntry(textOf(text, words.slice(0, cut)));
@@ -95,11 +96,17 @@ export function unglue(candidate: Candidate): Piece[] {
   }
   const whole = matchUnlisted(candidate);
   if (whole.match || runs.length === 0) return [pieceOf(whole, [])];
-  return joinRuns(text, runs)
-    .flatMap(({ words }) => piecesOf(text, words, words.length === all.length ? whole : undefined))
-    .flatMap((piece) => {
-      const spaced = piece.match ? piece.text : respace(piece.text);
-      const found = spaced === piece.text ? [] : unglue(listedCandidate(spaced));
-      return found.some(({ match }) => match) ? found : piece;
-    });
+  const pieces: Piece[] = [];
+  for (const { words } of joinRuns(text, runs)) {
+    for (const piece of piecesOf(text, words, words.length === all.length ? whole : undefined)) {
+      pieces.push(...respaced(piece));
+    }
+  }
+  return pieces;
+}
+
+function respaced(piece: Piece): Piece[] {
+  const spaced = piece.match ? piece.text : respace(piece.text);
+  const found = spaced === piece.text ? [] : unglue(listedCandidate(spaced));
+  return found.some(({ match }) => match) ? found : [piece];
 }

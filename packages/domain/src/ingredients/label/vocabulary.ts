@@ -61,10 +61,12 @@ export const PROSE = wordSet(`
   per della il gli niet voor van het een
 `);
 
+const PROSE_WORD = new RegExp(`(?:^| )(?:${[...PROSE, ...CONTAINS].join('|')})(?: |$)`);
+
+/** Grape skin extract, hair keratin and hydrolysed calf skin are ingredients. */
+const SKIN_AS_SOURCE =
+  /\b(?:skin|hair)(?= (?:\w+ )?(?:extract|keratin|lipids|powder|wax|lysate))|(?<=^hydroly[sz]ed \w{1,20} )skin/;
+
 /** Whether normalised words read as a piece of a sentence. */
-export function isProse(words: string): boolean {
-  const all = words.split(' ');
-  const at = all.findIndex((word) => PROSE.has(word) || CONTAINS.has(word));
-  // Grape skin extract and hair keratin are ingredients.
-  return at >= 0 && !/^(?:extract|keratin|lipids)$/.test(all[at + 1] ?? '');
-}
+export const isProse = (words: string): boolean =>
+  PROSE_WORD.test(words) && PROSE_WORD.test(words.replace(SKIN_AS_SOURCE, ''));
