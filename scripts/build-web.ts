@@ -8,7 +8,7 @@ export const WEB_BUILD = join(MOBILE, 'dist/web');
 const INPUTS = [
   'package-lock.json',
   'scripts/build-web.ts',
-  'apps/mobile/{app.config.ts,metro.config.js}',
+  'apps/mobile/{app.config.ts,index.ts,metro.config.js}',
   'apps/mobile/{app,src,assets,public}/**',
   'packages/*/src/**',
 ];

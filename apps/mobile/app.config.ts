@@ -34,6 +34,7 @@ const config: ExpoConfig = {
     // One bundle on the web too, so that no screen waits for the network.
     ['expo-router', { asyncRoutes: false }],
     'expo-asset',
+    'expo-background-task',
     'expo-font',
     // Reminders are local, so the app needs no push entitlement.
     ['expo-notifications', { icon: './assets/mark.png', color: INK, enableRemoteNotifications: false }],

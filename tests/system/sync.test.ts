@@ -190,7 +190,7 @@ test('every phone learns that a photo was uploaded, and that it was deleted', as
   await user.delete(`/photos/${uuid(1)}`);
   await a.sync();
   await a.restart();
-  expect(await a.records.history.deletedPhotos()).toEqual([uuid(1)]);
+  expect(await a.records.history.photos()).toEqual([]);
   expect((await a.records.edit({ type: 'photo.edit', photoId: uuid(1), details: {} })).code).toBe(
     'not_found',
   );

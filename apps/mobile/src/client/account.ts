@@ -6,6 +6,7 @@ import { openCollectionOrder } from './collection/collection-order.ts';
 import { createRecommendations } from './collection/recommendations.ts';
 import { openUserDatabase, userDatabaseName } from './database.ts';
 import type { Notify } from './notices.ts';
+import { openPhotos, wipePhotos } from './photos/photos.ts';
 import type { Ports } from './ports.ts';
 import { createProductCache } from './products/product-cache.ts';
 import { createProducts } from './products/products.ts';
@@ -38,6 +39,7 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
   const stopAnnouncing = announceCatchingUp(records, notify);
   const scanQueue = startScanQueue({ scans, products, network, notify });
   const reminders = notifications && (await openReminders({ sql, records, notifications, ports }));
+  const photos = openPhotos({ ports, userId: user.id, api, records });
 
   return {
     user,
@@ -51,16 +53,17 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
     collectionOrder,
     recommend: createRecommendations(sources),
     reminders,
+    photos,
 
     /** How many things exist only on this phone, and would be lost by a sign-out. */
-    unsentWork: async () => records.store.getState().unsent,
+    unsentWork: async () => records.store.getState().unsent + (await photos.unsent()),
 
     async close() {
       scanQueue.stop();
       collectionOrder.stop();
       stopAnnouncing();
       await reminders?.close();
-      await records.close();
+      await Promise.all([photos.close(), records.close()]);
       await sql.close();
     },
   };
@@ -69,5 +72,6 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 
 /** Removes all of a closed account from the phone. It can run twice. */
 export async function wipeAccount(ports: Ports, userId: string) {
+  await wipePhotos(ports, userId);
   await ports.databases.remove(userDatabaseName(userId));
 }

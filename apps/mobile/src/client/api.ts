@@ -37,6 +37,8 @@ export interface Api {
     options?: RequestOptions,
   ): Promise<Schema['infer']>;
   bytes(path: string, options?: RequestOptions): Promise<Uint8Array>;
+  /** For an answer too large to hold. The time limit covers only its start. */
+  stream(path: string, options?: RequestOptions): Promise<ReadableStream<Uint8Array>>;
   /** For an answer with no body. */
   send(method: Method, path: string, options?: RequestOptions): Promise<void>;
 }
@@ -95,6 +97,7 @@ export function createApi(
     },
     bytes: async (path, options) =>
       new Uint8Array(await request('get', path, options, (response) => response.arrayBuffer())),
+    stream: (path, options) => request('get', path, options, async (response) => (await response).body!),
     send: async (method, path, options) =>
       void (await request(method, path, options, (response) => response.text())),
   };

@@ -1,8 +1,9 @@
 import type { Sql } from '@skinscan/catalogue/sql';
 import type { Reminder } from '@skinscan/domain/routines/reminders';
+import type { PhotoPorts } from './photos/ports.ts';
 
 /** Everything that the client needs from a device. `src/platform` has the phone's and the web's. */
-export interface Ports {
+export interface Ports extends PhotoPorts {
   /** The server's origin, with no final slash. */
   serverUrl: string;
   fetch: typeof fetch;

@@ -33,8 +33,6 @@ export interface Records {
     photos(): Promise<ProgressPhoto[]>;
     /** The ids of photos whose record the server has, and whose file it lacks. */
     photosAwaitingUpload(): Promise<string[]>;
-    /** The ids of all photos ever deleted, here or elsewhere. */
-    deletedPhotos(): Promise<string[]>;
     /** Oldest first. */
     routineChanges(): Promise<RoutineChange[]>;
   };

@@ -1,7 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '@/client/ports';
+import { wakeForUploads } from './background-uploads';
+import { files } from './files';
 import { createNetwork } from './network';
 import { notifications } from './notifications';
+import { pictures } from './pictures';
 import { secrets } from './secrets';
 import { serverUrl } from './server-url';
 import { createStorage } from './storage';
@@ -14,5 +17,8 @@ export const createPorts = (): Ports => ({
   secrets,
   network: createNetwork(),
   notifications,
+  files,
+  pictures,
+  wakeForUploads,
   ...createStorage(),
 });

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Databases, Packs } from '@/client/ports';
 import bundledPackInfo from '../../generated/pack-info';
 import bundledPack from '../../generated/pack.db';
+import { removeIfPresent } from './cache-folders';
 import { openOpSqlite } from './op-sqlite';
 
 function privateFolder(name: string): Directory {
@@ -13,10 +14,6 @@ function privateFolder(name: string): Directory {
 
 /** op-sqlite takes a path, not a URL. */
 const pathOf = (folder: Directory) => decodeURIComponent(folder.uri.replace('file://', ''));
-
-function removeIfPresent(file: File) {
-  if (file.exists) file.delete();
-}
 
 export function createStorage(): { databases: Databases; packs: Packs } {
   const databases = privateFolder('databases');

@@ -6,10 +6,13 @@ export const phone = {
   cameraPermission: null,
   /** The props of the camera on screen, or null when it is off. */
   camera: null,
+  /** The background tasks that the system has been asked to run. */
+  tasks: new Set(),
 
   reset() {
     this.online = true;
     this.keychain.clear();
+    this.tasks.clear();
     this.networkListeners.clear();
     this.cameraPermission = { granted: true, canAskAgain: true, status: 'granted' };
   },

@@ -66,6 +66,16 @@ jest.mock('expo-camera', () => {
   };
 });
 
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => {
+  const { tasks } = require('./phone').phone;
+  return {
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: async (name) => void tasks.add(name),
+    unregisterTaskAsync: async (name) => void tasks.delete(name),
+  };
+});
+
 // The app's bundled pack is the server's sample pack.
 jest.mock('expo-asset', () => {
   const actual = jest.requireActual('expo-asset');

@@ -84,10 +84,5 @@ export function readHistory(sql: Sql, { read }: Replica): Records['history'] {
         const onServer = await readRows(sql, 'photos');
         return onServer.filter(({ id }) => photos.get(id)?.uploadState === 'pending').map(({ id }) => id);
       }),
-
-    deletedPhotos: () =>
-      read(async (unsent) =>
-        [...(await readPhotos(sql, unsent))].filter(([, row]) => !row).map(([id]) => id),
-      ),
   };
 }

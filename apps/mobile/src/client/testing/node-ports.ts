@@ -4,6 +4,7 @@ import { mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync, writeFileSync 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Ports } from '../ports.ts';
+import { nodePhotoPorts } from './node-photo-ports.ts';
 
 /** A phone for Node tests. Its files and secrets outlive a client, so a second client on it is a restart. */
 export function createNodePhone(serverUrl: string, overrides: Partial<Ports> = {}) {
@@ -51,6 +52,7 @@ export function createNodePhone(serverUrl: string, overrides: Partial<Ports> = {
       bundled: null,
       remove: async (name) => rmSync(join(packsFolder, name), { force: true }),
     },
+    ...nodePhotoPorts(folder),
     ...overrides,
     fetch: fetchIfOnline,
   };

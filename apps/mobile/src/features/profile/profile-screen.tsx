@@ -4,6 +4,8 @@ import { ProfileSummary } from '@/features/quiz/profile-summary';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { DeleteAccountRow } from './delete-account-row';
+import { ExportRow } from './export-row';
 import { SignOutRow } from './sign-out-row';
 
 export function ProfileScreen() {
@@ -18,6 +20,10 @@ export function ProfileScreen() {
         <Row icon="email-outline" title="Signed in as" detail={user.email} />
         <Row icon="lock-outline" title="Change password" onPress={() => router.push('/password')} />
         <SignOutRow />
+      </Section>
+      <Section title="Your data">
+        <ExportRow />
+        <DeleteAccountRow />
       </Section>
       <Section title="Skinscan">
         <Row icon="information-outline" title="About scores and data" onPress={() => router.push('/about')} />

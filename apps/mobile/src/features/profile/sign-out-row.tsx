@@ -21,7 +21,7 @@ export function SignOutRow() {
       {unsent > 0 && (
         <ConfirmSheet
           title="Sign out and lose changes?"
-          message={`${count(unsent, 'change has', 'changes have')} not reached the server yet. Signing out clears this phone, so go online first to keep ${unsent === 1 ? 'it' : 'them'}.`}
+          message={`${count(unsent, 'change or photo has', 'changes or photos have')} not reached the server yet. Signing out clears this phone, so go online first to keep ${unsent === 1 ? 'it' : 'them'}.`}
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
           onConfirm={() => signOut()}

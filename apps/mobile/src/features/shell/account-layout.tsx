@@ -20,6 +20,9 @@ const NEED_PROFILE = [
   'password',
   'add-step',
   'routine-calendar',
+  'photo/new',
+  'photo/[id]',
+  'photo/compare',
 ];
 
 export function AccountLayout() {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { toast } from 'sonner-native';
-import { createClient, type Client } from '@/client/client';
+import type { Client } from '@/client/client';
 import type { Notice } from '@/client/notices';
 import { launch } from '@/platform/launch';
-import { createPorts } from '@/platform/ports';
+import { borrowClient } from './app-client';
 
 type Launched =
   | { state: 'starting' }
@@ -19,18 +19,17 @@ function showNotice({ tone, message, barcode }: Notice) {
   toast[tone](message, { action, duration: 8000 });
 }
 
-/** Makes the app's one client, and opens the stored session. */
+/** Opens the app's one client, with the stored session. */
 export function useLaunch(): Launched {
   const [launched, setLaunched] = useState<Launched>({ state: 'starting' });
 
   useEffect(() => {
-    let client: Client | undefined;
+    let borrowed: ReturnType<typeof borrowClient> | undefined;
     const fail = (error: unknown) => setLaunched({ state: 'failed', error });
 
     async function open() {
-      client = createClient(createPorts(), showNotice);
-      await client.start();
-      setLaunched({ state: 'ready', client });
+      borrowed = borrowClient(showNotice);
+      setLaunched({ state: 'ready', client: await borrowed.client });
     }
 
     launch()
@@ -42,7 +41,7 @@ export function useLaunch(): Launched {
         });
       })
       .catch(fail);
-    return () => void client?.close();
+    return () => void borrowed?.giveBack();
   }, []);
 
   return launched;

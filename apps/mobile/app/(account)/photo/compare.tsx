@@ -1,0 +1,1 @@
+export { ComparePhotosScreen as default } from '@/features/progress/compare-photos-screen';

@@ -1,0 +1,1 @@
+export { NewPhotoScreen as default } from '@/features/progress/new-photo-screen';

@@ -1,0 +1,129 @@
+import type { Refusal } from '@skinscan/domain/commands/command';
+import type { PhotoDetails } from '@skinscan/domain/schemas/history';
+import { PHOTO_SIDE, PHOTO_SIZES, type PhotoSize } from '@skinscan/domain/schemas/photo-limits';
+import type { Api } from '../api.ts';
+import type { Ports } from '../ports.ts';
+import type { Records } from '../records.ts';
+import { realTimers, scheduleSync, type Timers } from '../sync/schedule.ts';
+import { createDownloads } from './downloads.ts';
+import { openPhotoFolder, photoFolderOf } from './photo-folder.ts';
+import { createUploads } from './uploads.ts';
+import { watchAddress } from './watch-address.ts';
+
+interface Options {
+  ports: Ports;
+  userId: string;
+  api: Api;
+  records: Records;
+  timers?: Timers;
+}
+
+const ignore = () => undefined;
+
+/** Keeps a user's picture files in step with their photo records. To edit or delete a photo, edit its record. */
+export function openPhotos({ ports, userId, api, records, timers = realTimers }: Options) {
+  const { network, pictures } = ports;
+  const folder = openPhotoFolder(ports.files, userId);
+  const uploads = createUploads({ api, records, folder, network });
+  const downloads = createDownloads(api, folder);
+  let wakeWanted: boolean | undefined;
+  let closed = false;
+
+  // Saving and tidying take turns, so a file that still waits for its record is never taken for a stray.
+  let last: Promise<unknown> = pictures.clearLeftovers().catch(ignore);
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = last.then(() => (closed ? Promise.reject(new Error('You are signed out.')) : work()));
+    last = result.catch(ignore);
+    return result;
+  }
+
+  /** Removes the files of deleted photos and of saves that a crash cut short. It needs no network. */
+  const tidy = () =>
+    inTurn(async () => {
+      const { hasSynced } = records.store.getState();
+      const strays = await folder.ids();
+      const photos = await records.history.photos();
+      await uploads.review(photos);
+      for (const { id } of photos) strays.delete(id);
+      // Before the first sync, a missing record proves nothing.
+      if (hasSynced) for (const id of strays) await folder.remove(id);
+
+      const wanted = Object.keys(uploads.store.getState()).length > 0;
+      if (wanted !== wakeWanted) await ports.wakeForUploads((wakeWanted = wanted)).catch(ignore);
+      return photos;
+    });
+
+  const schedule = (attempt: () => Promise<void>) =>
+    scheduleSync({ attempt, onStatus: ignore, network, timers });
+  let photos = tidy();
+  const current = () => photos.catch(() => (photos = tidy()));
+  const sending = schedule(() => current().then(uploads.sendAll));
+  const fetching = schedule(() => current().then(downloads.fetchThumbnails));
+
+  function refresh() {
+    (photos = tidy()).catch(ignore);
+    sending.ifOnline();
+    fetching.ifOnline();
+  }
+  photos.catch(ignore);
+  const stopListening = records.store.subscribe(({ historyVersion }, before) => {
+    if (historyVersion !== before.historyVersion) refresh();
+  });
+
+  return {
+    uploads: uploads.store,
+
+    /** Stores both sizes of the picture at `uri`, then its record. Leaves nothing behind if it fails or is refused. */
+    add: (uri: string, takenAt: Date, details: PhotoDetails) =>
+      inTurn(async (): Promise<Refusal | null> => {
+        const photoId = ports.newId();
+        let refusal: Refusal | null | undefined;
+        try {
+          for (const size of PHOTO_SIZES)
+            await folder.write(photoId, size, await pictures.toJpeg(uri, PHOTO_SIDE[size]));
+          uploads.expect(photoId);
+          refusal = await records.edit({
+            type: 'photo.add',
+            photoId,
+            takenAt: takenAt.toISOString(),
+            details,
+          });
+          return refusal;
+        } finally {
+          if (refusal !== null) refresh();
+        }
+      }),
+
+    /** Calls back with the picture's address, after fetching it if need be. Returns the way to let go of it. */
+    watch: (id: string, size: PhotoSize, show: (uri: string) => void) =>
+      watchAddress(() => downloads.need(id, size).then(() => folder.address(id, size)), show, {
+        records,
+        network,
+        timers,
+      }),
+
+    /** The pictures that only this phone has, apart from those whose record is itself unsent. */
+    unsent: async () => (await uploads.waiting()).length,
+
+    /** Sends all that is waiting, refused photos included. Resolves when the attempt ends, however it ends. */
+    async sendNow() {
+      uploads.retryFailed();
+      await records.sync();
+      await sending.now();
+    },
+
+    async close() {
+      closed = true;
+      stopListening();
+      uploads.stop();
+      await Promise.all([downloads.stop(), sending.stop(), fetching.stop(), last]);
+    },
+  };
+}
+
+export async function wipePhotos({ files, pictures, wakeForUploads }: Ports, userId: string) {
+  await files.removeFolder(photoFolderOf(userId));
+  await pictures.clearLeftovers();
+  await pictures.clearImageCaches();
+  await wakeForUploads(false).catch(ignore);
+}

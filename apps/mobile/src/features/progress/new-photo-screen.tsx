@@ -1,0 +1,106 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
+import { useAccount, useClient } from '@/features/account/context';
+import { CameraGate } from '@/features/scanner/camera-gate';
+import { discardPicture } from '@/platform/pictures';
+import { Button } from '@/ui/button';
+import { ChoiceRow } from '@/ui/choice';
+import { useDiscardGuard } from '@/ui/discard-guard';
+import { Screen } from '@/ui/screen';
+import { DetailsFields, toDetails, useDetailsForm } from './details-form';
+import { Framing } from './framing';
+import { pickPicture, type Shot } from './pick-picture';
+import { PictureFrame, PrivateImage } from './picture';
+import { useProgress } from './use-progress';
+import { fullDate } from './words';
+
+export function NewPhotoScreen() {
+  const { now } = useClient().ports;
+  const { photos } = useAccount();
+  const lastPhotoId = useProgress().data?.photos[0]?.id;
+  const [shot, setShot] = useState<Shot | null>(null);
+  const [keepsDate, setKeepsDate] = useState(true);
+  const { control, handleSubmit, formState } = useDetailsForm({});
+  const { question, allowLeaving } = useDiscardGuard(shot !== null || formState.isDirty);
+
+  // The original may say where it was taken, so it goes as soon as it is saved, retaken or abandoned.
+  useEffect(() => (shot ? () => discardPicture(shot.uri) : undefined), [shot]);
+
+  const pick = () => pickPicture(now()).then(setShot, refusePicture);
+  function refusePicture() {
+    setShot(null);
+    toast.error('That picture could not be opened. Choose a JPEG or a PNG.');
+  }
+
+  if (!shot)
+    return (
+      <Screen title="New photo">
+        <CameraGate
+          why="Skinscan uses the camera to take your progress photos, which are private to your account."
+          otherwise="You can also choose a photo from your gallery."
+          alternatives={
+            <Button kind="main" icon="image-outline" label="Choose from gallery" onPress={pick} />
+          }
+        >
+          {(onUnavailable) => (
+            <Framing
+              lastPhotoId={lastPhotoId}
+              onTaken={(uri) => setShot({ uri })}
+              onPick={pick}
+              onUnavailable={onUnavailable}
+            />
+          )}
+        </CameraGate>
+        {question}
+      </Screen>
+    );
+
+  const earlier = shot.madeAt && !isSameDay(shot.madeAt, now()) ? shot.madeAt : undefined;
+  const save = handleSubmit(async (form) => {
+    const refusal = await photos
+      .add(shot.uri, earlier && keepsDate ? earlier : now(), toDetails(form))
+      .catch(() => ({
+        message: 'The photo was not saved. Your phone may be out of space: free some and try again.',
+      }));
+    if (refusal) return void toast.error(refusal.message);
+    allowLeaving();
+    router.dismissTo('/progress');
+  });
+
+  return (
+    <Screen
+      title="New photo"
+      actions={
+        <Button
+          kind="link"
+          label="Retake"
+          disabled={formState.isSubmitting}
+          onPress={() => setShot(null)}
+          style={styles.retake}
+        />
+      }
+      footer={<Button kind="main" label="Save photo" busy={formState.isSubmitting} onPress={() => save()} />}
+    >
+      <PictureFrame accessible role="img" aria-label="Your new photo" style={styles.preview}>
+        <PrivateImage source={shot.uri} contentFit="contain" cachePolicy="none" onError={refusePicture} />
+      </PictureFrame>
+      {earlier && (
+        <ChoiceRow
+          role="switch"
+          title={`Date it ${fullDate(earlier)}`}
+          detail="The picture’s own date. Switch off to use today’s."
+          checked={keepsDate}
+          onPress={() => setKeepsDate(!keepsDate)}
+        />
+      )}
+      <DetailsFields control={control} />
+      {question}
+    </Screen>
+  );
+}
+
+// A square preview leaves the rating in view on a small phone.
+const styles = StyleSheet.create({ preview: { aspectRatio: 1 }, retake: { paddingHorizontal: 10 } });

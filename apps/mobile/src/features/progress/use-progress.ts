@@ -1,0 +1,24 @@
+import { lastingChanges } from '@skinscan/domain/progress/what-changed';
+import type { ProgressPhoto } from '@skinscan/domain/schemas/history';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { uploadOf } from '@/client/photos/uploads';
+import { useAccount, useRecords } from '@/features/account/context';
+
+/** Photos, newest first, and routine changes, oldest first. The last answer stays while a newer one is read. */
+export function useProgress() {
+  const { history } = useAccount().records;
+  return useQuery({
+    queryKey: ['progress', useRecords((view) => view.historyVersion)],
+    queryFn: async () => ({
+      photos: await history.photos(),
+      changes: lastingChanges(await history.routineChanges()),
+    }),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+export const useUploadState = (photo: ProgressPhoto) =>
+  useStore(useAccount().photos.uploads, (uploads) => uploadOf(photo, uploads).state);

@@ -1,0 +1,16 @@
+import { createClient } from '@/client/client';
+import { shareClient } from '@/client/shared-client';
+import { createPorts } from '@/platform/ports';
+
+/** One for the process, since the system can start a background task outside React. */
+export const borrowClient = shareClient((notify) => createClient(createPorts(), notify));
+
+export async function uploadInBackground() {
+  const { client, giveBack } = borrowClient();
+  try {
+    const view = (await client).store.getState();
+    if (view.phase === 'signed in') await view.account.photos.sendNow();
+  } finally {
+    await giveBack();
+  }
+}
