@@ -151,8 +151,7 @@ test('the collection shows what is about to expire, and what has', async ({ page
 
   await page.clock.setSystemTime(new Date('2026-07-01T12:00:00'));
   await page.reload();
-  await expect(text(page, '1 product has expired.')).toBeVisible();
-  await button(page, 'Show it').click();
+  await button(page, '1 product has expired').click();
   await expect.poll(() => rowNames(page)).toEqual([SERUM]);
   await productRow(page, SERUM).click();
   await expect(button(page, /Opened on 31 Dec 2025/)).toContainText('Expired 30 Jun 2026');

@@ -86,12 +86,12 @@ test('offline edits survive a restart, then sync, and a second phone gets them w
   await openTab(page, 'Collection');
   await button(page, 'Options for Arctic Blast Toner').click();
   await inSheet(page, 'Remove from Owned').click();
-  await expect(button(page, 'Offline, 3 edits waiting')).toBeVisible();
+  await expect(button(page, 'Offline, 3 waiting')).toBeVisible();
 
   await page.reload();
   const everything = [recommended, 'Home-made Oil', ONLY_ON_SERVER];
   await expect.poll(() => rowNames(page)).toEqual(everything);
-  await expect(button(page, 'Offline, 3 edits waiting')).toBeVisible();
+  await expect(button(page, 'Offline, 3 waiting')).toBeVisible();
   await context.setOffline(false);
   await expect(text(page, 'Back in sync')).toBeVisible();
   await expect(button(page, /^Offline/)).toBeHidden();

@@ -12,6 +12,9 @@ import { savedProductIds } from './entries.ts';
 
 export const MAX_RECOMMENDED = 10;
 export const MIN_RECOMMENDED_SCORE = 75;
+// A reason must be read at a glance, so it passes over long names where it can.
+const LONGEST_NAME = 26;
+const LONGEST_PAIR = 36;
 
 interface Scored {
   product: Product;
@@ -60,5 +63,8 @@ export function whyRecommended(ingredientsText: string, profile: PreparedProfile
   const [skinType, ...concerns] = profile.traits.map(gainFor);
   const best = [...concerns.sort((a, b) => b.points - a.points), skinType].find((gain) => gain?.points);
   if (!best) return 'Nothing in it counts against you';
-  return `${someOf(best.helpers.slice(0, 2).map(({ name }) => name))} for ${TRAIT_WORDS[best.trait]}`;
+  const readable = best.helpers.filter(({ name }) => name.length <= LONGEST_NAME);
+  const names = (readable.length > 0 ? readable : best.helpers).slice(0, 2).map(({ name }) => name);
+  const both = someOf(names);
+  return `${both.length <= LONGEST_PAIR ? both : names[0]} for ${TRAIT_WORDS[best.trait]}`;
 }

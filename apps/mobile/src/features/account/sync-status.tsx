@@ -25,7 +25,7 @@ function Stalled({ icon, word, title }: (typeof STALLED)[keyof typeof STALLED]) 
   const unsent = useRecords((view) => view.unsent);
   const [open, setOpen] = useState(false);
   const [trying, setTrying] = useState(false);
-  const lines = unsent > 0 ? [word, `${count(unsent, 'edit')} waiting`] : [word];
+  const lines = unsent > 0 ? [word, `${unsent} waiting`] : [word];
 
   async function tryNow() {
     setTrying(true);
@@ -62,6 +62,6 @@ function Stalled({ icon, word, title }: (typeof STALLED)[keyof typeof STALLED]) 
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 10 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 10 },
   words: { textAlign: 'right', fontSize: 13, lineHeight: 16 },
 });

@@ -1,8 +1,8 @@
 import { expiryOf, SOON_DAYS, type Expiry } from '@skinscan/domain/collection/expiry';
 import { format } from 'date-fns/format';
 import { useUserState } from '@/features/account/context';
-import { Button } from '@/ui/button';
-import { Badge, Callout } from '@/ui/callout';
+import { Badge } from '@/ui/callout';
+import { Row } from '@/ui/row';
 import { count } from '@/ui/words';
 import { EXPIRING } from './use-entries';
 import { useToday } from './use-today';
@@ -31,17 +31,13 @@ export function ExpiryNotice({
   if (expiring.length === 0) return null;
   const expired = expiring.filter(({ status }) => status === 'expired').length;
   const soon = expiring.length - expired;
-  const message = [
-    expired > 0 && `${count(expired, 'product has', 'products have')} expired.`,
-    soon > 0 && `${count(soon, 'product expires', 'products expire')} within ${SOON_DAYS} days.`,
-  ];
+  const title =
+    expired > 0
+      ? `${count(expired, 'product has', 'products have')} expired`
+      : `${count(soon, 'product expires', 'products expire')} soon`;
+  const detail =
+    soon === 0 ? undefined : `${expired > 0 ? `${soon} more will` : 'Due'} within ${SOON_DAYS} days`;
   return (
-    <Callout tone="fair" icon="timer-sand" message={message.filter(Boolean).join(' ')}>
-      <Button
-        kind="link"
-        label={expiring.length > 1 ? 'Show them' : 'Show it'}
-        onPress={() => onShow(EXPIRING)}
-      />
-    </Callout>
+    <Row icon="timer-sand" colour="fair" title={title} detail={detail} onPress={() => onShow(EXPIRING)} />
   );
 }

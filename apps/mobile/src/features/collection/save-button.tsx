@@ -23,7 +23,8 @@ export function SaveButton({ product, style }: { product: Product; style?: Style
           editFor={(listId) => ({ type: 'saved.add', listId, product })}
           onDone={({ name }) => {
             setOpen(false);
-            toast.success(`Saved to ${name}`);
+            // Brief, because it covers Back.
+            toast.success(`Saved to ${name}`, { duration: 1500 });
           }}
           onClose={() => setOpen(false)}
         />

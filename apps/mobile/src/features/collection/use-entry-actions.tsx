@@ -85,7 +85,7 @@ export function useEntryActions() {
             editFor={(to) => ({ type: 'saved.move', productId: product.id, from: entry.listId, to })}
             onDone={({ name }) => {
               close();
-              toast.success(`Moved to ${name}`);
+              toast.success(`Moved to ${name}`, { duration: 1500 });
             }}
             onClose={close}
           />

@@ -21,7 +21,7 @@ export function FirstScan() {
         detail={
           hasScanned
             ? 'Saved products build your collection and your routines.'
-            : 'Start with one from your bathroom shelf. It needs no signal.'
+            : 'Try one from your bathroom shelf, and see at once whether it suits you.'
         }
         leading={
           <View style={[styles.tile, { backgroundColor: colours.wash }]}>

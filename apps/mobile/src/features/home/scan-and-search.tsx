@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
@@ -14,14 +14,9 @@ export function ScanAndSearch() {
         onPress={() => router.push('/scan')}
         style={[styles.scan, { backgroundColor: colours.signal }]}
       >
-        <View style={styles.words}>
-          <Text variant="title" colour="onSignal" maxFontSizeMultiplier={1.5}>
-            Scan a product
-          </Text>
-          <Text variant="small" colour="onSignal">
-            See at once whether it suits you
-          </Text>
-        </View>
+        <Text variant="title" colour="onSignal" maxFontSizeMultiplier={1.5} style={styles.words}>
+          Scan a product
+        </Text>
         <Icon name="barcode-scan" size={56} colour="onSignal" />
       </Press>
       <Press
@@ -31,7 +26,7 @@ export function ScanAndSearch() {
       >
         <Icon name="magnify" />
         <Text colour="muted" style={styles.words}>
-          Search by name or brand
+          Search products
         </Text>
       </Press>
     </>
@@ -44,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: GUTTER,
-    paddingVertical: 24,
+    paddingVertical: 20,
   },
   words: { flex: 1 },
   search: {
