@@ -32,6 +32,11 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => {}),
 }));
 
+// Android's dialogs are native modules. A test answers for one with the library's `mockAndroidDialogDateChange`.
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`, () => ({}));
+}
+
 jest.mock('expo-secure-store', () => {
   const { keychain } = require('./phone').phone;
   return {

@@ -1,6 +1,6 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { localDay } from '@skinscan/domain/routines/days';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subMonths } from 'date-fns/subMonths';
 import { Platform } from 'react-native';
 import { openApp, press, signIn, type } from '@/testing/app';
@@ -13,9 +13,8 @@ async function pickDay(date) {
     const picker = await screen.findByLabelText('Opened on');
     return fireEvent(picker, 'change', { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } });
   }
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
+  mockAndroidDialogDateChange(date);
   await press(/^Opened on, /);
-  await act(() => open.mock.calls[0][0].onValueChange({}, date));
 }
 
 test('a saved product is dated, moved and removed, and the removal undone', async () => {
