@@ -22,6 +22,11 @@ export const describeScore = ({ value, band }: ScoreSummary) =>
 
 export const signed = (points: number) => (points > 0 ? `+${points}` : points < 0 ? `−${-points}` : '0');
 
+function captionOf({ value, band, banners }: Score) {
+  if (value === null) return 'Not enough ingredient data';
+  return banners.length > 0 && band !== 'poor' ? 'but see the warning above' : 'match for your skin';
+}
+
 /** The verdict on a product page. */
 export function ScoreGauge({ score }: { score: Score }) {
   const colours = useColours();
@@ -50,7 +55,7 @@ export function ScoreGauge({ score }: { score: Score }) {
             </Text>
           </View>
           <Text variant="small" colour="muted" style={styles.caption}>
-            {score.value === null ? 'Not enough ingredient data' : 'match for your skin'}
+            {captionOf(score)}
           </Text>
         </View>
       </View>

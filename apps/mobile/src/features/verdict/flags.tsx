@@ -16,6 +16,11 @@ export function Flags({ score, onOpen }: Props) {
   const flags = score.flags
     .filter(({ kind }) => kind !== 'limit')
     .sort((a, b) => Math.abs(b.effect) - Math.abs(a.effect));
+  // An ingredient that the user avoids is never called good for them, whatever it does for others.
+  const unwanted = new Set(flags.flatMap(({ kind, positions }) => (kind === 'weight' ? [] : positions)));
+  const good = flags.filter(
+    ({ effect, positions }) => effect > 0 && !positions.some((position) => unwanted.has(position)),
+  );
   if (flags.length === 0 && score.value !== null) {
     return (
       <Section title="For your skin">
@@ -29,7 +34,7 @@ export function Flags({ score, onOpen }: Props) {
   return (
     <>
       <FlagSection title="Watch out for" flags={flags.filter(({ effect }) => effect < 0)} onOpen={onOpen} />
-      <FlagSection title="Good for you" flags={flags.filter(({ effect }) => effect > 0)} onOpen={onOpen} />
+      <FlagSection title="Good for you" flags={good} onOpen={onOpen} />
     </>
   );
 }

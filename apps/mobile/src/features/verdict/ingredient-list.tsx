@@ -13,7 +13,7 @@ import { Points } from './points';
 export const titleOf = ({ match, rule, name }: LabelEntry) => (rule && match !== 'family' ? rule.name : name);
 
 export const flagsAt = (score: Score, { position }: LabelEntry) =>
-  score.flags.filter(({ positions }) => positions.includes(position));
+  score.flags.filter(({ positions }) => positions.includes(position)).sort((a, b) => a.effect - b.effect);
 
 function describe({ rule, match, name, percent, mayContain, within }: LabelEntry): string {
   return [
@@ -42,13 +42,14 @@ export function IngredientList({ reading, score, printed, onOpen }: Props) {
       {reading.entries.map((entry) => {
         const flags = flagsAt(score, entry);
         const points = flags.reduce((sum, { kind, effect }) => sum + (kind === 'weight' ? effect : 0), 0);
+        const isUnwanted = flags.some(({ kind }) => kind !== 'weight');
         const has = (kind: string) => flags.some((flag) => flag.kind === kind);
         return (
           <Row
             key={entry.position}
             title={titleOf(entry)}
             detail={describe(entry)}
-            trailing={points === 0 ? undefined : <Points points={points} />}
+            trailing={points === 0 || isUnwanted ? undefined : <Points points={points} />}
             onPress={() => onOpen(entry.position)}
           >
             <Wrap gap={4}>
