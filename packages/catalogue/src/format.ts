@@ -56,7 +56,7 @@ export interface Summaries {
   recognised: number[];
 }
 
-/** For a product with no name, or a list that could mostly not be read. */
+/** For a product with no useful name, or a list that could mostly not be read. */
 export const NEVER_SUGGESTED = -1;
 
 export function toProduct(row: ProductRow, info: CatalogueInfo): Product {

@@ -1,6 +1,7 @@
 import { rulesOf, type LabelReading } from '@skinscan/domain/ingredients/reading';
 import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
-import { PRODUCT_KINDS } from '@skinscan/domain/schemas/product';
+import { titleKeys } from '@skinscan/domain/products/match-product';
+import { PRODUCT_KINDS, type Product } from '@skinscan/domain/schemas/product';
 import { isMostlyUnread } from '@skinscan/domain/scoring/score-reading';
 import type { Database } from 'better-sqlite3';
 import { NEVER_SUGGESTED, type Summaries } from '../format.ts';
@@ -8,6 +9,10 @@ import { UNNAMED, type CleanRow } from './clean-row.ts';
 
 /** Lists are written out in parts, so that memory does not grow with the catalogue. */
 const PRODUCTS_IN_A_PART = 30_000;
+
+/** Nobody could find "Cream", or a product whose name is only its brand, in a shop. */
+export const isNamed = (product: Pick<Product, 'name' | 'brand'>) =>
+  product.name !== UNNAMED && titleKeys(product).length > 0;
 
 /** Stores label readings, turned inside out: for each ingredient, the products that hold it. */
 export function openReadingsWriter(db: Database) {
@@ -31,9 +36,12 @@ export function openReadingsWriter(db: Database) {
   }
 
   return {
-    add({ name, kind }: CleanRow, { entries, recognised }: LabelReading) {
+    add({ name, brand, kind }: CleanRow, { entries, recognised }: LabelReading) {
       const rank = summaries.kinds.length;
-      const isUnfit = name === UNNAMED || recognised === 0 || isMostlyUnread(recognised, entries.length);
+      const isUnfit =
+        !isNamed({ name, brand: brand ?? '' }) ||
+        recognised === 0 ||
+        isMostlyUnread(recognised, entries.length);
       summaries.kinds.push(isUnfit ? NEVER_SUGGESTED : PRODUCT_KINDS.indexOf(kind));
       summaries.recognised.push(recognised);
 

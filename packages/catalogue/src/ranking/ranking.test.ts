@@ -7,7 +7,7 @@ import { scoreReading } from '@skinscan/domain/scoring/score-reading';
 import { hasSharedData, sharedData } from '@skinscan/domain/testing/shared-data';
 import { expect, test } from 'vitest';
 import { openSqlite } from '../better-sqlite.ts';
-import { UNNAMED } from '../import/clean-row.ts';
+import { isNamed } from '../import/readings-writer.ts';
 import { sampleBarcode } from '../import/samples.ts';
 import { jsonl, openFile, useScratch } from '../testing/scratch.ts';
 
@@ -50,8 +50,7 @@ function bestByBruteForce(products, { profile, limit, minScore, kind }) {
   const [taken, prepared] = [productSet(), prepareProfile(profile)];
   return products
     .filter(
-      (product) =>
-        product.kind !== 'not skincare' && product.name !== UNNAMED && (!kind || product.kind === kind),
+      (product) => product.kind !== 'not skincare' && isNamed(product) && (!kind || product.kind === kind),
     )
     .map((product) => ({ product, name: product.name, score: scoreReading(readOnce(product), prepared) }))
     .filter(({ score }) => score.value !== null && score.value >= minScore && score.banners.length === 0)
@@ -69,6 +68,22 @@ test('recommendations are skincare with no banner, in one size', async () => {
   expect(found).not.toContain('Gentle Hydrating Cream');
   expect(names(await bestOf(catalogue))).toContain('Gentle Hydrating Cream');
   expect(names(await bestOf(catalogue))).not.toContain('Everyday Shampoo');
+});
+
+test('a product that its name does not identify is never suggested', async () => {
+  const rows = [
+    { name: 'Cream' },
+    { name: 'Acme', brand: 'Acme' },
+    { name: '' },
+    { name: 'Cream', brand: 'Acme' },
+  ];
+  const listing = rows.map((row, i) => ({
+    ...row,
+    barcode: `4000000${i}`,
+    ingredientsText: `Aqua, Cetyl Alcohol, PEG-${i + 6}`,
+  }));
+  const found = await bestOf((await load(file(jsonl(listing)))).catalogue);
+  expect(found).toMatchObject([{ product: rows[3] }]);
 });
 
 test('leaving a product out leaves out its other sizes', async () => {
@@ -124,7 +139,7 @@ test('similar formulas share rare and early ingredients, and are not the product
   const rows = Object.entries(lists).map(([name, ingredientsText], i) => ({
     barcode: `4000000${i}`,
     name,
-    brand: name.split(' ')[0],
+    brand: name === 'Copy' ? 'Rival' : 'Acme',
     ingredientsText,
   }));
   const { catalogue: shelf } = await load(file(jsonl(rows)));
