@@ -22,8 +22,8 @@ if (process.env.npm_package_resolved) {
     platform: 'node',
     format: 'esm',
     target: 'node24',
-    // These hold native code, so npm installs them for the user's system.
-    external: Object.keys(manifest.dependencies),
+    // npm installs those with native code for the user's system. The OpenAPI library names the last and never needs it.
+    external: [...Object.keys(manifest.dependencies), 'zod-to-json-schema'],
     // Bundled CommonJS libraries still require Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
   });

@@ -55,7 +55,7 @@ test('the avoid step suggests names, points out unknown ones and drops nothing t
 
   await input.fill('parab');
   await button(page, /^Avoid parabens$/i).click();
-  await input.fill('linalol extra');
+  await input.fill('zzyzxium');
   await expect(text(page, /Not a name we know/)).toBeVisible();
   await input.fill('vitamin B3, coconut');
 

@@ -88,3 +88,12 @@ test('requests are counted together, to within a batch for each instance', async
 test('neither logged a failure, in its clean-up jobs or anywhere else', () => {
   for (const server of servers) expect(server.stderr()).not.toMatch(/"level":[456]0/);
 });
+
+test('regenerations of an analysis are counted together', async () => {
+  const ana = await signUp();
+  await fillAccount(on(0, ana));
+  const request = { productId: '03600000000017', regenerate: true };
+  await on(0, ana).post('/analysis', request);
+  const replies = await onBoth(12, (i) => on(i, ana).post('/analysis', request));
+  expect([withStatus(200, replies).length, withStatus(429, replies).length]).toEqual([5, 7]);
+});

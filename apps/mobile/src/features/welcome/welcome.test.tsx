@@ -28,3 +28,11 @@ test('a new user signs up, takes the quiz, and leaves nothing behind at sign-out
   expect(databases.list()).toEqual([]);
   expect([...phone.keychain.keys()]).toEqual([]);
 });
+
+test('the deep link from an e-mail waits for a tap, and says when it has expired', async () => {
+  await openApp('/link?token=used-up');
+  await press('Sign in here');
+  expect(await screen.findByText(/expired or was used/)).toBeVisible();
+  await press('Ask for a new link');
+  expect(await screen.findByRole('button', { name: 'Send the link' })).toBeVisible();
+});
