@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     ['expo-router', { asyncRoutes: false }],
     'expo-asset',
     'expo-background-task',
+    './plugins/exclude-from-icloud.js',
     'expo-font',
     // Reminders are local, so the app needs no push entitlement.
     ['expo-notifications', { icon: './assets/mark.png', color: INK, enableRemoteNotifications: false }],
