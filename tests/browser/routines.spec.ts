@@ -1,6 +1,6 @@
-import { sampleBarcode } from '@skinscan/catalogue/import/samples';
 import type { Page } from '@playwright/test';
 import { button, field, goBack, heading, openTab, text } from './support/app.ts';
+import { sampleId } from './support/collection.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createUser, openAs } from './support/user.ts';
 
@@ -9,7 +9,6 @@ const TONER = 'Glycolic Glow Toner';
 const CLEANSER = 'Mild Milk Cleanser';
 const SUNSCREEN = 'Mineral Sunscreen SPF 50';
 
-const idOf = (name: string) => sampleBarcode(name).padStart(14, '0');
 const box = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const stepRows = (page: Page) => button(page, /Score \d+ out of 100/);
 const row = (page: Page, name: string) => stepRows(page).filter({ hasText: name });
@@ -30,7 +29,7 @@ async function userWith(serverUrl: string, steps: [period: string, name: string,
   const user = await createUser(serverUrl);
   for (const [period, name, days] of steps) {
     const added = await user.api.post(`/routines/${period}/steps`, {
-      productId: idOf(name),
+      productId: sampleId(name),
       label: '',
       days,
     });
@@ -47,8 +46,8 @@ test('acceptance 8: a retinoid and an acid conflict, and a dragged order survive
   page,
   signIn,
 }) => {
-  const user = await signIn({}, `/product/${idOf(RETINOL)}`);
-  await user.api.post('/saved', { productId: idOf(TONER), listId: 'wishlist' });
+  const user = await signIn({}, `/product/${sampleId(RETINOL)}`);
+  await user.api.post('/saved', { productId: sampleId(TONER), listId: 'wishlist' });
   await button(page, 'Add to routine').click();
   await field(page, 'Note (optional)').fill('Two drops');
   await button(page, 'Add to evening routine').click();
@@ -94,7 +93,7 @@ test('acceptance 8: a retinoid and an acid conflict, and a dragged order survive
   await expect(text(page, 'Conflict: retinoid and exfoliant')).toBeVisible();
   await expect
     .poll(async () => (await user.api.get('/routines/evening/steps')).body.map(({ productId }) => productId))
-    .toEqual([TONER, RETINOL].map(idOf));
+    .toEqual([TONER, RETINOL].map(sampleId));
 });
 
 test('steps are fixed, advised on, reordered, edited and deleted', async ({ page, server }) => {
@@ -147,7 +146,7 @@ test('steps are fixed, advised on, reordered, edited and deleted', async ({ page
   await expectOrder(page, [CLEANSER, RETINOL, TONER]);
   await expect
     .poll(async () => (await user.api.get('/routines/evening/steps')).body.map(({ productId }) => productId))
-    .toEqual([CLEANSER, RETINOL, TONER].map(idOf));
+    .toEqual([CLEANSER, RETINOL, TONER].map(sampleId));
 });
 
 test('Home follows the clock, and ticks land on the right day of the calendar', async ({ page, server }) => {

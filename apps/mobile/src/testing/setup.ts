@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Headers, Request, Response } from 'whatwg-fetch';
+import { notifications } from './notifications';
 import { phone } from './phone';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -81,6 +82,15 @@ jest.mock('expo-background-task', () => {
   };
 });
 
+// Only the native halves are replaced, so the library's own checks of a trigger still run.
+jest.mock('expo-notifications/build/NotificationScheduler', () => require('./notifications').scheduler);
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./notifications').permissions,
+);
+jest.mock('expo-notifications/build/NotificationChannelManager', () => require('./notifications').channels);
+jest.mock('expo-notifications/build/NotificationsEmitterModule', () => require('./notifications').emitter);
+
 // The app's bundled pack is the server's sample pack.
 jest.mock('expo-asset', () => {
   const actual = jest.requireActual('expo-asset');
@@ -99,6 +109,7 @@ beforeEach(async () => {
   // The app answers a real server in its own time, so updates outside act() are expected.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
+  notifications.reset();
   for (const item of [...Paths.document.list(), ...Paths.cache.list()]) item.delete();
   await File.downloadFileAsync(
     `${process.env.EXPO_PUBLIC_SERVER_URL}/api/catalogue/pack`,

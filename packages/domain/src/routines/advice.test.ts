@@ -43,3 +43,9 @@ test('a retinoid in the morning is pointed out until that product’s advice is 
   expect(kinds(morning, [], 'morning', { [id]: { id } })).toEqual([]);
   expect(kinds([item(2, RETINOL), sunscreen], [], 'morning', { [id]: { id } })).toEqual(['morning retinoid']);
 });
+
+test('a label that names a kind wins over the catalogue’s', () => {
+  const toner = item(2, {}, { kind: 'not skincare', label: 'Toner' });
+  expect(kinds([], [item(1), toner], 'evening')).toEqual(['order']);
+  expect(kinds([item(3, {}, { label: 'Sunscreen' })], [item(1, RETINOL)], 'morning')).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import type { UserState } from '../commands/state.ts';
-import type { Product, ProductKind } from '../schemas/product.ts';
+import { PRODUCT_KINDS, type ProductKind } from '../schemas/product.ts';
 import type { Period } from '../schemas/records.ts';
 import type { RoutineItem } from './routine.ts';
 
@@ -15,8 +15,18 @@ export type Routines = Record<Period, readonly RoutineItem[]>;
 /** Thin to thick. Masks, lip and body products have no one right place, and stay where they are. */
 const LAYERS: readonly ProductKind[] = ['cleanser', 'toner', 'serum', 'eye care', 'moisturiser', 'sunscreen'];
 
-const protectsFace = ({ kind, name }: Product) =>
-  kind === 'sunscreen' || (kind !== 'lip' && kind !== 'body' && /\b(?:spf|fps|lsf)\s*\d/i.test(name));
+/** A label that names a kind corrects the catalogue, whose kinds are guessed from names. */
+const kindOf = ({ step, product }: RoutineItem) =>
+  PRODUCT_KINDS.find((kind) => kind === step.label.toLowerCase().replace('moisturizer', 'moisturiser')) ??
+  product.kind;
+
+function protectsFace(item: RoutineItem) {
+  const kind = kindOf(item);
+  return (
+    kind === 'sunscreen' ||
+    (kind !== 'lip' && kind !== 'body' && /\b(?:spf|fps|lsf)\s*\d/i.test(item.product.name))
+  );
+}
 
 const morningRetinoids = (morning: readonly RoutineItem[]): Advice[] =>
   morning
@@ -32,18 +42,18 @@ function noSunscreen(routines: Routines, period: Period): Advice[] {
   // The morning answers for both routines, since that is where the sunscreen goes.
   const inUse = period === 'morning' ? [...routines.morning, ...routines.evening] : routines.evening;
   const item = inUse.find(({ actives }) => actives.retinoid ?? actives.exfoliant);
-  if (!item || routines.morning.some(({ product }) => protectsFace(product))) return [];
+  if (!item || routines.morning.some(protectsFace)) return [];
   const ingredient = item.actives.retinoid ?? item.actives.exfoliant;
   const message = `Your morning routine has no sunscreen. ${ingredient} in ${item.product.name} can make skin more sensitive to the sun.`;
   return [{ kind: 'no sunscreen', id: 'no-sunscreen', message }];
 }
 
 function order(routine: readonly RoutineItem[], period: Period): Advice[] {
-  const layer = ({ product }: RoutineItem) => LAYERS.indexOf(product.kind);
+  const layer = (item: RoutineItem) => LAYERS.indexOf(kindOf(item));
   const layered = routine.filter((item) => layer(item) >= 0);
   const sorted = [...layered].sort((a, b) => layer(a) - layer(b));
   if (sorted.every((item, at) => item === layered[at])) return [];
-  const kinds = [...new Set(sorted.map(({ product }) => product.kind))];
+  const kinds = [...new Set(sorted.map(kindOf))];
   return [
     {
       kind: 'order',

@@ -1,5 +1,5 @@
 import { productFor } from '@skinscan/domain/commands/select';
-import { searchableWords, toWords } from '@skinscan/domain/products/words';
+import { matchProduct, queryWords } from '@skinscan/domain/products/match-product';
 import type { Product } from '@skinscan/domain/schemas/product';
 import { savedId } from '@skinscan/domain/schemas/records';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -33,14 +33,10 @@ function useSavedProducts() {
   }, [state]);
 }
 
-function matching(products: Product[], filter: string) {
-  const typed = toWords(filter);
-  if (typed.length === 0) return products;
-  return products.filter(({ name, brand = '', kind }) => {
-    const words = searchableWords(`${name} ${brand} ${kind}`);
-    return typed.every((start) => words.some((word) => word.startsWith(start)));
-  });
-}
+const matching = (products: Product[], filter: string) =>
+  queryWords(filter).length === 0
+    ? products
+    : products.filter((product) => matchProduct(filter, product) !== null);
 
 export function AddStepScreen() {
   const period = useLocalSearchParams().period === 'evening' ? 'evening' : 'morning';

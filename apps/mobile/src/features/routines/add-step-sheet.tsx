@@ -54,7 +54,7 @@ export function AddStepSheet({ product, period: given, onClose, onAdded }: Props
     : !isSaved && 'It will also be saved to Owned.';
   return (
     <StepFormSheet
-      title={product.name}
+      title="Add a step"
       item={{ step: { id: stepId, period, productId: product.id, position: 0, label }, product, actives }}
       routine={routine}
       saveLabel={`Add to ${period} routine`}

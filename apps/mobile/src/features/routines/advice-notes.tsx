@@ -9,7 +9,7 @@ import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Section } from '@/ui/layout';
 import { openAddStep } from './links';
-import { offerUndo } from './offer-undo';
+import { offerUndo } from '@/ui/offer-undo';
 import { addAgain, reorder } from './step-edits';
 
 const ACTIONS = {

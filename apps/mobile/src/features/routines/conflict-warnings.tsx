@@ -12,7 +12,7 @@ import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Inset } from '@/ui/layout';
 import { count } from '@/ui/words';
-import { offerUndo } from './offer-undo';
+import { offerUndo } from '@/ui/offer-undo';
 
 /** More would push the steps off the screen, and one fix often ends several. */
 const SHOWN_AT_FIRST = 2;

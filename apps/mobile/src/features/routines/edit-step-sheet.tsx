@@ -6,7 +6,7 @@ import { useEdit } from '@/features/account/use-edit';
 import { openProduct } from '@/features/product/links';
 import { Button } from '@/ui/button';
 import { Inset, Wrap } from '@/ui/layout';
-import { offerUndo } from './offer-undo';
+import { offerUndo } from '@/ui/offer-undo';
 import { addAgain, reorder } from './step-edits';
 import { StepFormSheet } from './step-form-sheet';
 
@@ -36,7 +36,7 @@ export function EditStepSheet({ item, routine, onClose }: Props) {
 
   return (
     <StepFormSheet
-      title={product.name}
+      title="Edit step"
       item={item}
       routine={routine}
       saveLabel="Save step"

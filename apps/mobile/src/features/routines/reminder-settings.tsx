@@ -5,7 +5,7 @@ import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 import type { Reminders } from '@/client/reminders';
 import { useAccount } from '@/features/account/context';
-import { TimeRow } from '@/platform/time-row';
+import { TimeRow } from './time-row';
 import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { ChoiceRow } from '@/ui/choice';

@@ -10,6 +10,7 @@ import { Callout } from '@/ui/callout';
 import { FormError, FormField, useSchemaForm } from '@/ui/form';
 import { Inset } from '@/ui/layout';
 import { ConfirmSheet, Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { DayPicker } from './day-picker';
 
 const Form = StepDetails.merge({
@@ -84,13 +85,10 @@ export function StepFormSheet({
   return (
     <Sheet title={title} onClose={() => leave()} footer={footer}>
       <View style={styles.form}>
+        <Inset>
+          <Text variant="strong">{item.product.name}</Text>
+        </Inset>
         {above}
-        <DayPicker
-          days={days.field.value}
-          error={days.fieldState.error?.message}
-          onChange={days.field.onChange}
-        />
-        {conflict && <Callout tone="fair" {...describeConflict(conflict)} />}
         <Inset gap={16}>
           <FormField control={control} name="label" label="Label" placeholder="Cleanse, treat, protect…" />
           <FormField
@@ -100,6 +98,12 @@ export function StepFormSheet({
             placeholder="Two drops, on dry skin"
           />
         </Inset>
+        <DayPicker
+          days={days.field.value}
+          error={days.fieldState.error?.message}
+          onChange={days.field.onChange}
+        />
+        {conflict && <Callout tone="fair" {...describeConflict(conflict)} />}
         {below?.(leave)}
       </View>
     </Sheet>

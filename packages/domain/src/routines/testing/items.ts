@@ -1,9 +1,9 @@
 import { product, uuid } from '../../commands/testing/editor.ts';
 
 /** A step whose product holds the given actives. */
-export function item(n, actives = {}, { days, period = 'evening', ...fields } = {}) {
+export function item(n, actives = {}, { days, period = 'evening', label = '', ...fields } = {}) {
   const made = product(n, fields);
-  const step = { id: uuid(n), period, productId: made.id, position: n, label: '', ...(days && { days }) };
+  const step = { id: uuid(n), period, productId: made.id, position: n, label, ...(days && { days }) };
   return { step, product: made, actives };
 }
 
