@@ -82,6 +82,8 @@ jest.mock('expo-background-task', () => {
   };
 });
 
+// Push registration is unused, and takes Jest for Expo Go.
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 // Only the native halves are replaced, so the library's own checks of a trigger still run.
 jest.mock('expo-notifications/build/NotificationScheduler', () => require('./notifications').scheduler);
 jest.mock(
