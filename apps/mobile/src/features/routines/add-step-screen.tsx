@@ -122,7 +122,8 @@ interface ChoiceProps {
 
 /** Looks up its own current version, so that only the rows in view are read from the catalogue. */
 function Choice({ copy, isUsed, onChoose }: ChoiceProps) {
-  const product = useProducts(useMemo(() => [copy.id], [copy.id]))?.get(copy.id) ?? copy;
+  const ids = useMemo(() => [copy.id], [copy]);
+  const product = useProducts(ids)?.get(copy.id) ?? copy;
   return (
     <ProductRow product={product} onPress={() => onChoose(product)}>
       {isUsed && <Badge tone="neutral" label="In this routine" />}

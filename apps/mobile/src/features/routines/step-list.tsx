@@ -1,7 +1,7 @@
 import type { RoutineItem } from '@skinscan/domain/routines/routine';
 import type { Period } from '@skinscan/domain/schemas/records';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -65,7 +65,9 @@ export function StepList({ routine, period, scrollRef }: Props) {
             hapticsEnabled
             scrollableRef={scrollRef}
             overDrag="vertical"
+            // A touch on the handle is always a drag, however soon it moves.
             dragActivationDelay={0}
+            dragActivationFailOffset={Infinity}
             activeItemScale={1}
             activeItemShadowOpacity={0}
             enableActiveItemSnap={false}
@@ -152,6 +154,12 @@ function ArrowRow({ item, at, isLast, onMove }: ArrowRowProps) {
 const styles = StyleSheet.create({
   // The tabs above already leave the space that a section starts with.
   list: { marginTop: -12 },
-  numeral: { minWidth: 16, textAlign: 'center' },
-  handle: { width: TOUCH, height: TOUCH + 8, alignItems: 'center', justifyContent: 'center' },
+  numeral: { minWidth: 22, textAlign: 'center' },
+  handle: {
+    width: TOUCH,
+    height: TOUCH + 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    ...Platform.select({ web: { touchAction: 'none' } }),
+  },
 });
