@@ -113,6 +113,7 @@ test('a refused photo stays failed until Retry, and holds up no other', async ()
   await phone.take();
   await eventually(phone.states).toEqual(['uploaded', 'failed']);
   expect(await phone.account.unsentWork()).toBe(1);
+  await eventually(() => phone.wakes).toBe(false);
   await phone.account.photos.sendNow();
   expect(await phone.states()).toEqual(['uploaded', 'uploaded']);
 });

@@ -8,6 +8,7 @@ import { realTimers, scheduleSync, type Timers } from '../sync/schedule.ts';
 import { createDownloads } from './downloads.ts';
 import { openPhotoFolder, photoFolderOf } from './photo-folder.ts';
 import { createUploads } from './uploads.ts';
+import { wakeWhileUnsent } from './wake-while-unsent.ts';
 import { watchAddress } from './watch-address.ts';
 
 interface Options {
@@ -26,7 +27,7 @@ export function openPhotos({ ports, userId, api, records, timers = realTimers }:
   const folder = openPhotoFolder(ports.files, userId);
   const uploads = createUploads({ api, records, folder, network });
   const downloads = createDownloads(api, folder);
-  let wakeWanted: boolean | undefined;
+  const stopWaking = wakeWhileUnsent(uploads.store, ports);
   let closed = false;
 
   // Saving and tidying take turns, so a file that still waits for its record is never taken for a stray.
@@ -47,9 +48,6 @@ export function openPhotos({ ports, userId, api, records, timers = realTimers }:
       for (const { id } of photos) strays.delete(id);
       // Before the first sync, a missing record proves nothing.
       if (hasSynced) for (const id of strays) await folder.remove(id);
-
-      const wanted = Object.keys(uploads.store.getState()).length > 0;
-      if (wanted !== wakeWanted) await ports.wakeForUploads((wakeWanted = wanted)).catch(ignore);
       return photos;
     });
 
@@ -117,6 +115,7 @@ export function openPhotos({ ports, userId, api, records, timers = realTimers }:
       stopListening();
       uploads.stop();
       await Promise.all([downloads.stop(), sending.stop(), fetching.stop(), last]);
+      await stopWaking();
     },
   };
 }

@@ -20,6 +20,9 @@ export type Uploads = Readonly<Record<string, Upload>>;
 export const uploadOf = (photo: ProgressPhoto, uploads: Uploads): Upload | { state: 'elsewhere' } =>
   photo.uploadState === 'uploaded' ? { state: 'uploaded' } : (uploads[photo.id] ?? { state: 'elsewhere' });
 
+export const needsSending = (upload: Upload) =>
+  upload.state === 'failed' ? !upload.refused : upload.state !== 'uploaded';
+
 interface Options {
   api: Api;
   records: Records;
@@ -91,7 +94,7 @@ export function createUploads({ api, records, folder, network }: Options) {
       if (Object.keys(store.getState()).length === 0) return;
       for (const id of await waiting()) {
         const upload = store.getState()[id];
-        if (!stopped && upload && !(upload.state === 'failed' && upload.refused)) await send(id);
+        if (!stopped && upload && needsSending(upload)) await send(id);
       }
 
       const sent = Object.keys(store.getState()).filter((id) => store.getState()[id]?.state === 'uploaded');

@@ -58,7 +58,8 @@ export async function exportAccount({ db, files, log, now }: Context, { userId }
       // The reply has begun, so a failure can only cut it off, which the reader sees as a failed download.
       const input = await files.get(photoKey(userId, id)).catch((err: unknown) => {
         log.error({ err }, 'export failed');
-        throw err;
+        // The HTTP server prints this one whole, and the original may name the user's folder.
+        throw new Error('An export was cut short');
       });
       if (input) yield { name: `photos/${takenAt.slice(0, 10)}_${id}.jpg`, input };
     }
