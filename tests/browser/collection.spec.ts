@@ -1,4 +1,5 @@
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
+import { product } from '@skinscan/domain/commands/testing/editor';
 import { scoreLabel } from '@skinscan/domain/scoring/score-reading';
 import { button, field, goBack, heading, openTab, text } from './support/app.ts';
 import {
@@ -7,6 +8,7 @@ import {
   productRow,
   rowNames,
   sampleId,
+  saveAll,
   saveSamples,
   swipeAway,
 } from './support/collection.ts';
@@ -162,4 +164,21 @@ test('the collection shows what is about to expire, and what has', async ({ page
   await inSheet(page, 'Finished').click();
   await expect(listTab(page, 'Expiring')).toBeHidden();
   await expect(productRow(page, SERUM)).not.toContainText('Expired');
+});
+
+test('a long collection scrolls to its end, where a changed formula has a badge', async ({
+  page,
+  server,
+}) => {
+  const user = await createUser(server.url);
+  const asSaved = product(0, { id: sampleId(SERUM), ingredientsText: 'Aqua, Retinol' });
+  await saveAll(user, [...Array.from({ length: 44 }, (_, n) => product(900 + n)), asSaved]);
+  await openAs(page, server.url, user, '/collection');
+
+  await productRow(page, 'Cream 901').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(productRow(page, SERUM)).toContainText('Formula changed', { timeout: 300 });
+  }).toPass();
+  await expect(text(page, 'Formula changed')).toHaveCount(1);
 });

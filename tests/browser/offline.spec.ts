@@ -1,7 +1,7 @@
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
 import { button, field, goBack, heading, openTab, text, typeBarcode, waitForPack } from './support/app.ts';
 import { PHONE } from './support/chromium.ts';
-import { inSheet, listTab, productRow, rowNames, saveSamples } from './support/collection.ts';
+import { buttonInView, inSheet, listTab, productRow, rowNames, saveSamples } from './support/collection.ts';
 import { expect, test, watchForFaults } from './support/fixtures.ts';
 import { createUser, openAs } from './support/user.ts';
 
@@ -86,12 +86,12 @@ test('offline edits survive a restart, then sync, and a second phone gets them w
   await openTab(page, 'Collection');
   await button(page, 'Options for Arctic Blast Toner').click();
   await inSheet(page, 'Remove from Owned').click();
-  await expect(button(page, 'Offline, 3 waiting')).toBeVisible();
+  await expect(buttonInView(page, 'Offline, 3 waiting')).toBeVisible();
 
   await page.reload();
   const everything = [recommended, 'Home-made Oil', ONLY_ON_SERVER];
   await expect.poll(() => rowNames(page)).toEqual(everything);
-  await expect(button(page, 'Offline, 3 waiting')).toBeVisible();
+  await expect(buttonInView(page, 'Offline, 3 waiting')).toBeVisible();
   await context.setOffline(false);
   await expect(text(page, 'Back in sync')).toBeVisible();
   await expect(button(page, /^Offline/)).toBeHidden();

@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { MAX_COMMANDS_PER_SYNC } from '@skinscan/domain/schemas/sync';
+import { randomUUID } from 'node:crypto';
 import type { BrowserUser } from './user.ts';
 
 export const sampleId = (name: string) => sampleBarcode(name).padStart(14, '0');
@@ -11,9 +14,31 @@ export async function saveSamples({ api }: BrowserUser, listId: string, ...names
   }
 }
 
+/** Saves the products to Owned as another phone would, the first of them most recently. */
+export async function saveAll({ api }: BrowserUser, products: Product[]) {
+  const commands = products.map((product, index) => ({
+    id: randomUUID(),
+    at: new Date(Date.now() - index * 60_000).toISOString(),
+    edit: { type: 'saved.add', listId: 'owned', product },
+  }));
+  let position = { epoch: null, since: { state: 0, history: 0 } };
+  while (commands.length > 0) {
+    const { body } = await api.post('/sync', {
+      ...position,
+      commands: commands.splice(0, MAX_COMMANDS_PER_SYNC),
+    });
+    if (body.refused?.length !== 0)
+      throw new Error(`The saves failed: ${JSON.stringify(body).slice(0, 300)}`);
+    position = { epoch: body.epoch, since: body.since };
+  }
+}
+
+/** Tabs that are not in view stay in the page, inert. */
+export const buttonInView = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).and(page.locator(':not([inert] *)'));
+
 /** A product's row or card, on the screen in view. */
-export const productRow = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
+export const productRow = (page: Page, name: string) => buttonInView(page, new RegExp(`^${name}`));
 
 export const listTab = (page: Page, name: string) =>
   page.getByRole('tab', { name: new RegExp(`^${name}, `) });

@@ -67,7 +67,9 @@ export async function openCollectionOrder({ sql, records, catalogue, products }:
     checkedFor = basis;
     const saved = new Set(savedProductIds(Object.values(state.saved)));
     const unchecked = [...saved].filter((id) => checked.get(id) !== productFor(state, id));
-    const onRescore = () => store.setState({ rescoring: unchecked.length > BATCH });
+    const onRescore = () => {
+      if (unchecked.length > BATCH && !store.getState().rescoring) store.setState({ rescoring: true });
+    };
 
     for (let start = 0; start < unchecked.length; start += BATCH) {
       const ids = unchecked.slice(start, start + BATCH);
@@ -83,7 +85,7 @@ export async function openCollectionOrder({ sql, records, catalogue, products }:
       checked.delete(id);
     }
     publish();
-    await scores.forget(removed);
+    if (removed.length > 0) await scores.forget(removed);
   }
 
   /** A newer round cuts the one under way short. Where the disk fails, the order so far serves. */

@@ -1,6 +1,6 @@
 import { openSqlite } from '@skinscan/catalogue/better-sqlite';
 import { buildSamplePack } from '@skinscan/catalogue/import/pack-for-app';
-import { openFile, useScratch } from '@skinscan/catalogue/testing/scratch';
+import { openFile, useScratch as scratchFiles } from '@skinscan/catalogue/testing/scratch';
 import { createEditor, product, save, saveProfile } from '@skinscan/domain/commands/testing/editor';
 import { join } from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
@@ -13,7 +13,7 @@ import { openCollectionOrder } from './collection-order.ts';
 import { mapInSlices } from './in-slices.ts';
 import { createRecommendations } from './recommendations.ts';
 
-const pack = await openFile((await buildSamplePack(join(useScratch().folder(), 'pack.db'))).path);
+const pack = await openFile((await buildSamplePack(join(scratchFiles().folder(), 'pack.db'))).path);
 
 const RICH = product(901, { name: 'Rich', ingredientsText: 'Petrolatum, Lanolin, Glycerin' });
 const LIGHT = product(902, { name: 'Light', ingredientsText: 'Aqua, Niacinamide, Salicylic Acid' });

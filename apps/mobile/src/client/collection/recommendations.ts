@@ -28,7 +28,7 @@ export function createRecommendations({
   catalogue,
   cache,
 }: Omit<ProductSources, 'api' | 'network'>) {
-  let last: { inputs: string; result: Recommendation[] } | undefined;
+  let last: { inputs: string; result: Promise<Recommendation[]> } | undefined;
 
   async function rank(profile: ScoringProfile, known: Product[], own: Product[], cached: Product[]) {
     const query = {
@@ -58,6 +58,7 @@ export function createRecommendations({
     const cached = (await cache.all()).filter(
       (product) => product.ingredientsText && isCurrent(catalogue)(product),
     );
+    const packVersion = await catalogue.read(async ({ info }) => info.version);
     const { state } = records.store.getState();
     const knownIds = knownProductIds(state);
     const known = [...knownIds].flatMap((id) => productFor(state, id) ?? []);
@@ -65,12 +66,15 @@ export function createRecommendations({
 
     const inputs = JSON.stringify([
       profileVersion(profile),
-      catalogue.store.getState().info?.version,
+      packVersion,
       [...knownIds],
       own,
       cached.map(stamp),
     ]);
-    if (last?.inputs !== inputs) last = { inputs, result: await rank(profile, known, own, cached) };
+    if (last?.inputs !== inputs) {
+      last = { inputs, result: rank(profile, known, own, cached) };
+      last.result.catch(() => (last = undefined));
+    }
     return last.result;
   };
 }

@@ -20,6 +20,10 @@ export interface RankedProduct extends Rank {
 }
 
 const RANK = 'product_id AS id, name, value, bad_flags AS badFlags, recognised';
+// One statement for a batch, since on the web each is a round trip to a worker.
+const STORE = `INSERT OR REPLACE INTO scores
+  SELECT value ->> 'id', value ->> 'name', value ->> 'value', value ->> 'badFlags', value ->> 'recognised', ?, ?, value ->> 'text'
+  FROM json_each(?)`;
 
 /** The scores of saved products, kept on this phone only. They order the collection and are never shown. */
 export function createStoredScores(sql: Sql) {
@@ -51,16 +55,20 @@ export function createStoredScores(sql: Sql) {
         id,
         ...rankOf({ name, score: scoreLabel(ingredientsText, prepared) }),
       }));
-      const inserts = made.map(({ id, name, value, badFlags, recognised }, index) => ({
-        sql: 'INSERT OR REPLACE INTO scores VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
-        params: [id, name, value, badFlags, recognised, ...versions, missing[index]!.ingredientsText],
-      }));
+      const json = JSON.stringify(
+        made.map((rank, index) => ({ ...rank, text: missing[index]!.ingredientsText })),
+      );
       // A full phone can still sort.
-      await sql.write(inserts).catch(() => undefined);
+      await sql.write([{ sql: STORE, params: [...versions, json] }]).catch(() => undefined);
       return [...held, ...made];
     },
 
     forget: (ids: readonly string[]) =>
-      sql.write(ids.map((id) => ({ sql: 'DELETE FROM scores WHERE product_id = ?', params: [id] }))),
+      sql.write([
+        {
+          sql: 'DELETE FROM scores WHERE product_id IN (SELECT wanted.value FROM json_each(?) AS wanted)',
+          params: [JSON.stringify(ids)],
+        },
+      ]),
   };
 }

@@ -1,11 +1,11 @@
 import { parseBarcode } from '@skinscan/domain/barcodes/parse-barcode';
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 import type { Scan } from '@/client/products/scans';
-import { useAccount, useUserState } from '@/features/account/context';
+import { useAccount } from '@/features/account/context';
 import { ProductRow } from '@/features/product/product-row';
 import { useProducts } from '@/features/product/use-products';
 import { Button, IconButton } from '@/ui/button';
@@ -16,24 +16,24 @@ import { useColours } from '@/ui/theme';
 
 const SHOWN_AT_FIRST = 3;
 
-/** Each scan with its product, where it has one: the one found, or one that the user has added since. */
+const idsFor = ({ code, productId }: Scan) => (productId ? [productId] : (parseBarcode(code)?.keys ?? []));
+
+/** Each scan with its product: the one found, or one that the user or a newer catalogue has added since. */
 function useScannedProducts() {
-  const scans = useStore(useAccount().scans.store);
-  const ownProducts = useUserState((state) => state.ownProducts);
-  const ids = useMemo(
-    () =>
-      scans.map(
-        ({ code, productId }) => parseBarcode(code)?.keys.find((key) => ownProducts[key]) ?? productId,
-      ),
-    [scans, ownProducts],
-  );
-  const products = useProducts(useMemo(() => ids.filter((id) => id !== null), [ids]));
+  // A new scan's own page is drawn first.
+  const scans = useDeferredValue(useStore(useAccount().scans.store));
+  const products = useProducts(useMemo(() => scans.flatMap(idsFor), [scans]));
   if (!products) return [];
-  return scans.flatMap((scan, index) => {
-    const id = ids[index];
-    if (id && ids.indexOf(id) < index) return [];
-    return { scan, product: id ? products.get(id) : undefined };
-  });
+  return scans
+    .map((scan) => ({
+      scan,
+      product: idsFor(scan)
+        .map((id) => products.get(id))
+        .find(Boolean),
+    }))
+    .filter(
+      ({ product }, index, all) => !product || all.findIndex((other) => other.product === product) === index,
+    );
 }
 
 export function RecentScans() {

@@ -33,17 +33,17 @@ export function Recommendations() {
 }
 
 function Shelf() {
-  const { data, isError, refetch } = useRecommendations();
+  const { picks, retry } = useRecommendations();
   const hasPack = useCatalogue((view) => view.info !== null);
   const isDownloading = useCatalogue((view) => view.updating);
 
-  if (data?.length) {
+  if (picks !== 'failed' && picks?.length) {
     return (
       <FlatList
         horizontal
         role="list"
         aria-label="Recommended for you"
-        data={data}
+        data={picks}
         keyExtractor={({ product }) => product.id}
         renderItem={({ item }) => <Card {...item} />}
         initialNumToRender={3}
@@ -53,14 +53,14 @@ function Shelf() {
       />
     );
   }
-  if (isError) {
+  if (picks === 'failed') {
     return (
       <Callout tone="fair" message="The recommendations could not be worked out.">
-        <Button kind="link" label="Try again" onPress={() => refetch()} />
+        <Button kind="link" label="Try again" onPress={retry} />
       </Callout>
     );
   }
-  if (!data || isDownloading) return <Loading label="Finding your best matches" />;
+  if (!picks || isDownloading) return <Loading label="Finding your best matches" />;
   if (!hasPack) {
     return (
       <Callout

@@ -1,32 +1,34 @@
 import { profileVersion } from '@skinscan/domain/collection/profile-version';
-import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import type { Recommendation } from '@/client/collection/recommendations';
 import { useAccount, useProfile, useUserState } from '@/features/account/context';
 import { useCatalogueVersion } from '@/features/product/use-products';
 
-/** Ranks only while Home is in view, after it has been drawn. A result never outlives its profile. */
+/** Asks only while Home is in view, after it has been drawn. An answer never outlives its profile or catalogue. */
 export function useRecommendations() {
   const { recommend, scans } = useAccount();
   const profile = useProfile();
-  const query = useQuery({
-    queryKey: ['recommendations', profileVersion(profile), useCatalogueVersion()],
-    queryFn: () => recommend(profile),
-    enabled: useIsFocused(),
-    structuralSharing: false,
-    gcTime: 0,
-  });
+  const basis = `${profileVersion(profile)} ${useCatalogueVersion()}`;
+  const isFocused = useIsFocused();
+  const [answer, setAnswer] = useState<{ basis: string; picks: Recommendation[] | 'failed' }>();
+  const [tries, setTries] = useState(0);
 
   // A sync, or a queued scan that is answered, can change the candidates with Home in view.
   const saved = useUserState((state) => state.saved);
   const ownProducts = useUserState((state) => state.ownProducts);
   const notes = useUserState((state) => state.notes);
   const scanned = useStore(scans.store);
-  const { refetch, isEnabled } = query;
-  useEffect(() => {
-    if (isEnabled) void refetch();
-  }, [isEnabled, refetch, saved, ownProducts, notes, scanned]);
 
-  return query;
+  useEffect(() => {
+    if (!isFocused) return;
+    let isWanted = true;
+    void recommend(profile)
+      .catch(() => 'failed' as const)
+      .then((picks) => isWanted && setAnswer({ basis, picks }));
+    return () => void (isWanted = false);
+  }, [isFocused, recommend, profile, basis, saved, ownProducts, notes, scanned, tries]);
+
+  return { picks: answer?.basis === basis ? answer.picks : undefined, retry: () => setTries(tries + 1) };
 }
