@@ -1,17 +1,13 @@
 import { openAsync, type SQLBatchTuple } from '@op-engineering/op-sqlite';
 import type { Sql, SqlValue } from '@skinscan/catalogue/sql';
+import { takeTurns } from '@/client/take-turns';
 
 /** The Sql port on op-sqlite. */
 export async function openOpSqlite(options: Parameters<typeof openAsync>[0]): Promise<Sql> {
   const db = await openAsync(options);
 
   // A read on the same connection would see half of a batch, so every call waits its turn.
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = takeTurns();
 
   return {
     all: <Row>(sql: string, params: readonly SqlValue[] = []) =>

@@ -5,6 +5,7 @@ import type { Api } from '../api.ts';
 import type { Ports } from '../ports.ts';
 import type { Records } from '../records.ts';
 import { realTimers, scheduleSync, type Timers } from '../sync/schedule.ts';
+import { takeTurns } from '../take-turns.ts';
 import { createDownloads } from './downloads.ts';
 import { openPhotoFolder, photoFolderOf } from './photo-folder.ts';
 import { createUploads } from './uploads.ts';
@@ -31,12 +32,10 @@ export function openPhotos({ ports, userId, api, records, timers = realTimers }:
   let closed = false;
 
   // Saving and tidying take turns, so a file that still waits for its record is never taken for a stray.
-  let last: Promise<unknown> = pictures.clearLeftovers().catch(ignore);
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(() => (closed ? Promise.reject(new Error('You are signed out.')) : work()));
-    last = result.catch(ignore);
-    return result;
-  }
+  const turns = takeTurns();
+  const inTurn = <Result>(work: () => Promise<Result>) =>
+    turns(() => (closed ? Promise.reject(new Error('You are signed out.')) : work()));
+  turns(pictures.clearLeftovers).catch(ignore);
 
   /** Removes the files of deleted photos and of saves that a crash cut short. It needs no network. */
   const tidy = () =>
@@ -114,7 +113,7 @@ export function openPhotos({ ports, userId, api, records, timers = realTimers }:
       closed = true;
       stopListening();
       uploads.stop();
-      await Promise.all([downloads.stop(), sending.stop(), fetching.stop(), last]);
+      await Promise.all([downloads.stop(), sending.stop(), fetching.stop(), turns(async () => {})]);
       await stopWaking();
     },
   };

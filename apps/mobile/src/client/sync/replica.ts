@@ -9,6 +9,7 @@ import { STATE_KINDS, type Change, type StateKind, type WireRecord } from '@skin
 import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import type { RecordsView } from '../records.ts';
+import { takeTurns } from '../take-turns.ts';
 import { MAX_BATCH_CHARS } from './batch.ts';
 import { keepIdentity } from './keep-identity.ts';
 import * as storage from './storage.ts';
@@ -71,12 +72,7 @@ export async function openReplica(sql: Sql) {
     historyVersion: 0,
   }));
 
-  let last: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = takeTurns();
 
   function show(state: UserState, historyChanged: boolean) {
     store.setState(({ historyVersion }) => ({
