@@ -52,14 +52,25 @@ export function createOracle() {
       saved = saved.filter((it) => it.productId !== productId);
       notes.delete(productId);
     },
-    'product.acceptFormula': ({ product }) => copies.set(product.id, product),
+    'product.acceptFormula'({ product }) {
+      const note = notes.get(product.id);
+      if (note?.reaction) note.markedFormula ??= copies.get(product.id)?.ingredientsText;
+      copies.set(product.id, product);
+    },
     'product.setReaction'({ product, reaction }) {
       if (reaction && !know(product)) return REFUSED;
-      notes.set(product.id, { ...notes.get(product.id), reaction: reaction ?? undefined });
+      const note = notes.get(product.id);
+      if (note?.reaction !== reaction)
+        notes.set(product.id, { ...note, reaction: reaction ?? undefined, markedFormula: undefined });
     },
     'product.setOpened': ({ productId, opened }) =>
       shown(productId)
-        ? notes.set(productId, { reaction: notes.get(productId)?.reaction, ...opened })
+        ? notes.set(productId, {
+            ...notes.get(productId),
+            openedOn: undefined,
+            monthsAfterOpening: undefined,
+            ...opened,
+          })
         : REFUSED,
 
     'list.create'({ listId, name }) {

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { ProductId } from './product.ts';
+import { MAX_LABEL_LENGTH, ProductId } from './product.ts';
 import { AvoidEntry } from './profile.ts';
 import { Day, Instant, Uuid, requiredText, text } from './text.ts';
 
@@ -49,6 +49,8 @@ export type Reaction = typeof Reaction.infer;
 export const ProductNote = type({
   id: ProductId,
   'reaction?': Reaction,
+  /** The list that the reaction is about, once the saved copy has moved on to a newer one. */
+  'markedFormula?': text(MAX_LABEL_LENGTH),
   'openedOn?': Day,
   'monthsAfterOpening?': '1 <= number.integer <= 60',
 });

@@ -22,7 +22,7 @@ export const TRAIT_WORDS: Record<SkinType | Concern, string> = {
 const MOST_NAMED = 3;
 
 /** "a", "a and b", "a, b and c". */
-const allOf = (items: readonly string[]) =>
+export const allOf = (items: readonly string[]) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : (items[0] ?? '');
 
 /** Like `allOf`, but a long list ends in "and 4 more". */

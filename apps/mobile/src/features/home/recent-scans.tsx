@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST = 3;
 const idsFor = ({ code, productId }: Scan) => (productId ? [productId] : (parseBarcode(code)?.keys ?? []));
 
 /** Each scan with its product: the one found, or one that the user or a newer catalogue has added since. */
-function useScannedProducts() {
+export function useScannedProducts() {
   // A new scan's own page is drawn first.
   const scans = useDeferredValue(useStore(useAccount().scans.store));
   const products = useProducts(useMemo(() => scans.flatMap(idsFor), [scans]));

@@ -1,10 +1,13 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { StyleSheet, View } from 'react-native';
+import { OtherOptions } from '@/features/alternatives/other-options';
 import { AnalysisSection } from '@/features/analysis/analysis-section';
 import { InYourCollection } from '@/features/collection/in-your-collection';
 import { SaveButton } from '@/features/collection/save-button';
 import { SavedBadge } from '@/features/collection/saved-badge';
 import { AddToRoutineButton } from '@/features/routines/add-to-routine-button';
+import { ReactionNotice } from '@/features/suspects/reaction-notice';
+import { ReactionSection } from '@/features/suspects/reaction-section';
 import { Verdict } from '@/features/verdict/verdict';
 import { Button } from '@/ui/button';
 import { Badge } from '@/ui/callout';
@@ -43,12 +46,15 @@ export function ProductPage({ product }: { product: Product }) {
     <Screen footer={footer}>
       <Identity product={product} />
       <FormulaChange product={product} />
+      <ReactionNotice product={product} />
       <Verdict
         ingredientsText={product.ingredientsText}
         withoutData={withoutData}
         end={<ProductSource product={product} />}
       >
+        <OtherOptions product={product} />
         <InYourCollection product={product} />
+        <ReactionSection product={product} />
         <AnalysisSection product={product} />
       </Verdict>
     </Screen>

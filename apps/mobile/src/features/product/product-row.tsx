@@ -1,5 +1,6 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { memo } from 'react';
+import { ReactionBadge } from '@/features/suspects/reaction-notice';
 import { ProductImage } from '@/ui/product-image';
 import { Row, type RowProps } from '@/ui/row';
 import { ScoreBadges, ScoreTicket } from '@/ui/score';
@@ -26,6 +27,7 @@ export const ProductRow = memo(function ProductRow({ product, children, ...row }
       {...row}
     >
       {children}
+      <ReactionBadge productId={product.id} />
       <ScoreBadges score={score} />
     </Row>
   );

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useAccount, useProfile } from '@/features/account/context';
 import { ProfileSummary } from '@/features/quiz/profile-summary';
+import { openSuspects } from '@/features/suspects/links';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { DeleteAccountRow } from './delete-account-row';
 import { ExportRow } from './export-row';
+import { PregnancyRow } from './pregnancy-row';
 import { SignOutRow } from './sign-out-row';
 
 export function ProfileScreen() {
@@ -15,6 +17,8 @@ export function ProfileScreen() {
       <Section title="Your skin">
         <ProfileSummary answers={useProfile()} onEdit={(step) => router.push(`/quiz?step=${step}`)} />
         <Row icon="restart" title="Retake the quiz" onPress={() => router.push('/quiz')} />
+        <Row icon="magnify" title="Suspects" detail="Find what your skin reacts to" onPress={openSuspects} />
+        <PregnancyRow />
       </Section>
       <Section title="Account">
         <Row icon="email-outline" title="Signed in as" detail={user.email} />

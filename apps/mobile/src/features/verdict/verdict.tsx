@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useScoredLabel } from '@/features/product/use-products';
+import { SuspectNotice } from '@/features/suspects/suspect-notice';
 import { Callout } from '@/ui/callout';
 import { Row } from '@/ui/row';
 import { bannerTone, ScoreGauge } from '@/ui/score';
@@ -40,6 +41,7 @@ export function Verdict({ ingredientsText, withoutData, children, end }: Props) 
         />
       ))}
       <ScoreGauge score={score} />
+      {showsRest && <SuspectNotice reading={reading} />}
       {score.value === null ? (
         score.total > 0 && <Row title={recognised} />
       ) : (

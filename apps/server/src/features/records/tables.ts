@@ -80,7 +80,12 @@ const KEYED_BY_ID: Record<string, Columns> = {
   ownProducts: PRODUCT,
   productCopies: PRODUCT,
   savedProducts: { productId: 'text', listId: 'text', savedAt: 'text' },
-  productNotes: { reaction: 'text?', openedOn: 'text?', monthsAfterOpening: 'integer?' },
+  productNotes: {
+    reaction: 'text?',
+    markedFormula: 'text?',
+    openedOn: 'text?',
+    monthsAfterOpening: 'integer?',
+  },
   routineSteps: {
     period: 'text',
     productId: 'text',

@@ -13,9 +13,10 @@ const checkRoomForNote = (draft: Draft, productId: string) =>
     ? tooMany(LIMITS.notes, 'notes on products')
     : undefined;
 
-function setNote(draft: Draft, { id, reaction, openedOn, monthsAfterOpening }: ProductNote) {
+function setNote(draft: Draft, { id, reaction, markedFormula, openedOn, monthsAfterOpening }: ProductNote) {
   const fields = {
     ...(reaction && { reaction }),
+    ...(reaction && markedFormula && { markedFormula }),
     ...(openedOn && { openedOn }),
     ...(monthsAfterOpening && { monthsAfterOpening }),
   };
@@ -65,14 +66,20 @@ export const productRules: Rules<'product'> = {
   },
 
   'product.acceptFormula'({ product }, { draft }) {
-    if (product.source === 'catalogue' && isInUse(draft.state, product.id))
-      draft.put('copies', asCopy(product));
+    if (product.source !== 'catalogue' || !isInUse(draft.state, product.id)) return;
+    const note = draft.state.notes[product.id];
+    // A reaction stays with the formula that the user had.
+    if (note?.reaction)
+      setNote(draft, { markedFormula: draft.state.copies[product.id]?.ingredientsText, ...note });
+    draft.put('copies', asCopy(product));
   },
 
   'product.setReaction'({ product, reaction }, { draft }) {
     const refusal = reaction && (checkRoomForNote(draft, product.id) ?? keepProduct(draft, product));
     if (refusal) return refusal;
-    setNote(draft, { ...draft.state.notes[product.id], id: product.id, reaction: reaction ?? undefined });
+    const note = draft.state.notes[product.id];
+    const markedFormula = reaction === note?.reaction ? note.markedFormula : undefined;
+    setNote(draft, { ...note, id: product.id, reaction: reaction ?? undefined, markedFormula });
   },
 
   'product.setOpened'({ productId, opened: { openedOn, monthsAfterOpening } }, { draft }) {

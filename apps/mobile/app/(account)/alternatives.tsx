@@ -1,0 +1,1 @@
+export { AlternativesScreen as default } from '@/features/alternatives/alternatives-screen';

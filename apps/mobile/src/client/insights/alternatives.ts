@@ -1,0 +1,108 @@
+import type { Catalogue } from '@skinscan/catalogue/catalogue';
+import { readLabel } from '@skinscan/domain/ingredients/read-label';
+import { contentsOf } from '@skinscan/domain/insights/contents';
+import { differenceInWords } from '@skinscan/domain/insights/difference';
+import { formulaOf, overlapOf } from '@skinscan/domain/products/formula';
+import { productSet } from '@skinscan/domain/products/identities';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { compareScores } from '@skinscan/domain/scoring/compare-scores';
+import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import type { ScoringProfile } from '@skinscan/domain/scoring/score';
+import { scoreLabel, scoreReading } from '@skinscan/domain/scoring/score-reading';
+import { mapInSlices } from '../collection/in-slices.ts';
+
+const MAX_ALTERNATIVES = 5;
+/** Most look-alikes of a product with a banner have the banner too, so many are fetched to keep five. */
+const SIMILAR_CANDIDATES = 30;
+/** Below these, two formulas share little but the basics. A hand cream must do more to pass for a serum. */
+const MIN_OVERLAP = { sameKind: 0.15, otherKind: 0.3 };
+
+export interface AlternativesQuery {
+  product: Product;
+  profile: ScoringProfile;
+  /** Each stands in for the catalogue's record with the same id. */
+  own: readonly Product[];
+  /** Never offered, in any size. */
+  reacted: readonly Product[];
+}
+
+export interface Alternative {
+  product: Product;
+  /** How it relates to the product that was asked about, in words. */
+  why: string;
+}
+
+/** The first few, with one size of each, and no size of the product itself or of one that caused a reaction. */
+function firstFew<Found extends { product: Product }>(found: Found[], query: AlternativesQuery): Found[] {
+  const taken = productSet([query.product, ...query.reacted]);
+  return found
+    .filter(({ product }) => {
+      if (taken.has(product)) return false;
+      taken.add(product);
+      return true;
+    })
+    .slice(0, MAX_ALTERNATIVES);
+}
+
+/** Products of the same kind that score higher for this user and have no banner, best first. */
+export async function betterProducts(pack: Catalogue, query: AlternativesQuery): Promise<Alternative[]> {
+  const { product, own, reacted } = query;
+  const { kind } = product;
+  const profile = prepareProfile(query.profile);
+  const reading = readLabel(product.ingredientsText);
+  const { value } = scoreReading(reading, profile);
+  if (value === null || kind === 'not skincare') return [];
+
+  const packed = await pack.best({
+    profile: query.profile,
+    kind,
+    minScore: value + 1,
+    limit: MAX_ALTERNATIVES,
+    exclude: [product, ...reacted, ...own],
+  });
+  const added = await mapInSlices(
+    own.filter((other) => other.kind === kind),
+    (other) => ({ product: other, score: scoreLabel(other.ingredientsText, profile) }),
+  );
+  const better = [...packed, ...added]
+    .filter(({ score }) => (score.value ?? 0) > value && score.banners.length === 0)
+    .map((found) => ({ ...found, name: found.product.name }))
+    .sort(compareScores);
+  return firstFew(better, query).map((found) => ({
+    product: found.product,
+    why: differenceInWords(reading, readLabel(found.product.ingredientsText), profile),
+  }));
+}
+
+/** Products with the most alike ingredients and no banner, most alike first. */
+export async function similarProducts(pack: Catalogue, query: AlternativesQuery): Promise<Alternative[]> {
+  const profile = prepareProfile(query.profile);
+  const reading = readLabel(query.product.ingredientsText);
+  const prevalence = await pack.prevalence();
+  const formula = formulaOf(reading, prevalence);
+  const ownIds = new Set(query.own.map(({ id }) => id));
+  const packed = (await pack.similar(query.product, SIMILAR_CANDIDATES)).map(({ product }) => product);
+  const candidates = [...packed.filter(({ id }) => !ownIds.has(id)), ...query.own];
+
+  const measured = await mapInSlices(candidates, (product) => {
+    const other = readLabel(product.ingredientsText);
+    return { product, other, overlap: overlapOf(formula, formulaOf(other, prevalence)) };
+  });
+  const alike = measured
+    .filter(
+      ({ product: { kind }, overlap }) =>
+        overlap >= MIN_OVERLAP[kind === query.product.kind ? 'sameKind' : 'otherKind'],
+    )
+    .filter(({ other }) => scoreReading(other, profile).banners.length === 0)
+    .sort((a, b) => b.overlap - a.overlap);
+
+  const ids = [...contentsOf(reading).keys()];
+  return firstFew(alike, query).map(({ product, other, overlap }) => {
+    const contents = contentsOf(other);
+    const shared = ids.filter((id) => contents.has(id)).length;
+    return {
+      product,
+      why: `${Math.floor(overlap * 100)}% alike, shares ${shared} of ${ids.length} ingredients`,
+    };
+  });
+}

@@ -1,0 +1,50 @@
+import type { Product } from '@skinscan/domain/schemas/product';
+import { router } from 'expo-router';
+import { openCompare } from '@/features/compare/links';
+import { useScoredLabel } from '@/features/product/use-products';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { AlternativeRow } from './alternative-row';
+import { useAlternatives, type Relation } from './use-alternatives';
+
+const SHOWN_UNASKED = 2;
+
+const openAlternatives = ({ id }: Product, relation: Relation) =>
+  router.push({ pathname: '/alternatives', params: { id, relation } });
+
+/** On a product's page. Better products show unasked only where the verdict would be a dead end. */
+export function OtherOptions({ product }: { product: Product }) {
+  const { score } = useScoredLabel(product.ingredientsText);
+  const hasBetterRow = score.value !== null && product.kind !== 'not skincare';
+  const isDeadEnd = hasBetterRow && (score.band === 'poor' || score.banners.length > 0);
+  const better = useAlternatives(product, 'better', isDeadEnd).data ?? [];
+  const shown = isDeadEnd ? better.slice(0, SHOWN_UNASKED) : [];
+  if (score.value === null) return null;
+
+  const openBetter = () => openAlternatives(product, 'better');
+  return (
+    <Section
+      title={shown.length > 0 ? 'Better for you' : 'Other options'}
+      aside={
+        isDeadEnd &&
+        better.length > shown.length && (
+          <Button kind="link" label={`See all ${better.length}`} onPress={openBetter} />
+        )
+      }
+    >
+      {shown.map((alternative) => (
+        <AlternativeRow key={alternative.product.id} {...alternative} />
+      ))}
+      {hasBetterRow && shown.length === 0 && (
+        <Row icon="arrow-up-bold-outline" title="Better for you" onPress={openBetter} />
+      )}
+      <Row
+        icon="approximately-equal"
+        title="Similar formulas"
+        onPress={() => openAlternatives(product, 'similar')}
+      />
+      <Row icon="compare-horizontal" title="Compare" onPress={() => openCompare([product.id])} />
+    </Section>
+  );
+}

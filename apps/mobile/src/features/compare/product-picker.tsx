@@ -1,0 +1,127 @@
+import { savedProductIds, sortEntries } from '@skinscan/domain/collection/entries';
+import { MAX_NAME_LENGTH, MIN_QUERY_LENGTH, type Product } from '@skinscan/domain/schemas/product';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useUserState } from '@/features/account/context';
+import { AlternativeList } from '@/features/alternatives/alternative-list';
+import { useScannedProducts } from '@/features/home/recent-scans';
+import { ProductRow } from '@/features/product/product-row';
+import { useProducts } from '@/features/product/use-products';
+import { useSearch } from '@/features/search/use-search';
+import { Button } from '@/ui/button';
+import { Tabs } from '@/ui/choice';
+import { Field } from '@/ui/field';
+import { Icon } from '@/ui/icon';
+import { Inset } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { ShowMore } from '@/ui/show-more';
+import { EmptyState, Loading } from '@/ui/states';
+
+interface Choice {
+  /** The ids of the products that are compared already. */
+  without: readonly string[];
+  onPick(product: Product): void;
+}
+
+interface Props extends Pick<Choice, 'onPick'> {
+  compared: readonly Product[];
+  onClose(): void;
+}
+
+const SOURCES = [
+  { value: 'better', label: 'Better' },
+  { value: 'saved', label: 'Saved' },
+  { value: 'scanned', label: 'Scanned' },
+] as const;
+
+export function ProductPicker({ compared, onPick, onClose }: Props) {
+  const [first] = compared;
+  const sources = first && first.kind !== 'not skincare' ? SOURCES : SOURCES.slice(1);
+  const [source, setSource] = useState(sources[0]!.value);
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+  const choice = { without: compared.map(({ id }) => id), onPick };
+  // The sheet keeps its height, so that the field does not move under a thumb as results come and go.
+  const minHeight = useWindowDimensions().height;
+
+  return (
+    <Sheet title="Add a product" onClose={onClose}>
+      <View style={[styles.content, { minHeight }]}>
+        <Inset>
+          <Field
+            label="Product name or brand"
+            hideLabel
+            placeholder="Product name or brand"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            maxLength={MAX_NAME_LENGTH}
+            value={typed}
+            onChangeText={setTyped}
+            leading={<Icon name="magnify" />}
+          />
+        </Inset>
+        {query.length < MIN_QUERY_LENGTH && <Tabs options={sources} value={source} onChange={setSource} />}
+        <View>
+          {query.length >= MIN_QUERY_LENGTH ? (
+            <Found query={query} {...choice} />
+          ) : source === 'better' && first ? (
+            <AlternativeList product={first} relation="better" {...choice} />
+          ) : source === 'saved' ? (
+            <Saved {...choice} />
+          ) : (
+            <Scanned {...choice} />
+          )}
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+function Saved(choice: Choice) {
+  const saved = useUserState((state) => state.saved);
+  const products = useProducts(useMemo(() => savedProductIds(sortEntries(Object.values(saved))), [saved]));
+  if (!products) return <Loading label="Opening your collection" />;
+  return <Choices products={[...products.values()]} none="Nothing else is saved" {...choice} />;
+}
+
+function Scanned(choice: Choice) {
+  const products = useScannedProducts().flatMap(({ product }) => product ?? []);
+  return <Choices products={products} none="No other recent scans" {...choice} />;
+}
+
+function Found({ query, ...choice }: Choice & { query: string }) {
+  const { products, isSearching, isError, hasMore, loadMore } = useSearch(query);
+  if (isSearching && products.length === 0) return <Loading label="Searching" />;
+  return (
+    <>
+      <Choices
+        products={products}
+        none={isError ? 'The search failed' : 'No other products match'}
+        all
+        {...choice}
+      />
+      {hasMore && !isSearching && <Button kind="link" label="Show more" onPress={loadMore} />}
+    </>
+  );
+}
+
+interface ChoicesProps extends Choice {
+  products: readonly Product[];
+  none: string;
+  /** For a list that comes a page at a time already. */
+  all?: boolean;
+}
+
+function Choices({ products, none, all, without, onPick }: ChoicesProps) {
+  const others = products.filter(({ id }) => !without.includes(id));
+  if (others.length === 0)
+    return <EmptyState icon="magnify" title={none} message="Search above by another name or brand." />;
+  return (
+    <ShowMore items={others} atFirst={all ? others.length : 12}>
+      {(product) => <ProductRow key={product.id} product={product} onPress={() => onPick(product)} />}
+    </ShowMore>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12 } });

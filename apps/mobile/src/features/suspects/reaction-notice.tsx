@@ -1,0 +1,47 @@
+import { formulaChange } from '@skinscan/domain/products/formula-change';
+import { productSet } from '@skinscan/domain/products/identities';
+import type { Product } from '@skinscan/domain/schemas/product';
+import { useMemo } from 'react';
+import { useUserState } from '@/features/account/context';
+import { Badge, Callout } from '@/ui/callout';
+import { useMarks } from './use-suspects';
+
+/** The mark "I reacted" on this product or, where it has no mark of its own, on another size of it. */
+export function useReactedMark(product: Product) {
+  const marks = useMarks();
+  return useMemo(() => {
+    const sizes = productSet([product]);
+    const mark =
+      marks.find((each) => each.product.id === product.id) ??
+      marks.find((each) => each.reaction === 'reacted' && sizes.has(each.product));
+    return mark?.reaction === 'reacted' ? mark : undefined;
+  }, [marks, product]);
+}
+
+/** Above the score, like a banner: a reaction outweighs any number. */
+export function ReactionNotice({ product }: { product: Product }) {
+  const mark = useReactedMark(product);
+  const hasChanged = useMemo(
+    () => mark?.formula && formulaChange(mark.formula, product.ingredientsText),
+    [mark, product],
+  );
+  if (!mark) return null;
+  const isAnotherSize = mark.product.id !== product.id;
+  return (
+    <Callout
+      tone="poor"
+      title={isAnotherSize ? 'You reacted to another pack of this' : 'You reacted to this'}
+      message={
+        hasChanged
+          ? 'The one that you had listed different ingredients. The score does not count your reaction.'
+          : 'The score does not count your reaction.'
+      }
+    />
+  );
+}
+
+/** Stands for the notice wherever the product is listed. */
+export function ReactionBadge({ productId }: { productId: string }) {
+  const reacted = useUserState((state) => state.notes[productId]?.reaction === 'reacted');
+  return reacted && <Badge tone="poor" label="You reacted" />;
+}

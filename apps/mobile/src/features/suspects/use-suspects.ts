@@ -1,0 +1,52 @@
+import { resolveAvoidEntry } from '@skinscan/domain/ingredients/avoid';
+import { readLabel } from '@skinscan/domain/ingredients/read-label';
+import type { LabelReading } from '@skinscan/domain/ingredients/reading';
+import { causesIn, type Cause } from '@skinscan/domain/insights/causes';
+import { marksOf } from '@skinscan/domain/insights/marks';
+import { findSuspects } from '@skinscan/domain/insights/suspects';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { mapInSlices } from '@/client/collection/in-slices';
+import { useClient, useProfile, useUserState } from '@/features/account/context';
+import { useCatalogueVersion } from '@/features/product/use-products';
+
+export function useMarks() {
+  const notes = useUserState((state) => state.notes);
+  const ownProducts = useUserState((state) => state.ownProducts);
+  const copies = useUserState((state) => state.copies);
+  return useMemo(() => marksOf({ notes, ownProducts, copies }), [notes, ownProducts, copies]);
+}
+
+/** Runs after the screen is drawn, once for each set of marks, and not at all without a reaction. */
+export function useInquiry() {
+  const { catalogue } = useClient();
+  const marks = useMarks();
+  const evidence = useMemo(() => marks.map(({ reaction, formula }) => ({ reaction, formula })), [marks]);
+  return useQuery({
+    queryKey: ['suspects', useCatalogueVersion(), evidence],
+    queryFn: async () => {
+      const trials = await mapInSlices(evidence, ({ reaction, formula }) => ({
+        reaction,
+        causes: causesIn(readLabel(formula)),
+      }));
+      return findSuspects(trials, (await catalogue.read((pack) => pack.prevalence())) ?? new Map());
+    },
+    enabled: evidence.some(({ reaction }) => reaction === 'reacted'),
+    staleTime: Infinity,
+  });
+}
+
+/** The suspects that a label holds, likeliest first, but for those on the avoid list: they have a banner. */
+export function useSuspectsIn(reading: LabelReading): Cause[] {
+  const { avoidList } = useProfile();
+  const suspects = useInquiry().data?.suspects;
+  return useMemo(() => {
+    if (!suspects?.length) return [];
+    const causes = causesIn(reading);
+    const avoided = new Set(avoidList.map((entry) => resolveAvoidEntry(entry).id));
+    return suspects.flatMap((suspect) => {
+      const held = causes.get(suspect.id);
+      return held && !avoided.has(resolveAvoidEntry(suspect.name).id) ? held : [];
+    });
+  }, [suspects, reading, avoidList]);
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { Icon } from './icon';
+import { Row } from './row';
+
+const MOST_AT_A_TIME = 50;
+
+interface Props<Item> {
+  items: readonly Item[];
+  atFirst: number;
+  children(item: Item): ReactNode;
+}
+
+/** The first rows of a list, and a row that unfolds more. A single row is never folded away. */
+export function ShowMore<Item>({ items, atFirst, children }: Props<Item>) {
+  const [unfolded, setUnfolded] = useState(0);
+  const room = atFirst + unfolded;
+  const shown = items.length <= room + 1 ? items : items.slice(0, room);
+  const hidden = items.length - shown.length;
+  return (
+    <>
+      {shown.map((item) => children(item))}
+      {hidden > 0 && (
+        <Row
+          title={`Show ${Math.min(hidden, MOST_AT_A_TIME)} more`}
+          trailing={<Icon name="chevron-down" colour="muted" />}
+          onPress={() => setUnfolded(unfolded + MOST_AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}

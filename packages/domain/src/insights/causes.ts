@@ -1,0 +1,101 @@
+import { avoidEntryFor } from '../ingredients/avoid.ts';
+import type { LabelReading } from '../ingredients/reading.ts';
+import type { Group, IngredientRule, Tag } from '../ingredients/rule.ts';
+import { GROUPS, TAG_WORDS } from '../ingredients/table/groups.ts';
+import { RULES } from '../ingredients/table/rules.ts';
+import { contentsOf, mainForm } from './contents.ts';
+
+/** What is known against an ingredient or a group before any of the user's own evidence. */
+export type Repute = 'allergen' | 'irritant' | 'none';
+
+/** An ingredient or a group that one label holds, and that skin could react to. */
+export interface Cause {
+  id: string;
+  /** It can be stored in an avoid list. */
+  name: string;
+  kind: 'ingredient' | 'group' | 'unrecognised';
+  repute: Repute;
+  /** The ingredients through which the label holds it. */
+  members: string[];
+  mayContain: boolean;
+}
+
+export type Causes = ReadonlyMap<string, Cause>;
+
+const GROUP_REPUTES: Record<Group, Repute> = {
+  isothiazolinones: 'allergen',
+  'formaldehyde releasers': 'allergen',
+  'fragrance allergens': 'allergen',
+  lanolin: 'allergen',
+  sulfates: 'irritant',
+  retinoids: 'irritant',
+  'chemical UV filters': 'irritant',
+  parabens: 'none',
+  silicones: 'none',
+  'tree nuts': 'none',
+  coconut: 'none',
+  soy: 'none',
+  wheat: 'none',
+};
+
+const TAG_REPUTES: Partial<Record<Tag, Repute>> = {
+  fragrance: 'allergen',
+  essential_oil: 'allergen',
+  drying_alcohol: 'irritant',
+  exfoliant_aha_bha: 'irritant',
+  vitamin_c: 'none',
+  comedogenic: 'none',
+};
+
+const groupsOf = ({ groups, tags }: IngredientRule) =>
+  [
+    ...groups.map((group) => ({ name: GROUPS[group].name, repute: GROUP_REPUTES[group] })),
+    ...tags.flatMap((tag) => {
+      const [words, repute] = [TAG_WORDS[tag], TAG_REPUTES[tag]];
+      return words && repute ? { name: words.name, repute } : [];
+    }),
+  ].map((group) => ({ ...group, id: `group ${group.name}` }));
+
+function reputeOf({ tags, weights }: IngredientRule): Repute {
+  if (tags.includes('known_allergen')) return 'allergen';
+  return (weights.sensitive ?? 0) + (weights.sensitivity ?? 0) < 0 ? 'irritant' : 'none';
+}
+
+export function causesIn(reading: LabelReading): Causes {
+  const causes = new Map<string, Cause>();
+  for (const [id, { name, rule, mayContain }] of contentsOf(reading)) {
+    const add = (cause: Omit<Cause, 'members' | 'mayContain'>) => {
+      const earlier = causes.get(cause.id);
+      causes.set(cause.id, {
+        ...cause,
+        members: [...new Set([...(earlier?.members ?? []), name])],
+        mayContain: mayContain && (earlier?.mayContain ?? true),
+      });
+    };
+    if (!rule) add({ id, name, kind: 'unrecognised', repute: 'none' });
+    else if (rule.key !== 'aqua') {
+      const main = mainForm(rule);
+      const entry = avoidEntryFor({ name, rule: main });
+      add({ id: main.key, name: entry, kind: 'ingredient', repute: reputeOf(main) });
+      for (const group of groupsOf(rule)) add({ ...group, kind: 'group' });
+    }
+  }
+  return causes;
+}
+
+/**
+ * The share of products that hold each group. Only ingredients are counted in the catalogue, and a group's
+ * members tend to come together, so this lies between its commonest member's share and theirs if independent.
+ */
+export function groupShares(prevalence: ReadonlyMap<string, number>): ReadonlyMap<string, number> {
+  const bounds = new Map<string, { most: number; none: number }>();
+  for (const rule of RULES) {
+    const share = prevalence.get(rule.key);
+    if (!share) continue;
+    for (const { id } of groupsOf(rule)) {
+      const { most, none } = bounds.get(id) ?? { most: 0, none: 1 };
+      bounds.set(id, { most: Math.max(most, share), none: none * (1 - share) });
+    }
+  }
+  return new Map([...bounds].map(([id, { most, none }]) => [id, Math.sqrt(most * (1 - none))]));
+}

@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { readLabel } from '../ingredients/read-label.ts';
+import { profileWith } from '../ingredients/testing/profiles.ts';
+import { prepareProfile } from '../scoring/rule-effect.ts';
+import { BASE_SCORE } from '../scoring/score.ts';
+import { scoreLabel } from '../scoring/score-reading.ts';
+import { compareReadings } from './comparison.ts';
+
+const compare = (labels, answers = {}) =>
+  compareReadings(
+    labels.map((label) => readLabel(label)),
+    prepareProfile(profileWith(answers)),
+  );
+const cellsByName = (rows) => Object.fromEntries(rows.map(({ name, cells }) => [name, cells]));
+
+test('an ingredient is shared under any of its names, and one in brackets or unknown is not lost', () => {
+  const { shared, differing } = compare([
+    'Aqua, Vitamin B3, Parfum (Limonene), Zorblatt',
+    'Water, Niacinamide, ZORBLATT. May contain: Limonene',
+  ]);
+  expect(shared.map(({ name }) => name)).toEqual(['Aqua', 'Niacinamide', 'Zorblatt']);
+  expect(cellsByName(differing)).toEqual({ Parfum: ['listed', null], Limonene: ['listed', 'may contain'] });
+});
+
+test('penalties lead the flags, and each column adds up to its score', () => {
+  const labels = ['Aqua, Glycerin, Parfum', 'Aqua, Glycerin, Urea, Methylparaben', 'Aqua, Glycerin'];
+  const answers = { skinType: 'dry', avoidList: ['parabens'], preferences: { fragranceFree: true } };
+  const { flags } = compare(labels, answers);
+  expect(cellsByName(flags.slice(0, 2))).toEqual({
+    Parabens: [null, -30, null],
+    Fragrance: [-20, null, null],
+  });
+  expect(flags.at(-1).name).toBe('Glycerin');
+  labels.forEach((label, column) =>
+    expect(flags.reduce((sum, { cells }) => sum + (cells[column] ?? 0), BASE_SCORE)).toBe(
+      scoreLabel(label, profileWith(answers)).value,
+    ),
+  );
+});

@@ -1,0 +1,25 @@
+import { productFor } from '../commands/select.ts';
+import type { UserState } from '../commands/state.ts';
+import type { Product } from '../schemas/product.ts';
+import type { Reaction } from '../schemas/records.ts';
+
+export interface Mark {
+  product: Product;
+  reaction: Reaction;
+  /** The list that the user had, whatever the catalogue says today. */
+  formula: string;
+}
+
+/** The products marked "I reacted" or "Fine for me". */
+export function marksOf(state: Pick<UserState, 'notes' | 'ownProducts' | 'copies'>): Mark[] {
+  return Object.values(state.notes).flatMap(({ id, reaction, markedFormula }) => {
+    const product = productFor(state, id);
+    if (!reaction || !product) return [];
+    // A list that the user entered is the one on their own pack.
+    const earlier = product.source === 'user' ? undefined : markedFormula;
+    return { product, reaction, formula: earlier ?? product.ingredientsText };
+  });
+}
+
+export const reactedTo = (marks: readonly Mark[]): Product[] =>
+  marks.filter(({ reaction }) => reaction === 'reacted').map(({ product }) => product);
