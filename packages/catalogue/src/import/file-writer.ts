@@ -12,6 +12,8 @@ import { openReadingsWriter } from './readings-writer.ts';
 export function openFileWriter(path: string, { withIngredientNames = false } = {}) {
   const db = openForBulkWrite(path);
   db.exec(SCHEMA);
+  // The index is merged once, at the end.
+  db.exec("INSERT INTO search (search, rank) VALUES ('automerge', 0)");
   const addProduct = db.prepare(
     'INSERT INTO products VALUES (?, :id, :barcode, :name, :brand, :quantity, :kind, :imageUrl, :ingredientsText)',
   );
