@@ -4,7 +4,6 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
 import type { CatalogueInfo } from '../catalogue.ts';
 import { FORMAT_VERSION } from '../format.ts';
@@ -12,6 +11,7 @@ import { filesIn } from '../store/installed.ts';
 import { cleanRow } from './clean-row.ts';
 import { openFileWriter } from './file-writer.ts';
 import { ImportError } from './import-error.ts';
+import { toIndexEntry } from './index-entry.ts';
 import { createSkipLog, describeSkips, type Skips } from './skip-log.ts';
 import type { SourceRows } from './source-row.ts';
 import { openStaging, type Staging } from './staging.ts';
@@ -69,9 +69,9 @@ function writeFiles(staging: Staging, folder: string, { sample, now, onProgress 
     for (const row of staging.bestFirst()) {
       if (++rows % ROWS_BETWEEN_REPORTS === 0) onProgress?.({ step: 'indexing', rows });
       content.update(JSON.stringify(row));
-      const reading = row.ingredientsText === '' ? null : readLabel(row.ingredientsText);
-      catalogue.add(row, reading);
-      if (reading) pack.add(row, reading);
+      const entry = toIndexEntry(row);
+      catalogue.add(entry);
+      if (entry.reading) pack.add(entry);
     }
     const stamp = { sample, version: content.digest('hex').slice(0, 16), builtAt: now.toISOString() };
     return { info: catalogue.finish(stamp), packInfo: pack.finish(stamp) };

@@ -1,11 +1,8 @@
-import type { LabelReading } from '@skinscan/domain/ingredients/reading';
 import { ingredientNames } from '@skinscan/domain/products/ingredient-names';
-import { titleKeys } from '@skinscan/domain/products/match-product';
-import { searchableWords } from '@skinscan/domain/products/words';
 import type { CatalogueInfo } from '../catalogue.ts';
-import { FORMAT_VERSION, hashTitle, SCHEMA } from '../format.ts';
+import { FORMAT_VERSION, SCHEMA } from '../format.ts';
 import { openForBulkWrite } from './bulk-database.ts';
-import { UNNAMED, type CleanRow } from './clean-row.ts';
+import type { IndexEntry } from './index-entry.ts';
 import { openReadingsWriter } from './readings-writer.ts';
 
 /** Writes one catalogue file. Rows must be added best first. */
@@ -28,19 +25,18 @@ export function openFileWriter(path: string, { withIngredientNames = false } = {
   let products = 0;
 
   return {
-    add(row: CleanRow, reading: LabelReading | null) {
+    add(entry: IndexEntry) {
+      const { row, words, titleHashes, reading } = entry;
       const rank = ++products;
       addProduct.run(rank, row);
       addKey.run(Number(row.id), rank);
-      if (reading) readings.add(row, reading);
+      if (reading) readings.add(entry);
       if (reading && withIngredientNames) addNames.run(rank, JSON.stringify(ingredientNames(reading)));
       if (row.otherKey) addOtherKey.run(Number(row.otherKey), rank);
 
-      const name = row.name === UNNAMED ? '' : row.name;
-      const words = searchableWords(`${row.brand ?? ''} ${row.brands} ${name}`);
       addWords.run(rank, words.join(' '));
       for (const word of words) vocabulary.add(word);
-      for (const key of titleKeys({ name, brand: row.brand ?? '' })) addTitle.run(hashTitle(key), rank);
+      for (const hash of titleHashes) addTitle.run(hash, rank);
     },
 
     finish(stamp: Omit<CatalogueInfo, 'products'>): CatalogueInfo {

@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { productSet } from '@skinscan/domain/products/identities';
+import { titleKeys } from '@skinscan/domain/products/match-product';
 import { compareScores } from '@skinscan/domain/scoring/compare-scores';
 import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
 import { scoreReading } from '@skinscan/domain/scoring/score-reading';
 import { hasSharedData, sharedData } from '@skinscan/domain/testing/shared-data';
 import { expect, test } from 'vitest';
 import { openSqlite } from '../better-sqlite.ts';
-import { isNamed } from '../import/readings-writer.ts';
+import { UNNAMED } from '../import/clean-row.ts';
 import { sampleBarcode } from '../import/samples.ts';
 import { jsonl, openFile, useScratch } from '../testing/scratch.ts';
 
@@ -44,6 +45,8 @@ async function listed(path) {
 const readings = new Map();
 const readOnce = (product) =>
   readings.get(product) ?? readings.set(product, readLabel(product.ingredientsText)).get(product);
+
+const isNamed = (product) => product.name !== UNNAMED && titleKeys(product).length > 0;
 
 /** Scores every label, as `best` must not. */
 function bestByBruteForce(products, { profile, limit, minScore, kind }) {
