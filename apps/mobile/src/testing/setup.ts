@@ -91,6 +91,7 @@ jest.mock(
   () => require('./notifications').permissions,
 );
 jest.mock('expo-notifications/build/NotificationChannelManager', () => require('./notifications').channels);
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationsEmitterModule', () => require('./notifications').emitter);
 
 // The app's bundled pack is the server's sample pack.

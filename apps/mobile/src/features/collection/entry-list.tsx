@@ -1,6 +1,6 @@
 import { savedProductIds } from '@skinscan/domain/collection/entries';
 import type { SavedProduct } from '@skinscan/domain/schemas/records';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useProducts } from '@/features/product/use-products';
 import { EntryRow } from './entry-row';
@@ -21,18 +21,21 @@ export function EntryList({ entries, namesLists, header }: Props) {
   const reached = useMemo(() => entries.slice(0, limit), [entries, limit]);
   const products = useProducts(useMemo(() => savedProductIds(reached), [reached]));
   const { openOptions, remove, sheet } = useEntryActions();
-  const rows = useMemo(
+  const latestRows = useMemo(
     () =>
+      products &&
       reached.flatMap((entry) => {
-        const product = products?.get(entry.productId);
+        const product = products.get(entry.productId);
         return product ? { entry, product } : [];
       }),
     [reached, products],
   );
+  // A new order can replace every row at once, so they are drawn between frames.
+  const rows = useDeferredValue(latestRows);
 
   return (
     <>
-      {products && (
+      {rows && (
         <FlatList
           data={rows}
           keyExtractor={({ entry }) => entry.id}
