@@ -1,10 +1,13 @@
+import { bareWords, otherForms } from './avoid-wording.ts';
 import { plantProducts, parsePlantName } from './families/plant-names.ts';
 import { lazy } from './lazy.ts';
 import { listedRule } from './match-name.ts';
 import { hasWords, joinWords, lookupKey, normaliseName } from './normalise-name.ts';
-import type { Group, IngredientRule, Tag } from './rule.ts';
+import { countsAs, type Group, type IngredientRule, type Tag } from './rule.ts';
+import { isRealWord, repairName } from './repair.ts';
 import { listSources, type Source, sourceFrom } from './sources.ts';
-import { type AvoidWords, GROUPS, TAG_WORDS } from './table/groups.ts';
+import { indexSpellings, nearSpellings } from './spelling.ts';
+import { type AvoidWords, GROUPS, ROLE_WORDS, SEVERAL_WORDS, TAG_WORDS } from './table/groups.ts';
 import { RULES } from './table/rules.ts';
 
 /** What an entry of the avoid list names. */
@@ -56,14 +59,13 @@ const scentNames = lazy(
       .join(' ; ')} `,
 );
 
-function sourceTarget({ name, pattern }: Source): AvoidTarget {
-  const matchesWords = (words: string) => pattern.test(words);
+function sourceTarget({ name, isIn: matchesWords }: Source): AvoidTarget {
   return {
     kind: 'source',
     id: `source:${name.toLowerCase()}`,
     name,
     get isScent() {
-      return pattern.test(scentNames());
+      return matchesWords(scentNames());
     },
     matchesRule: ({ key, name: shown }) =>
       matchesWords(normaliseName(key)) || matchesWords(normaliseName(shown)),
@@ -90,8 +92,32 @@ export const broadTargets = lazy((): readonly { target: AvoidTarget; words: read
     return { target, words: [known.name, ...known.words] };
   });
   const sources = listSources().map((source) => ({ target: sourceTarget(source), words: source.typed }));
-  return [...groups, ...tags, ...sources];
+  const roles = Object.entries(ROLE_WORDS).map(([role, known]) => ({
+    target: groupTarget(known, (rule) => rule.role === role),
+    words: [known.name, ...known.words],
+  }));
+  const single = [...groups, ...tags, ...roles, ...sources];
+  const several = SEVERAL_WORDS.map((known) => {
+    const targets = known.means.flatMap((meaning) => {
+      const rule = listedRule(meaning);
+      const broad = single.find(({ target }) => target.name.toLowerCase() === meaning);
+      return broad?.target ?? (rule ? ingredientTarget(rule) : []);
+    });
+    return { target: anyOf(groupTarget(known, never), targets), words: [known.name, ...known.words] };
+  });
+  return [...single, ...several];
 });
+
+/** A target that also finds what some others find. */
+function anyOf(whole: AvoidTarget, others: readonly AvoidTarget[]): AvoidTarget {
+  const all = [whole, ...others];
+  return {
+    ...whole,
+    isScent: all.some((target) => target.isScent),
+    matchesRule: (rule) => all.some((target) => target.matchesRule(rule)),
+    matchesWords: (words, rule) => all.some((target) => target.matchesWords(words, rule)),
+  };
+}
 
 const broadByKey = lazy(
   () =>
@@ -106,12 +132,15 @@ export function ingredientTarget(named: IngredientRule): AvoidTarget {
     const other = plant && key.startsWith(start) ? parsePlantName(normaliseName(key)) : null;
     return other !== null && other.source === plant?.source && other.form === plant.form;
   };
+  // Hydrogenated peanut oil is still peanut oil.
+  const fats = /^(?:oil|butter)$/.test(plant?.form ?? '') ? named.aliases.map(normaliseName) : [];
+  const isMadeOfIt = ({ key }: IngredientRule) => fats.some((fat) => hasWords(key, fat));
   return {
     kind: 'ingredient',
-    id: `ingredient:${named.key}`,
+    id: `ingredient:${countsAs(named)}`,
     name: named.name,
     isScent: isScent(named),
-    matchesRule: (rule) => rule.key === named.key || rule.like === named.key || isSameProduct(rule),
+    matchesRule: (rule) => countsAs(rule) === countsAs(named) || isSameProduct(rule) || isMadeOfIt(rule),
     matchesWords: never,
   };
 }
@@ -144,31 +173,53 @@ function wordsTarget(text: string, phrase: string): AvoidTarget {
   };
 }
 
+const LIST_MARK = /[,;]|[ (](?:and|or|&|\+) /i;
+
 /** Several things typed as one entry, such as "parabens, sulfates", match any of them. */
-function severalTarget(whole: AvoidTarget, text: string): AvoidTarget {
-  const names = text.split(/[;/]|,(?!\d)| (?:and|or|&) |[()]/i).filter((name) => /\p{L}{3}/u.test(name));
-  const targets =
-    names.length > 1 ? names.map(resolveAvoidEntry).filter(({ kind }) => kind !== 'unknown') : [];
-  const all = [whole, ...(targets.length === names.length || /[,;]/.test(text) ? targets : [])];
-  return {
-    ...whole,
-    isScent: all.some((target) => target.isScent),
-    matchesRule: (rule) => all.some((target) => target.matchesRule(rule)),
-    matchesWords: (words, rule) => all.some((target) => target.matchesWords(words, rule)),
-  };
+function targetsAmong(text: string): AvoidTarget[] {
+  const names = text.split(/[ (](?:and|or|&|\+) |[;/()]|,(?!\d)/i).filter((name) => /\p{L}{3}/u.test(name));
+  const targets = names.length > 1 ? names.map(resolveAvoidEntry) : [];
+  // Slashes and brackets also stand inside one name.
+  const isList = LIST_MARK.test(text) || targets.every(({ kind }) => kind !== 'unknown');
+  return isList ? targets : [];
+}
+
+const broadSpellings = lazy(() => indexSpellings(broadByKey().keys()));
+
+/** What a misspelt entry was clearly meant to be. The entry stays unknown, so that the app offers the right spelling. */
+function targetsMeant(words: string): AvoidTarget[] {
+  if (words.length < 6 || words.split(' ').every(isRealWord)) return [];
+  const near = nearSpellings(joinWords(words), broadSpellings(), 1);
+  const broad = new Set(near.flatMap(({ spelling }) => broadByKey().get(spelling) ?? []));
+  const rule = repairName(words);
+  if (broad.size === 1) return [...broad];
+  return rule ? [ingredientTarget(rule)] : [];
+}
+
+function knownTarget(text: string, words: string): AvoidTarget | null {
+  const broad = broadByKey().get(joinWords(words));
+  if (broad) return broad;
+  const rule = listedRule(words);
+  return rule ? ingredientTarget(rule) : plantTarget(text, words);
 }
 
 export function resolveAvoidEntry(entry: string): AvoidTarget {
   const text = entry.trim();
   const words = normaliseName(text);
   if (text.endsWith(CUT_SHORT) || words === '') return wordsTarget(text, words);
-  const broad = broadByKey().get(joinWords(words));
-  if (broad) return broad;
+  const exact = knownTarget(text, words);
+  if (exact) return exact;
 
-  const rule = listedRule(words) ?? listedRule(normaliseName(text.replace(/\(.*\)/, ' ')));
-  if (rule) return ingredientTarget(rule);
-  const singular = words.replace(/s$/, '');
-  return (
-    plantTarget(text, words) ?? plantTarget(text, singular) ?? severalTarget(wordsTarget(text, words), text)
-  );
+  const bare = bareWords(text) || words;
+  const forms = otherForms(bare).flatMap((form) => knownTarget(text, form) ?? []);
+  // A plural is wider than the one ingredient of that name: `glycols` are not only glycol.
+  const known = knownTarget(text, bare) ?? forms.find(({ kind }) => kind !== 'ingredient');
+  const among = targetsAmong(text);
+  if (known && !(among.length > 1 && LIST_MARK.test(text))) return known;
+  return anyOf(wordsTarget(text, words), [
+    wordsTarget(text, bare),
+    ...forms,
+    ...among,
+    ...targetsMeant(bare),
+  ]);
 }

@@ -9,7 +9,7 @@ export const LOOK_ALIKES = wordSet(`
   conium cornamide cornamphopropionate coumaric cuminol cupric decenal dedm dehydroabietate dicarbamate
   dichlorohydrate difarnesene dihydromyrcene dimethicones dimethiconyl dm eel eglantaria ethylal farnesal
   germanium glucarate glucarolactone glucuronate glucuronolactone glutaminate grapeseed grapeseedate
-  guianensis hayflower hea hexanediyl hydroxycitronellol hydroxydecenoic isopentanal kernelamide korainsis
+  guianensis hayflower hea hexanediyl hydroxycitronellol hydroxydecenoic isopentanal isopropylmethylhexenal terpineols terpinol kernelamide korainsis
   laccate lactoferricin lignum limone marrow methylanthranilate nation nicotinoyl oleraceae pegmatite pei
   phosphinate picolinamide polydicyclopentadiene prenyl propanediyl propynol safflowerate salmo schizandra
   tallol tartarate trilaneth uncaria vetiverol xanthine

@@ -48,6 +48,9 @@ describe('a family', () => {
     ['Cucumber Essential Oil', 'essential_oil'],
     ['Behenyl Methicone', 'silicones'],
     ['Heptylparaben', 'parabens'],
+    ['Hydrogenated Argania Spinosa Kernel Oil', 'tree nuts'],
+    ['Lactobacillus/Milk Ferment Filtrate', 'animal_derived'],
+    ['Deer Antler Extract', 'animal_derived'],
     ['Retinyl Behenate', 'pregnancy_caution'],
   ])('does not hide that %s is %s', (name, fact) => expect(factsOf(name)).toContain(fact));
 
@@ -55,6 +58,7 @@ describe('a family', () => {
     'Rosa Canina Seed Oil',
     'Citrus Junos Seed Oil',
     'Prunus Mume Kernel Oil',
+    'Olea Europaea Seed Oil',
     'Lavandula Stoechas Flower Extract',
   ])('does not take %s for an essential oil', (name) => expect(factsOf(name)).not.toContain('essential_oil'));
 });
@@ -89,11 +93,11 @@ test('a listed rule comes back from its key', () => {
 
 describe.skipIf(!hasSharedData)("on every name in the EU's inventory", { timeout: 60_000 }, () => {
   const inventory = lazy(() =>
-    cosing('inventory').map(({ inci_name: printed = '' }) => {
+    cosing('inventory').map(({ inci_name: printed = '', description = '', functions = '' }) => {
       // One row has its description run into its name.
       const name = printed.toLowerCase().replace(/ is the .*/s, '');
       const { entries } = readLabel(name);
-      return { name, entries, rules: entries.flatMap(rulesOf) };
+      return { name, description, functions, entries, rules: entries.flatMap(rulesOf) };
     }),
   );
 
@@ -122,6 +126,32 @@ describe.skipIf(!hasSharedData)("on every name in the EU's inventory", { timeout
       ({ rules }) => !rules.some(({ tags, groups }) => [...tags, ...groups].some((each) => each === fact)),
     );
     expect(named.length).toBeGreaterThan(2);
+    expect(hidden.map(({ name }) => name)).toEqual([]);
+  });
+
+  test('every volatile oil is an essential oil, but for those sold as pressed oils', () => {
+    const pressed = /azadirachta indica seed|mauritia|vaccinium|orbignya|ribes rubrum|raphanus/;
+    const hidden = inventory()
+      .filter(
+        ({ name, description }) => name.endsWith(' oil') && /volatile oil|essential oil/i.test(description),
+      )
+      .filter(
+        ({ name, rules }) => !pressed.test(name) && !rules.some(({ tags }) => tags.includes('essential_oil')),
+      );
+    expect(hidden.map(({ name }) => name)).toEqual([]);
+  });
+
+  test('no family passes a perfumer’s chemical as harmless', () => {
+    const noScents = /\/|amide$|alkanes$|^peg /;
+    const hidden = inventory()
+      .filter(
+        ({ name, functions }) =>
+          /^(?:(?:PERFUMING|FRAGRANCE)(?:, |$))+$/.test(functions) && !noScents.test(name),
+      )
+      .filter(({ entries }) =>
+        entries.every(({ match, rule }) => match === 'family' && rule?.role !== 'plant extract'),
+      )
+      .filter(({ rules }) => rules.length > 0 && !rules.some(({ tags }) => tags.includes('fragrance')));
     expect(hidden.map(({ name }) => name)).toEqual([]);
   });
 

@@ -1,5 +1,5 @@
 import { ruleWithWords } from './dictionary.ts';
-import { familyRule, unknownPlantRule } from './families/family.ts';
+import { bareScentRule, familyRule, unknownPlantRule } from './families/family.ts';
 import { listedPlant } from './families/plants.ts';
 import { QUALIFIERS } from './label/vocabulary.ts';
 import { normaliseName } from './normalise-name.ts';
@@ -33,6 +33,12 @@ const plainColour = (words: string) =>
     .replace(/^(?:f ?)?d (?:and )?c (?=[a-z]+ (?:no? )?\d)| no?(?= \d)| (?:al|alumini?um) (?=lake$)/g, ' ')
     .trim();
 
+/** Alcohol comes with a formula's number or a strength: `SDA 40B`, `Alcohol 96°`. */
+const plainAlcohol = (words: string) =>
+  words
+    .replace(/^s ?d ?(?:a|alcohol) ?\d\d? ?[a-h\d]?$/, 'alcohol denat')
+    .replace(/^(alcohol(?: denat)?|ethanol) \d{2,3} ?(?:[a-h]|vol|proof)?$/, '$1');
+
 const VARIANTS: Record<string, string> = {
   aluminium: 'aluminum',
   sulph: 'sulf',
@@ -43,16 +49,18 @@ const VARIANTS: Record<string, string> = {
   ext: 'extract',
   extr: 'extract',
   sod: 'sodium',
+  eo: 'essential oil',
 };
 
 /** British and French spellings, and the usual abbreviations, as INCI writes them. */
 const inInciSpelling = (words: string) =>
   words.replace(
-    /aluminium|sulph|[yi]sed\b|oxyde|cristal(?=line)|(?<= )extr?$|^sod(?= )/g,
+    /aluminium|sulph|[yi]sed\b|oxyde|cristal(?=line)|(?<= )(?:extr?|eo)$|^sod(?= )/g,
     (variant) => VARIANTS[variant] ?? variant,
   );
 
-const plainWords = (words: string) => inInciSpelling(withoutQualifiers(words));
+const plainWords = (words: string) =>
+  inInciSpelling(withoutQualifiers(words)).replace(/^(oil|extract) of (\w+(?: \w+)?)$/, '$2 $1');
 
 /** The listed ingredient that normalised words name, allowing for other ways to write it. */
 export function listedRule(words: string): IngredientRule | null {
@@ -61,7 +69,7 @@ export function listedRule(words: string): IngredientRule | null {
   const plain = plainWords(words);
   return (
     (plain === words ? null : ruleWithWords(plain)) ??
-    (/\d/.test(plain) ? ruleWithWords(plainColour(plain)) : null) ??
+    (/\d/.test(plain) ? ruleWithWords(plainAlcohol(plainColour(plain))) : null) ??
     listedPlant(plain)
   );
 }
@@ -84,6 +92,10 @@ export function matchLoosely(name: string, words: string): Match | null {
     matchOf('family', unknownPlantRule(name, plain))
   );
 }
+
+/** What an entry that is only a scented plant's name is taken for, though it counts as unrecognised. */
+export const matchBareScent = (name: string): IngredientRule | null =>
+  bareScentRule(name, plainWords(normaliseName(name)));
 
 /** The surest match for one printed name. */
 export function matchName(name: string): Match | null {

@@ -70,7 +70,7 @@ describe('reads water, glycerin and parfum, and nothing else, in', () => {
     'Aqua, Glycerin, Parfum Made in France',
     'Aqua, Glycerin, Parfum.For the latest information, review the ingredient list on the pack.',
     'Shake well before use Aqua, Glycerin, Parfum',
-    'Aqua, Glycerin*, Parfum**\n*from organic farming\n**from natural essential oils',
+    'Aqua, Glycerin*, Parfum**\n*from organic farming\n**free from essential oils',
     'Aqua, Glycerin*, Parfum *Certified organic',
     'Aqua, Glycerin. Avoid contact with eyes. Contains parfum.',
     'Aqua, Glycerin, Parfum. If it gets in the eyes, rinse with water.',
@@ -78,6 +78,12 @@ describe('reads water, glycerin and parfum, and nothing else, in', () => {
     'Sans parabène, Aqua, Glycerin, Parfum',
     'Aqua, Glycerin, no parabens, Parfum',
     'Aqua, Glycerin, Parfum Paraben free',
+    'Aqua, Glycerin, ParfumFor the latest information, see the pack.',
+    'Aqua, Glycerin, Parfum <ILN47123>',
+    'Aqua,&nbspGlycerin,&nbspParfum',
+    '\u0410qua, Glycerin, \u0420\u0430rfum',
+    '水、グリセリン、香料',
+    '정제수, 글리세린, 향료',
   ])('%j', (text) => expect(read(text)).toBe('aqua | glycerin | parfum'));
 });
 
@@ -101,6 +107,12 @@ describe('a claim is not an ingredient', () => {
     'Alcohol, paraben and fragrance free',
     'Alcohol-free, fragrance-free',
     'Fragrance: none',
+    'Alcohol: 0%',
+    'Zero alcohol',
+    'We never use fragrance, alcohol or lanolin',
+    'Not formulated with fragrance, alcohol or lanolin',
+    'Doesn’t include fragrance, alcohol',
+    'Retinol alternative',
   ])('%j', (claim) => {
     expect(read(`Aqua, Glycerin. ${claim}.`)).toBe('aqua | glycerin');
     expect(read(`${claim}. Ingredients: Aqua, Glycerin`)).toBe('aqua | glycerin');
@@ -146,7 +158,21 @@ describe('nothing that is listed goes unseen', () => {
       'ceteareth-20 | 1,2-hexanediol | iron oxides | iron oxides',
     ],
     ['Aqua, 1, 2-Hexanediol, C.I. 77491', 'aqua | 1,2-hexanediol | iron oxides'],
+    ['Active ingredient Purpose Salicylic acid 2%.....Acne treatment', 'salicylic acid'],
+    ['Aqua, Linalool99% natural', 'aqua | linalool'],
+    ['Aqua, Methylisothiazolinonie Xyzzy Plugh', 'aqua | methylisothiazolinone | ?Xyzzy Plugh'],
+    ['SDA 40B, Alcohol 96°, Denat. Alcohol', 'alcohol denat. | alcohol | alcohol denat.'],
+    ['Oil of Lavender, Lavender EO', 'lavandula angustifolia oil | lavandula angustifolia oil'],
+    ['Aqua, Parfum*. *From natural essential oils', 'aqua | parfum+essential oil blend'],
   ])('%j', (text, expected) => expect(read(text)).toBe(expected));
+
+  test.each(['Lavender', 'Organic Tea Tree', 'Mentha Piperita'])(
+    'a bare %j is unchecked, and taken for the oil',
+    (name) => {
+      expect(readLabel(`Aqua, ${name}`).recognised).toBe(1);
+      expect(tagsIn(`Aqua, ${name}`)).toContain('essential_oil');
+    },
+  );
 
   test('an allergen after a word that lost its other half', () => {
     expect(tagsIn('Aqua, Cocamidopropyl Methylisothiazolinone')).toContain('known_allergen');
@@ -158,6 +184,8 @@ describe('names match whole', () => {
     'Cetyl Alcohol',
     'Xyzzyl Alcohol',
     'Xyzzy Alcohol',
+    'Alcohol Cetearyl',
+    'Бензиловый спирт',
     'Cetyl Alcohol (a fatty alcohol)',
     'Urea, Lanolin\nAlcohol, Aqua',
   ])('%j is no drying alcohol', (text) => expect(tagsIn(text)).not.toContain('drying_alcohol'));
@@ -167,6 +195,10 @@ describe('names match whole', () => {
       'retinyl palmitate | salicylic acid',
     );
     expect(tagsIn('Mentha Piperita (Peppermint) Leaf Extract')).not.toContain('essential_oil');
+    expect(tagsIn('Citrus Limon Fruit Extract (Lemon)')).not.toContain('essential_oil');
+    expect(read('Bakuchiol (Retinol Alternative), Beeswax (Synthetic)')).toBe(
+      'bakuchiol | synthetic beeswax',
+    );
   });
 });
 

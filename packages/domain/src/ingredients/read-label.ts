@@ -1,5 +1,6 @@
 import { MAX_LABEL_LENGTH } from '../schemas/product.ts';
 import { cleanText } from './label/clean-text.ts';
+import { markEssentialOils } from './label/footnotes.ts';
 import { readEntries } from './label/read-entries.ts';
 import type { LabelReading } from './reading.ts';
 
@@ -16,6 +17,8 @@ export class LabelTooLongError extends Error {
 /** Reads a printed list of ingredients. It throws only for text over the length limit. */
 export function readLabel(text: string): LabelReading {
   if (text.length > MAX_LABEL_LENGTH) throw new LabelTooLongError(text.length);
-  const entries = readEntries(cleanText(text));
+  const cleaned = cleanText(text);
+  const entries = readEntries(cleaned);
+  markEssentialOils(entries, cleaned);
   return { entries, recognised: entries.filter(({ rule }) => rule).length };
 }

@@ -7,6 +7,7 @@ import { LOOK_ALIKES } from './look-alikes.ts';
 import { joinWords } from './normalise-name.ts';
 import type { IngredientRule } from './rule.ts';
 import { indexSpellings, type NearSpelling, nearSpellings } from './spelling.ts';
+import { RULES } from './table/rules.ts';
 
 export const knownWords = lazy(() => {
   const words = new Set<string>();
@@ -15,6 +16,13 @@ export const knownWords = lazy(() => {
 });
 const wordIndex = lazy(() => indexSpellings(knownWords()));
 const nameIndex = lazy(() => indexSpellings(dictionary().keys()));
+const allergenIndex = lazy(() =>
+  indexSpellings(
+    RULES.filter(({ tags }) => tags.includes('known_allergen') && !tags.includes('undisclosed_fragrance'))
+      .map(({ key }) => key)
+      .filter((key) => !key.includes(' ')),
+  ),
+);
 
 /** Shorter words are often pieces of a word that a line break or a camera cut up. */
 const SHORTEST_WORD = 4;
@@ -88,9 +96,21 @@ export function repairName(words: string): IngredientRule | null {
   return clearlyNearest(near, (spelling) => dictionary().get(spelling) ?? null);
 }
 
+/** Whether one word is a misprint of an allergen's name. Parfum is left out, since prose has many words like it. */
+export const isMisprintedAllergen = (word: string): boolean =>
+  word.length >= 8 &&
+  // Farnesyl acetate and vanillic acid are relatives, not misprints.
+  !/(?:yl|ic)$/.test(word) &&
+  nearSpellings(word, allergenIndex(), editsAllowed(word, word)).length > 0 &&
+  repairName(word) !== null;
+
+/** Where a shop's page ran two lines together: `LimoneneFor`, `Linalool99%`. A camera also reads a slash as a letter. */
+const SEAMS =
+  /(?<=[a-z]{3})(?=[A-Z][A-Za-z])|(?<=[a-z]{4})(?=\d)|(?<=\d)(?=[A-Z][a-z]{4})|(?<=PARFUM)[A-Z]?(?=FRAGRANCE)/g;
+
 /** Puts back the space in `LimoneneLinalool`, where a word that does not exist is two that do. */
 export const respace = (text: string): string =>
-  text.replace(/[a-z]{9,60}/gi, (printed) => {
+  text.replace(SEAMS, ' ').replace(/[a-z]{9,60}/gi, (printed) => {
     const word = printed.toLowerCase();
     if (knownWords().has(word) || PROSE.has(word)) return printed;
     for (let cut = SHORTEST_WORD; cut <= word.length - SHORTEST_WORD; cut++) {

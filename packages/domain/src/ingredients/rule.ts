@@ -91,6 +91,9 @@ export interface IngredientRule {
   evidence?: Evidence;
   /** A fact worth knowing that moves no points. */
   note?: string;
-  /** On a family's rule: the key of the listed ingredient that it is another form of. */
+  /** The key of the listed ingredient that this is another form of. */
   like?: string;
 }
+
+/** Rules with the same answer are one ingredient, and earn their points once: alcohol and alcohol denat. */
+export const countsAs = ({ like, key }: IngredientRule): string => like ?? key;

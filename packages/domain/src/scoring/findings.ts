@@ -1,7 +1,7 @@
 import type { AvoidTarget } from '../ingredients/avoid.ts';
 import { normaliseName } from '../ingredients/normalise-name.ts';
 import { type LabelEntry, type LabelReading, rulesOf } from '../ingredients/reading.ts';
-import type { IngredientRule } from '../ingredients/rule.ts';
+import { countsAs, type IngredientRule } from '../ingredients/rule.ts';
 import type { Preference } from '../schemas/profile.ts';
 import { hasEffect, type PreparedProfile, ruleEffect, type RuleEffect } from './rule-effect.ts';
 
@@ -13,7 +13,7 @@ export interface Sighting {
 
 /** What a label holds that matters to one person, before it is put into points and words. */
 export interface Findings {
-  /** By rule key, so that each rule counts once. */
+  /** By what each rule counts as, so that an ingredient counts once. */
   weighted: Map<string, { rule: IngredientRule; effect: RuleEffect; positions: number[] }>;
   broken: Map<Preference, Sighting[]>;
   avoided: Map<AvoidTarget, Sighting[]>;
@@ -59,9 +59,9 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
 
       // "May contain" is enough for a warning, but not for points.
       if (effect.points === 0 || entry.mayContain) continue;
-      const earlier = findings.weighted.get(rule.key);
+      const earlier = findings.weighted.get(countsAs(rule));
       if (earlier) earlier.positions.push(entry.position);
-      else findings.weighted.set(rule.key, { rule, effect, positions: [entry.position] });
+      else findings.weighted.set(countsAs(rule), { rule, effect, positions: [entry.position] });
     }
 
     for (const target of profile.avoids) {

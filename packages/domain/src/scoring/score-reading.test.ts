@@ -173,3 +173,14 @@ test('ties sort by fewer bad flags, then more recognised, then name', () => {
   ];
   expect(ranked.toReversed().sort(compareScores)).toEqual(ranked);
 });
+
+test.each([
+  ['Alcohol', 'Alcohol Denat.'],
+  ['Lavandula Angustifolia Oil', 'Lavandula Angustifolia Leaf Oil'],
+])('%s and %s are one ingredient, and are charged once', (one, other) => {
+  const profile = profileWith({ skinType: 'sensitive' });
+  const once = scoreLabel(`Aqua, ${one}`, profile).value;
+  expect(once).toBeLessThan(70);
+  expect(scoreLabel(`Aqua, ${other}`, profile).value).toBe(once);
+  expect(scoreLabel(`Aqua, ${one}, ${other}`, profile).value).toBe(once);
+});

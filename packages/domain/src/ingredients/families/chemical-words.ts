@@ -26,7 +26,8 @@ const SHORT = anyOf(`
   aspart sarcosin glycin alanin argin lys ser prol threon taur isethion sulf sulph sulfon phosph phosphon bor nitr
   chlor brom fluor iod ox silic sil silox silsesquiox alumin phthal terephthal mellit itacon croton propion butyr
   valer pyrrolid pyrid imidazol imidazolin morphol ureth ur sucr malt fruct galact mann sacchar xylit ammon am im
-  anis cinnam salicyl sorb levulin pyruv olef isopr caprolact hydant guanid dextr cellul ster
+  anis cinnam salicyl sorb levulin pyruv olef isopr caprolact hydant guanid dextr cellul ster panthen
+  cystein
 `);
 
 const JOINT = '(?:yl|oyl|o|an|ano|en|eno|ene|ane|yloxy|oxy|ylene|amido|amino|imino|ylol|e|a|i)';
@@ -41,7 +42,7 @@ const MODIFIER = new RegExp(
   `^${BODY}(?:${STEM}${JOINT}?${MODIFIER_ENDING}|(?:di|tri)?monium|hydroxy|carboxy|amino)$`,
 );
 const HEAD = new RegExp(`^${BODY}(?:${STEM}${JOINT}{0,2}${HEAD_ENDING}|betaine|sultaine|acetate)$`);
-const HAS_FAT = new RegExp(`(?!(?<=a)cet)${FATTY}[aeioy]|^c\\d\\d|silox|icon|monium`);
+const HAS_FAT = new RegExp(`(?!(?<=a)cet|(?<=m)ethylhex)${FATTY}[aeioy]|^c\\d\\d|silox|icon|monium`);
 
 /** Salt-formers and polymer chains: a name that has one is no scent either. */
 const BULK = wordSet(`

@@ -8,7 +8,8 @@ import { knownPlantFamily, unknownPlantFamily } from './plants.ts';
 const COLOUR =
   /^(?:ci ?[1-7]\d{4}(?: \d)?|(?:(?:ext )?(?:f ?)?d (?:and )?c |acid |basic |direct |disperse |solvent |pigment |hc )?(?:red|yellow|blue|green|orange|violet|black|brown) (?:no? )?\d{1,3})(?: (?:al|aluminum|aluminium|calcium|barium))?(?: lake)?$/;
 const PEPTIDE = /^(?:(?:di|tri|tetra|penta|hexa|hepta|octa|nona|deca|dodeca|oligo|poly)peptide|sh|rh|sr)$/;
-const SCENTED_ESTER = /^[\d ]*[a-z]+yl (?:acetate|formate|propionate|butyrate)$/;
+const SCENTED_ESTER =
+  /^[\d ]*[a-z]+yl (?:acetate|formate|propionate|(?:iso)?butyrate)$|^[a-z]+ [a-z]+lactone$/;
 /** `Apricot Kernel Oil PEG-6 Esters`: an oil, and what was done to it. */
 const OIL_ESTERS =
   /^(?:hydrogenated )?(.+ (?:oil|butter|wax)) (?:(?:peg|ppg|polyglyceryl|glycereth) \d+|[a-z]+yl) esters$/;

@@ -3,7 +3,7 @@ import type { IngredientRule } from '../rule.ts';
 import { originsOf } from '../table/origins.ts';
 import { chemicalFamily } from './chemicals.ts';
 import { fermentFamily } from './ferments.ts';
-import { knownPlantFamily, unknownPlantFamily } from './plants.ts';
+import { bareScent, knownPlantFamily, treatedPlantFamily, unknownPlantFamily } from './plants.ts';
 
 /** What a family says of its members. */
 export type FamilyTraits = Pick<IngredientRule, 'role'> & Partial<IngredientRule>;
@@ -27,7 +27,8 @@ function ruleFrom(name: string, traits: FamilyTraits): IngredientRule {
 
 /** A rule for a name that is made only of words that we know. `words` is the name, normalised. */
 export function familyRule(name: string, words: string): IngredientRule | null {
-  const traits = fermentFamily(words) ?? knownPlantFamily(words) ?? chemicalFamily(words);
+  const traits =
+    fermentFamily(words) ?? knownPlantFamily(words) ?? treatedPlantFamily(words) ?? chemicalFamily(words);
   return traits && ruleFrom(name, traits);
 }
 
@@ -41,4 +42,10 @@ export function unknownPlantRule(name: string, words: string): IngredientRule | 
 export function originRule(name: string): IngredientRule | null {
   const rule = ruleFrom(name, { role: 'formula aid' });
   return rule.groups.length > 0 || rule.tags.some((tag) => tag !== 'maybe_animal') ? rule : null;
+}
+
+/** The essential oil that an unrecognised plant's name may stand for, under the name as printed. */
+export function bareScentRule(name: string, words: string): IngredientRule | null {
+  const traits = bareScent(words);
+  return traits && ruleFrom(name, traits);
 }

@@ -2,6 +2,7 @@ import { knownNames } from '../dictionary.ts';
 import { lazy } from '../lazy.ts';
 import { wordSet } from '../normalise-name.ts';
 import type { IngredientRule } from '../rule.ts';
+import { RARE_ESSENTIAL_OILS } from '../table/essential-oils.ts';
 
 const SEEDS = wordSet('seed seeds kernel nut fruit hip hips germ bran bean berry pulp grain');
 const OTHER_PARTS = wordSet(`
@@ -41,7 +42,7 @@ export const isSeedPart = (part: string): boolean => SEEDS.has(part);
 
 export function parsePlantName(name: string): PlantName | null {
   const last = name.slice(name.lastIndexOf(' ') + 1);
-  if (!FORMS.has(last)) return null;
+  if (!FORMS.has(last) && last !== 'culture' && last !== 'callus') return null;
   const words = name.split(' ');
   let start = words.length - 1;
   while (start > 1 && isPlantWord(words[start - 1] ?? '')) start--;
@@ -59,6 +60,7 @@ export function parsePlantName(name: string): PlantName | null {
 /** What the table lists from each plant, under its Latin name and its common ones. */
 export const plantProducts = lazy((): ReadonlyMap<string, readonly PlantProduct[]> => {
   const bySource = new Map<string, PlantProduct[]>();
+  const untypical = new Set(RARE_ESSENTIAL_OILS);
   let previous: IngredientRule | undefined;
   let inci: PlantName | null = null;
   for (const { words, rule } of knownNames()) {
@@ -66,7 +68,7 @@ export const plantProducts = lazy((): ReadonlyMap<string, readonly PlantProduct[
     // A rule's first name is its INCI name.
     if (rule !== previous) inci = name;
     previous = rule;
-    if (!name || !inci) continue;
+    if (!name || !inci || untypical.has(rule)) continue;
     const product = { ...inci, source: name.source, ending: name.ending, rule, species: inci.source };
     const others = bySource.get(name.source);
     if (others) others.push(product);
@@ -75,7 +77,7 @@ export const plantProducts = lazy((): ReadonlyMap<string, readonly PlantProduct[
   return bySource;
 });
 
-const LATIN = /^[a-z]{2,}(?:a|ae|us|um|is|es|on|ii?|ns|e|x|er|o|ys|as|os|ps)$/;
+const LATIN = /^[a-z]{2,}(?:a|ae|us|um|is|es|on|ii?|ns|e|x|er|o|ys|as|os|ps|or|an)$/;
 
 /** Whether a source reads as a genus and a species, with perhaps a variety. */
 export const looksLatin = (source: string): boolean => {

@@ -1,5 +1,5 @@
 import { ruleWithWords } from '../dictionary.ts';
-import type { IngredientRule } from '../rule.ts';
+import { countsAs, type IngredientRule } from '../rule.ts';
 import type { FamilyTraits } from './family.ts';
 import {
   genusOf,
@@ -91,7 +91,7 @@ export function knownPlantFamily(words: string): FamilyTraits | null {
   if (!name) return wholePlant(words);
   const own = productsOf(name.source);
   const sibling = closest(name, own);
-  if (sibling) return { ...sibling.rule, like: sibling.rule.key };
+  if (sibling) return { ...sibling.rule, like: countsAs(sibling.rule) };
 
   const [listed] = own;
   const traits = listed ? traitsOf(name, closest(name, genusProducts(listed.species))) : null;
@@ -100,6 +100,28 @@ export function knownPlantFamily(words: string): FamilyTraits | null {
 
 const sharedGroups = (products: readonly PlantProduct[]) =>
   products[0]?.rule.groups.filter((group) => products.every(({ rule }) => rule.groups.includes(group))) ?? [];
+
+const TREATED = /^(?:hydrogenated|hydrolyzed|ozonized|acetylated|decolorized|fermented) /;
+
+/** `Hydrogenated Argania Spinosa Kernel Oil` keeps the plant's warnings, but earns none of its points. */
+export function treatedPlantFamily(words: string): FamilyTraits | null {
+  if (!TREATED.test(words)) return null;
+  const plain = words.replace(TREATED, '');
+  const listed = parsePlantName(plain) && ruleWithWords(plain);
+  const plant = listed ?? knownPlantFamily(plain) ?? unknownPlantFamily(plain);
+  if (!plant || plant.tags?.includes('fragrance')) return plant;
+  const tags = plant.tags?.filter((tag) => /animal|allergen|gluten|pregnancy/.test(tag));
+  return { role: plant.role, tags, groups: plant.groups };
+}
+
+/** A bare `Lavender` or `Tea Tree` may well be the essential oil, where that is a known allergen. */
+export function bareScent(words: string): FamilyTraits | null {
+  const oil = ruleWithWords(`${words} oil`);
+  // On its own, orange is mostly a colour.
+  if (!oil?.tags.includes('essential_oil') || !oil.tags.includes('known_allergen') || words === 'orange')
+    return null;
+  return { ...oil, like: oil.key };
+}
 
 /** `Cocos Nucifera` or `Borage Seed`, with no word for what was made of it. */
 function wholePlant(name: string): FamilyTraits | null {

@@ -8,8 +8,8 @@ import { FREE_FROM, WITHOUT } from './vocabulary.ts';
 
 // Both skip brackets, whose claims are dropped when the brackets are read.
 const OPENERS = new RegExp(`${BRACKETS}|(?:^|[^a-zà-ÿ])(?:(${FREE_FROM})|(${WITHOUT}))(?![a-zà-ÿ])`, 'gi');
-const CLOSERS = new RegExp(`${BRACKETS}|([ -]free\\b|(?<=[a-zà-ÿ]{3})-?frei\\b)`, 'gi');
-const MAY_BE_CLAIM = new RegExp(`fre[ei]|(?:^|[^a-z])(?:${FREE_FROM}|${WITHOUT})(?![a-z])`, 'i');
+const CLOSERS = new RegExp(`${BRACKETS}|([ -](?:free|alternative)\\b|(?<=[a-zà-ÿ]{3})-?frei\\b)`, 'gi');
+const MAY_BE_CLAIM = new RegExp(`fre[ei]|alternative|(?:^|[^a-z])(?:${FREE_FROM}|${WITHOUT})(?![a-z])`, 'i');
 const DENIAL = /^(?:none|no|nil|non|aucun|free)$/;
 
 /** In parts. */
@@ -76,6 +76,7 @@ export function dropClaims(parts: readonly ReadPart[]): ReadPart[] {
       at++;
       continue;
     }
+    if (part.candidate.percent === 0 && /[a-z] 0 ?%$/i.test(part.text)) continue;
     if ((part.candidate.match && part.candidate.percent !== 0) || !MAY_BE_CLAIM.test(part.text)) {
       kept.push(part);
       continue;

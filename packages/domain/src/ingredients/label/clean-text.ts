@@ -16,6 +16,12 @@ function withoutNumbering(text: string): string {
   });
 }
 
+const [CYRILLIC, LATIN] = ['АВЕКМНОРСТХаеорсух', 'ABEKMHOPCTXaeopcyx'];
+
+/** Russian keyboards leave look-alike letters in Latin names. */
+const inOneScript = (word: string) =>
+  /[a-z]/i.test(word) ? word.replace(/[а-я]/gi, (letter) => LATIN[CYRILLIC.indexOf(letter)] ?? letter) : word;
+
 export const cleanText = (text: string): string => withoutNumbering(withPlainMarks(text));
 
 /** Leaves one way to write each space, line break, dash, comma and footnote mark. */
@@ -23,6 +29,7 @@ function withPlainMarks(text: string): string {
   if (PLAIN.test(text)) return text.replace(/ {2,}/g, ' ');
   // Shops' pages are often escaped twice.
   return decodeHTMLStrict(decodeHTMLStrict(text))
+    .replace(/&(?:nbsp|quot)/g, ' ')
     .replace(LINE_TAG, '\n')
     .replace(INLINE_TAG, '')
     .replace(TERMINAL_COLOUR, '')
@@ -30,6 +37,7 @@ function withPlainMarks(text: string): string {
     .replace(/[®™©]/g, ' ')
     .replace(/\p{M}{4,}/gu, '')
     .normalize('NFKC')
+    .replace(/[a-zа-я]+/gi, inOneScript)
     .replace(/\r\n?|[\t\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/\p{Cf}/gu, '')
     .replace(/[^\S\n]+|[\0-\t\v-\x1f]/g, ' ')

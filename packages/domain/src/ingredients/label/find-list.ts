@@ -18,7 +18,7 @@ const MATERIAL = /^(?:\w+ ){0,2}(?:oils?|extracts?|butter|wax|proteins?|huile|ex
 const NO_SYNONYMS: readonly never[] = [];
 
 /** Formula and batch codes, sizes, and stray letters. */
-const FORMULA_CODE = /^(?:code )?f ?i ?l\b/;
+const FORMULA_CODE = /^(?:(?:code )?f ?i ?l\b|iln ?\d)/;
 const HAS_WORD = /(?:^| )[^\d ]{3}|[^\d ]{5}|[^ -~]/;
 
 const isCode = ({ words, brackets }: Candidate) =>
@@ -55,7 +55,9 @@ function listedInProse(pieces: readonly Piece[], opensSentence: boolean, beforeL
     const next = pieces[at + 1];
     // Names with nothing between them are a list that lost its commas.
     if (next ? next.match && next.gap !== 'link' : beforeList) mentioned = false;
-    return !mentioned || isDeclared(piece.match.rule) ? piece : [];
+    // A drug's label sets its actives among words such as "Purpose", but always with their share.
+    const hasShare = piece.percent !== null && piece.percent > 0 && piece.percent < 100;
+    return !mentioned || hasShare || isDeclared(piece.match.rule) ? piece : [];
   });
 }
 

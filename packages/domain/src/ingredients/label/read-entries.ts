@@ -1,4 +1,6 @@
 import { nameSpelt } from '../dictionary.ts';
+import { originRule } from '../families/family.ts';
+import { matchBareScent } from '../match-name.ts';
 import { type LabelEntry, rulesOf } from '../reading.ts';
 import type { IngredientRule } from '../rule.ts';
 import { dropClaims } from './claims.ts';
@@ -13,6 +15,16 @@ import { splitParts } from './split-parts.ts';
 /** Brackets that explain the name before them, and name no second ingredient. */
 const GLOSS = /^\W*(?:(?:pro[ -]?)?vit(?:amine?)?\b[^,]*|[abp]ha|nano)$/i;
 const ORIGIN = /\b(?:derived|from|source|origin)\b/i;
+
+const DENIAL = /\b(?:no|not|non|without|free)\b/i;
+
+/** `Tocopherol (from wheat)` holds no wheat germ oil, but matters to someone who avoids wheat. */
+const originsIn = ({ name, brackets }: Candidate): IngredientRule[] =>
+  brackets.flatMap(({ inside }) =>
+    ORIGIN.test(inside) && !DENIAL.test(inside) && originRule(inside)
+      ? (originRule(`${name} (${inside})`) ?? [])
+      : [],
+  );
 
 /** Whether brackets only say the entry's own name again, in other words. */
 function translates({ before, inside, after }: Brackets, rule: IngredientRule): boolean {
@@ -32,7 +44,7 @@ const bracketedEntries = ({ brackets, match }: Candidate): LabelEntry[] =>
   });
 
 /** One entry, or several where its brackets hold a list of their own. */
-function entriesOf(listed: Listed): LabelEntry[] {
+function entriesOf(listed: Listed, inBrackets: boolean): LabelEntry[] {
   const { candidate, synonyms, mayContain } = listed;
   const entry: LabelEntry = {
     text: candidate.text,
@@ -49,15 +61,19 @@ function entriesOf(listed: Listed): LabelEntry[] {
   if (entry.rule && candidate.brackets.length + synonyms.length === 0) return [entry];
 
   const inside = bracketedEntries(candidate);
-  if (entry.rule && inside.length === 0 && synonyms.length === 0) return [entry];
-  const within = new Set(synonyms);
+  const origins = originsIn(candidate).filter((rule) => addsTo(entry.rule, rule));
+  if (entry.rule && inside.length + origins.length + synonyms.length === 0) return [entry];
+  const within = new Set([...synonyms, ...origins]);
   if (!entry.rule) {
     const named = new Set(inside.flatMap(({ rule }) => rule ?? []));
     if (named.size > 1 || candidate.name === '') {
       const blend =
         candidate.name === ''
           ? []
-          : entriesOf({ ...listed, candidate: { ...candidate, text: candidate.name, brackets: [] } });
+          : entriesOf(
+              { ...listed, candidate: { ...candidate, text: candidate.name, brackets: [] } },
+              inBrackets,
+            );
       return [...blend, ...inside.map((each) => ({ ...each, mayContain: mayContain || each.mayContain }))];
     }
     // `Voda (Aqua)`: the brackets give the name that we know.
@@ -67,6 +83,9 @@ function entriesOf(listed: Listed): LabelEntry[] {
       entry.rule = translation.rule;
     }
     for (const rule of hintsIn(candidate.name)) within.add(rule);
+    // In brackets, a plant's name only explains the entry around it.
+    const scent = inBrackets || entry.rule ? null : matchBareScent(candidate.name);
+    if (scent) within.add(scent);
   }
   for (const each of inside) {
     for (const rule of rulesOf(each))
@@ -85,7 +104,7 @@ export function readEntries(text: string, inBrackets = false): LabelEntry[] {
       markUnderOnePercent(entries.slice(start));
       [list, start] = [listed.list, entries.length];
     }
-    for (const entry of entriesOf(listed)) entry.position = entries.push(entry);
+    for (const entry of entriesOf(listed, inBrackets)) entry.position = entries.push(entry);
   }
   markUnderOnePercent(entries.slice(start));
   return entries;

@@ -1,6 +1,6 @@
 import { isHead, isModifier, isNumber } from '../families/chemical-words.ts';
 import { isPlantWord, plantProducts } from '../families/plant-names.ts';
-import { respace } from '../repair.ts';
+import { isMisprintedAllergen, respace } from '../repair.ts';
 import { type Candidate, listedCandidate, matchEntry, matchUnlisted } from './match-entry.ts';
 import { type Gap, isTight, MOST_WORDS_IN_NAME, type Run, runsIn, type Word, wordsIn } from './name-runs.ts';
 import { PROSE, QUALIFIERS } from './vocabulary.ts';
@@ -18,6 +18,9 @@ function belongTogether(left: Run, right: Run): boolean {
   if (left.rule && right.rule) return first.key === 'alcohol' && /^(?:lanolin|tallow)$/.test(last.key);
   if ((left.rule ?? right.rule)?.tags.includes('undisclosed_fragrance')) return false;
   if (left.rule) {
+    // `Alcohol Cetearyl` has the word order of Spanish or French.
+    if (left.rule.key === 'alcohol' && /^(?:cet|cetear|stear|behen)yl$|ilico$|ylique$/.test(first.key))
+      return true;
     const endsName = ({ key }: Word) => /^\d{1,3}$/.test(key) || isPlantWord(key) || isEnding(key);
     const isPlant =
       plantProducts().has(`${last.key} ${first.key}`) || (last.key === 'glycine' && first.key === 'max');
@@ -80,7 +83,13 @@ function piecesOf(text: string, words: readonly Word[], whole = matchEntry(textO
     if (head.match && !(cut === 1 && head.match.kind === 'name'))
       return [pieceOf(head, words), ...piecesOf(text, words.slice(cut))];
   }
-  return [pieceOf(whole, words)];
+  // A misprinted allergen is worth finding even in the middle of other words.
+  const at = words.length > 1 ? words.findIndex(({ key }) => isMisprintedAllergen(key)) : -1;
+  const start = /^(?:hexyl|amyl)$/.test(words[at - 1]?.key ?? '') ? at - 1 : at;
+  if (at < 0 || at + 1 - start === words.length) return [pieceOf(whole, words)];
+  return [words.slice(0, start), words.slice(start, at + 1), words.slice(at + 1)].flatMap((some) =>
+    some.length > 0 ? piecesOf(text, some) : [],
+  );
 }
 
 /** The entries in a part that is not one listed name: synonyms, names with no comma between, or one rare name. */

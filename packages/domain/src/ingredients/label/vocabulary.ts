@@ -22,13 +22,14 @@ export const MAY_CONTAIN = anyOf(`
 
 /** Says that what follows, to the end of the sentence, is absent. A pattern for printed text. */
 export const FREE_FROM = anyOf(`
-  free[ -](?:from|of), (?:formulated|made) without, (?:does not|doesn.t|do not) contain, contains? no,
+  free[ -](?:from|of), (?:formulated|made) without, not (?:formulated|made) with, contains? no, excludes,
+  (?:does not|doesn.t|do not|don.t|never) (?:contains?|includes?), never any, we (?:never|do not|don.t) use,
   ne contient (?:pas|ni), frei von, enth[aä]lt keine?n?, libre de, no contiene, non contiene, vrij van
 `);
 
 /** Says that the next thing is absent. A pattern for printed text. */
 export const WITHOUT = anyOf(`
-  without, no(?![ .:]*\\d)(?!\\.), non(?=[ -]alco), sans, ohne, sin, sem, senza, zonder, bez,
+  without, zero, alternative to, instead of, no(?![ .:]*\\d)(?!\\.), non(?=[ -]alco), sans, ohne, sin, sem, senza, zonder, bez,
   (?<![\\d.]|\\d.)0 ?%
 `);
 

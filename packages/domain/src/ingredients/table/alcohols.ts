@@ -1,10 +1,12 @@
-import { define, type Effect } from './define.ts';
+import { define, type Effect, type Traits } from './define.ts';
 
 const drying: Effect = {
   weights: { dry: -9, sensitive: -7, normal: -3, combination: -2, dryness: -6, sensitivity: -5, redness: -3 },
   reason: 'Evaporates fast, and in quantity it can dry and sting the skin.',
   evidence: 'some',
 };
+
+const ethanol = { role: 'solvent', tags: ['drying_alcohol'], effect: drying } satisfies Traits;
 
 const numbered = [
   '1',
@@ -64,10 +66,15 @@ Methyl Alcohol | Methanol
 `,
   ),
   ...define(
-    { role: 'solvent', tags: ['drying_alcohol'], effect: drying },
+    { ...ethanol, like: 'alcohol' },
     `
-Alcohol Denat. | Denatured Alcohol | Alcohol Denatured | SD Alcohol | ${numbered} | Alcool Dénaturé | Alcool Denat. | Alkohol Denat. | Alcohol Desnaturalizado | Ethanol Denat. | Denaturierter Alkohol
-Alcohol | Ethanol | Ethyl Alcohol | Grain Alcohol | Alcool | Alcool Éthylique | Alkohol | Etanol | Alcohol Etílico | Bioethanol | Weingeist
+Alcohol Denat. | Denatured Alcohol | Alcohol Denatured | Denat. Alcohol | Specially Denatured Alcohol | SD Alcohol | ${numbered} | Alcool Dénaturé | Alcool Denat. | Alkohol Denat. | Alcohol Desnaturalizado | Ethanol Denat. | Denaturierter Alkohol | 변성알코올
+`,
+  ),
+  ...define(
+    ethanol,
+    `
+Alcohol | Ethanol | Ethyl Alcohol | Grain Alcohol | Alcool | Alcool Éthylique | Alkohol | Etanol | Alcohol Etílico | Bioethanol | Weingeist | Cane Alcohol | Sugar Cane Alcohol | Corn Alcohol | Grape Alcohol | Alcol | Спирт Этиловый | Этиловый Спирт | エタノール | 乙醇 | 에탄올
 `,
   ),
   ...define(

@@ -20,7 +20,7 @@ export const ANIMAL_DERIVED = [
       },
     },
     `
-Cera Alba | Beeswax | Cera Flava | White Beeswax | Yellow Beeswax | Cire d'Abeille | Cire d'Abeilles | Bienenwachs | Cera de Abeja | Cera de Abejas
+Cera Alba | Beeswax | Cera Flava | White Beeswax | Yellow Beeswax | Cire d'Abeille | Cire d'Abeilles | Bienenwachs | Cera de Abeja | Cera de Abejas | Cera d'Api | Cera de Abelha | Bijenwas
 `,
   ),
   ...define(
@@ -133,7 +133,7 @@ Milk Lipids | Lactis Lipida | Milkfat
 Whey Protein | Whey | Lactis Serum Proteinum | Milk Whey
 Casein | Hydrolyzed Casein | Sodium Caseinate | Milk Casein
 Yogurt | Yogurt Powder | Yogurt Extract | Yoghurt
-Butter Extract | Butyrum
+Butter Extract | Butyrum | Ghee
 Colostrum
 Lactose | Milk Sugar | Lactose Monohydrate
 Lactoferrin
@@ -212,7 +212,7 @@ Shellac | Shellac Cera | Shellac Wax | Gomme Laque
       note: 'A red made from cochineal insects.',
     },
     `
-Carmine | CI 75470 | Cochineal | Carminic Acid | Carmin | Karmin | Natural Red 4 | E120
+Carmine | CI 75470 | Cochineal | Carminic Acid | Carmin | Karmin | Natural Red 4 | E120 | Carmine Lake
 `,
   ),
   ...define(

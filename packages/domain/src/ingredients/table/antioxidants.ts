@@ -134,7 +134,7 @@ Benzylidene Dimethoxydimethylindanone
       note: 'Here BHA is butylated hydroxyanisole, which keeps oils fresh. It is not the exfoliating acid.',
     },
     `
-BHA | Butylated Hydroxyanisole | Butylhydroxyanisole
+Butylated Hydroxyanisole | BHA | Butylhydroxyanisole
 `,
   ),
 ];

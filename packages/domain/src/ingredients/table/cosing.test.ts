@@ -9,6 +9,7 @@ import { cosing } from './testing/cosing.ts';
 const NOT_IN_INVENTORY = [
   'adapalene',
   'benzocaine',
+  'butylether hydroxypropyl sultaine',
   'cannabidiol',
   'clindamycin',
   'creatinine',
@@ -17,6 +18,8 @@ const NOT_IN_INVENTORY = [
   'ethyl maltol',
   'fractionated coconut oil',
   'hydrolyzed protein',
+  'isodecane',
+  'jade powder',
   'ketoconazole',
   'lippia citriodora absolute',
   'lippia citriodora leaf extract',

@@ -14,6 +14,7 @@ export interface Traits {
   groups?: readonly Group[];
   effect?: Effect;
   note?: string;
+  like?: string;
 }
 
 export const BANNED_IN_EU =
@@ -57,6 +58,7 @@ function ruleFrom(line: string, traits: Traits): IngredientRule {
     reason: traits.effect?.reason,
     evidence: traits.effect?.evidence,
     note: traits.note,
+    like: traits.like,
   };
 }
 

@@ -173,6 +173,9 @@ Tetradecane
 Dodecene
 Octadecene
 Isododecane
+Isodecane
+Dipentaerythrityl Hexa C5-9 Acid Esters
+Perfluoromethylcyclopentane
 Isoeicosane
 Hydrogenated Farnesene
 Hydrogenated Polyisobutene
@@ -369,7 +372,7 @@ Hydrogenated Microcrystalline Wax | Hydrogenated Microcrystalline Cera | Hydroge
 Ceresin | Ceresine
 Ozokerite
 Synthetic Wax | Cera Sintética
-Synthetic Beeswax
+Synthetic Beeswax | Beeswax (Synthetic) | Vegan Beeswax
 Synthetic Japan Wax
 Copernicia Cerifera Cera | Copernicia Cerifera Wax | Cera Carnauba | Carnauba | Carnauba Wax | Cire de Carnauba
 Euphorbia Cerifera Cera | Euphorbia Cerifera Wax | Candelilla Cera | Candelilla Wax | Cire de Candelilla | Cera Candelilla

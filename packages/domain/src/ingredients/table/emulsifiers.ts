@@ -19,7 +19,7 @@ Oleth-3
   ...define(
     { role: 'emulsifier', tags: ['maybe_animal'] },
     `
-Glyceryl Stearate | Glyceryl Monostearate | Glycerol Monostearate | Stéarate de Glycéryle | Estearato de Glicerilo | Monoestearato de Glicerilo
+Glyceryl Stearate | Glyceryl Monostearate | Glycerol Monostearate | Stéarate de Glycéryle | Estearato de Glicerilo | Monoestearato de Glicerilo | Glycerol Stearate | Glycerin Stearate
 Glyceryl Stearate SE
 Glyceryl Stearate Citrate
 Glyceryl Distearate

@@ -304,3 +304,113 @@ Zingiber Officinale Root Oil | Zingiber Cassumunar Root Oil | Ginger Oil | Ginge
 `,
   ),
 ];
+
+/**
+ * The EU's inventory gives these as distilled, though most of their plants are known for something else.
+ * So they say nothing of their relatives: an olive oil is no scent because its leaf can be distilled.
+ */
+export const RARE_ESSENTIAL_OILS = define(
+  oil,
+  `
+Acanthopanax Koreanum Oil
+Achyrocline Satureioides Flower Oil
+Adenosma Nelsonioides Leaf/Stem Oil
+Adesmia Boronioides Flower/Leaf/Stem Oil
+Aegle Marmelos Leaf Oil
+Aeollanthus Suaveolens Leaf Oil
+Agastache Rugosa Stem Oil
+Allium Cepa Bulb Oil
+Allium Sativum Bulb Oil
+Alternanthera Sessilis Oil
+Anthriscus Cerefolium Leaf Oil
+Arnica Montana Flower Oil @allergen
+Aster Spathulifolius Leaf/Stem Oil
+Azadirachta Indica Leaf Oil
+Bacopa Monnieri Oil
+Boesenbergia Pandurata Root Oil
+Boletus Edulis Whole Plant Oil
+Brassica Oleracea Capitata Leaf/Stem Oil
+Centella Asiatica Oil
+Cichorium Intybus Seed Oil
+Conobea Scoparioides Leaf Oil
+Coscinium Fenestratum Stem Oil
+Cotinus Coggygria Branch/Leaf Oil
+Crinum Zeylanicum Oil
+Crocus Sativus Stigma Oil
+Cryptocarya Crassinervia Bark Oil
+Cunila Galioides Flower/Leaf Oil
+Cyrtomium Falcatum Leaf/Stem Oil
+Dacrydium Franklini Wood Oil
+Dalea Spinosa Seed Oil
+Dendropanax Morbiferus Leaf Oil
+Dysoxylum Fraserianum Wood Oil
+Eclipta Prostrata Leaf Oil
+Elaeagnus Macrophylla Leaf/Stem Oil
+Eremophila Longifolia Seed Oil
+Erigeron Annuus Flower Oil
+Euryale Ferox Seed Oil
+Evodia Rutaecarpa Root Oil
+Fabiana Imbricata Oil
+Fucus Crispus Thalle Oil
+Fucus Vesiculosus Thalle Oil
+Glycyrrhiza Glabra Root Oil
+Grass-Hay Herb Oil
+Hedeoma Pulegioides American Herb Oil
+Hierochloe Alpina Herb Oil
+Ilex Paraguariensis Leaf Oil
+Ipomoea Aquatica Oil
+Kunzea Pomifera Seed Oil
+Liatris Odoratissima Leaf Oil
+Lilium Speciosum Flower Oil
+Liquidambar Acalycina/Formosana Resin Oil | Liquidambar Acalycina Resin Oil
+Lithospermum Erythrorhizon Root Oil
+Lolium Perenne Leaf Oil | Lolium Perenne Fruit Oil
+Maackia Fauriei Leaf Oil
+Mallotus Japonicus Flower Oil
+Malva Verticillata Seed Oil
+Melilotus Officinalis Herb Oil
+Mesua Ferrea Bark/Leaf Oil
+Minthostachys Mollis Branch/Leaf Oil
+Monochoria Hastata Oil
+Morella Pensylvanica Leaf Oil
+Morinda Citrifolia Oil
+Myoporum Sandwicense Wood Oil
+Myrcia Polyantha Leaf Oil
+Nasturtium Officinale Flower Oil
+Olea Europaea Leaf Oil
+Opopanax Chironium Resin Steam-Distilled Oil | Opopanax Chironium Resin Oil
+Oxalis Hedysaroides Oil
+Oxalis Triangularis Oil
+Panax Ginseng Root Oil
+Platycodon Grandiflorus Root Oil
+Plectranthus Amboinicus Leaf/Stem Oil
+Polygonum Odoratum Oil
+Psiadia Altissima Leaf Oil
+Psidium Guajava Leaf Oil
+Pueraria Thunbergiana Flower Oil
+Sambucus Nigra Oil
+Sapindus Mukorossi Fruit Oil
+Schisandra Chinensis Seed Oil
+Sciadopitys Verticillata Leaf Oil | Sciadopitys Verticillata Branch/Leaf Oil | Sciadopitys Verticillata Wood Oil
+Scutellaria Baicalensis Root Oil
+Siparuna Guianensis Leaf Oil
+Sorbus Commixta Berry Oil
+Syzygium Luehmannii Seed Oil
+Tar Oil
+Terminalia Arjuna Bark Oil
+Terminalia Bellirica Fruit Oil
+Terminalia Chebula Fruit Oil
+Tilia Americana Flower Oil
+Torreya Californica Oil
+Torreya Grandis Fruit Oil
+Torreya Nucifera Leaf Oil
+Trigonella Foenum-Graecum Seed Oil
+Tuber Melanosporum Whole Plant Oil
+Verbena Officinalis Leaf Rectified Oil
+Virola Surinamensis Shell Oil
+Vitis Vinifera Leaf Oil
+Vitis Vinifera Fruit Juice Ferment Lees Oil | Cognac Oil
+Wrightia Tinctoria Leaf Oil
+Xanthorrhoea Preissii Leaf Oil
+`,
+);

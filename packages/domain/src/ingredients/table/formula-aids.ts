@@ -4,13 +4,13 @@ export const FORMULA_AIDS = [
   ...define(
     { role: 'pH adjuster', note: 'Used in small amounts to set the pH, not to exfoliate.' },
     `
-Citric Acid | Acide Citrique | Citronensäure | Zitronensäure | Ácido Cítrico | E330
+Citric Acid | Acide Citrique | Citronensäure | Zitronensäure | Ácido Cítrico | E330 | Лимонная Кислота
 `,
   ),
   ...define(
     { role: 'pH adjuster' },
     `
-Sodium Hydroxide | Lye | Caustic Soda | Hydroxyde de Sodium | Soude | Natriumhydroxid | Hidróxido de Sodio | Hidróxido Sódico | Sodium Hydroxyde | NaOH
+Sodium Hydroxide | Lye | Caustic Soda | Hydroxyde de Sodium | Soude | Natriumhydroxid | Hidróxido de Sodio | Hidróxido Sódico | Sodium Hydroxyde | NaOH | Гидроксид Натрия
 Potassium Hydroxide | Hydroxyde de Potassium
 Calcium Hydroxide | Calcium Hydroxyde
 Magnesium Hydroxide
@@ -66,6 +66,8 @@ Sodium Borate | Borax
     `
 Disodium EDTA | EDTA Disodique | EDTA Disódico | Edetate Disodium | Disodium Edetate
 Tetrasodium EDTA | EDTA Tétrasodique | EDTA Tetrasódico
+Trisodium NTA
+Disodium EDTA-Copper
 Trisodium EDTA
 Calcium Disodium EDTA
 EDTA
@@ -95,7 +97,8 @@ Pentetic Acid
   ...define(
     { role: 'formula aid' },
     `
-Sodium Chloride | Salt | Chlorure de Sodium | Sel | Natriumchlorid | Salz | Cloruro de Sodio | Cloruro Sódico
+Sodium Chloride | Salt | Chlorure de Sodium | Sel | Natriumchlorid | Salz | Cloruro de Sodio | Cloruro Sódico | Хлорид Натрия
+Cyclohexylamine
 Maris Sal | Sea Salt | Dead Sea Salt | Sel Marin | Meersalz | Sal Marina
 Potassium Chloride
 Calcium Chloride

@@ -36,7 +36,7 @@ export const FRAGRANCE = [
       },
     },
     `
-Parfum | Fragrance | Perfume | Fragrances | Parfums | Natural Fragrance | Fragrance Oil | Natural Parfum | Parfum Naturel | Parfüm | Duftstoffe | Fragancia | Fragrância | Profumo | Отдушка | Парфюмерная Композиция | عطر | Parfümöl | Hajuste | Parfym | Parfume
+Parfum | Fragrance | Perfume | Fragrances | Parfums | Natural Fragrance | Fragrance Oil | Natural Parfum | Parfum Naturel | Parfüm | Duftstoffe | Fragancia | Fragrância | Profumo | Отдушка | Парфюмерная Композиция | عطر | Parfümöl | Hajuste | Parfym | Parfume | Duftstoff | Geurstof | Geurstoffen | Kompozycja Zapachowa | Scent | Ароматизатор | 香料 | 香精 | 향료
 Aroma | Flavor | Flavour | Flavors | Flavours | Natural Flavor | Natural Flavour | Natural Flavors | Flavoring | Flavouring | Arôme | Arômes | Arôme Naturel | Aromas | Sabor
 `,
   ),
@@ -196,6 +196,29 @@ Styrax Benzoin Resin Extract | Styrax Benzoin Gum | Styrax Tonkinensis Resin Ext
 Myroxylon Balsamum Resin | Tolu Balsam @allergen
 Dipteryx Odorata Seed Extract | Tonka Bean Extract | Dipteryx Odorata Bean Extract
 Cistus Ladaniferus Resin | Labdanum
+Allyl Trimethylhexanoate | Allyl 3,5,5-Trimethylhexanoate
+Ethyl 3,5,5-Trimethylhexanoate
+Ethyl Ethylhexanoate
+Ethylhexyl Isobutyrate
+Butyl Undecenoate
+Methyl Undecenoate
+C10 Alkyl Acetate
+Gamma-Caprolactone
+Gamma-Dodecalactone
+Beta-Methyl-Cyclododecaneethanol
+Isopropenyl-Methylhexenol
+Isopropyl-Methylhexenyl Acetate
+Tetramethyl-5-Oxatricyclododecane
+Resorcinol Dimethyl Ether
+Pelargonium Graveolens Wax | Pelargonium Graveolens Cera
+Rosa Damascena Flower Wax | Rosa Damascena Flower Cera
+Rosmarinus Officinalis Flower Wax | Rosmarinus Officinalis Flower Cera
+Rubus Idaeus Leaf Wax | Rubus Idaeus Leaf Cera
+Sambucus Nigra Wax | Sambucus Nigra Cera
+Viola Odorata Leaf Wax | Viola Odorata Leaf Cera
+Cananga Odorata Flower Wax
+Jasminum Grandiflorum Flower Wax
+Narcissus Poeticus Flower Wax
 `,
   ),
   ...define(
@@ -209,6 +232,7 @@ Menthoxypropanediol
 Menthone Glycerin Acetal
 Ethyl Menthane Carboxamide
 Menthyl PCA
+Menthyl Ethylamido Oxalate
 Methyl Diisopropyl Propionamide
 `,
   ),

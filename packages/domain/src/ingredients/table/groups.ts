@@ -1,4 +1,4 @@
-import type { Group, Tag } from '../rule.ts';
+import type { Group, Role, Tag } from '../rule.ts';
 
 export interface AvoidWords {
   /** What the app suggests and shows. Typing it works too. */
@@ -12,7 +12,7 @@ const known = (name: string, words: string): AvoidWords => ({ name, words: words
 export const GROUPS: Record<Group, AvoidWords> = {
   parabens: known('Parabens', 'paraben, parabene, parabenos'),
   sulfates: known('Sulfates', 'sulfate, sulphates, sulphate, sulfatos'),
-  silicones: known('Silicones', 'silicone, siloxanes, siloxane, silikone, siliconas'),
+  silicones: known('Silicones', 'silicone, siloxanes, siloxane, silicon, cones, silikone, siliconas'),
   isothiazolinones: known(
     'Isothiazolinones',
     'isothiazolinone, isothiazolones, mi, mit, mci, cmit, mi/mci, mci/mi, kathon, kathon cg',
@@ -27,10 +27,10 @@ export const GROUPS: Record<Group, AvoidWords> = {
   ),
   lanolin: known(
     'Lanolin',
-    'lanoline, lanolina, lanolin derivatives, wool, wool wax, wool fat, wool alcohol, wool alcohols',
+    'lanoline, lanolina, lanolin derivatives, wool, wool wax, wool fat, wool alcohol, wool alcohols, amerchol, amerchol l101',
   ),
-  'tree nuts': known('Tree nuts', 'tree nut, treenuts, nuts, nut, nut oils, nut oil'),
-  coconut: known('Coconut', 'coconuts, coco, coconut derivatives, cocos nucifera'),
+  'tree nuts': known('Tree nuts', 'tree nut, treenuts, nuts, nut, nut oils, nut oil, fruits a coque'),
+  coconut: known('Coconut', 'coconuts, coco, noix de coco, kokos, coconut derivatives, cocos nucifera'),
   soy: known(
     'Soy',
     'soya, soja, soybean, soybeans, soy bean, soya bean, soya beans, glycine soja, glycine max',
@@ -50,10 +50,21 @@ export const TAG_WORDS: Partial<Record<Tag, AvoidWords>> = {
   drying_alcohol: known('Drying alcohol', 'drying alcohols, alcohol, alcohols'),
   exfoliant_aha_bha: known(
     'Exfoliating acids',
-    'exfoliating acid, exfoliants, exfoliant, chemical exfoliants, acids, aha, ahas, aha/bha, bhas, pha, phas, hydroxy acids, alpha hydroxy acids, alpha hydroxy acid',
+    'exfoliating acid, exfoliants, exfoliant, chemical exfoliants, acids, aha/bha, hydroxy acids',
   ),
   gluten: known('Gluten', 'gluten grains'),
   vitamin_c: known('Vitamin C', 'vit c, vitamin c derivatives'),
   animal_derived: known('Animal ingredients', 'animal, animal derived, animal products'),
   comedogenic: known('Pore-clogging ingredients', 'comedogenic, comedogenic ingredients, pore clogging'),
+};
+
+/** Words that people use for more than one thing. They find each of them, and win over any one. */
+export const SEVERAL_WORDS: readonly (AvoidWords & { means: readonly string[] })[] = [
+  { ...known('Nuts', 'nut, nut oils, nut oil'), means: ['tree nuts', 'peanut'] },
+  { ...known('BHA', 'bhas'), means: ['salicylic acid', 'butylated hydroxyanisole'] },
+];
+
+/** Words that stand for everything with a role. */
+export const ROLE_WORDS: Partial<Record<Role, AvoidWords>> = {
+  preservative: known('Preservatives', 'preservative'),
 };

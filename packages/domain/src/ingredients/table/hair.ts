@@ -50,6 +50,9 @@ Hydrolyzed Wheat Protein PG-Propyl Silanetriol | Wheat Protein PG-Propyl Silanet
 AMP-Isostearoyl Hydrolyzed Wheat Protein @wheat
 Cetearamidoethyldiethonium Succinoyl Hydrolyzed Pea Protein | Cationic Pea Protein
 Cystine Bis-PG-Propyl Silanetriol
+PEI-10
+Butylether Hydroxypropyl Sultaine
+Methoxycinnamidopropyl Hydroxysultaine
 PCA Ethyl Cocoyl Arginate @coconut
 Bis-Aminopropyl Diglycol Dimaleate
 Hydroxypropylgluconamide

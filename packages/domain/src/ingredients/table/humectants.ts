@@ -12,7 +12,7 @@ export const HUMECTANTS = [
       },
     },
     `
-Glycerin | Glycerine | Glycerol | Vegetable Glycerin | Vegetable Glycerine | Glycérine Végétale | Glyzerin | Glicerina | Glicerol | Glicerina Vegetal | Глицерин | Pflanzliches Glycerin @maybe-animal
+Glycerin | Glycerine | Glycerol | Vegetable Glycerin | Vegetable Glycerine | Glycérine Végétale | Glyzerin | Glicerina | Glicerol | Glicerina Vegetal | Глицерин | Pflanzliches Glycerin | Gliceryna | グリセリン | 甘油 | 글리세린 @maybe-animal
 `,
   ),
   ...define(
@@ -147,6 +147,7 @@ Phytantriol
 Pantolactone
 Panthenyl Ethyl Ether
 Panthenyl Triacetate
+Panthenyl Hydroxypropyl Steardimonium Chloride | Quaternised Panthenol
 Dihydroxypropyltrimonium Chloride
 Hydroxypropyl Bis-Hydroxyethyldimonium Chloride | Bis-Hydroxyethyldimonium Chloride
 Glycogen @maybe-animal

@@ -90,7 +90,7 @@ Rosa Canina Fruit Oil | Rosa Canina Seed Oil | Rosa Rubiginosa Seed Oil | Rosa M
 Prunus Armeniaca Kernel Oil | Apricot Kernel Oil | Apricot Oil | Huile de Noyau d'Abricot | Aprikosenkernöl
 Macadamia Ternifolia Seed Oil | Macadamia Integrifolia Seed Oil | Macadamia Oil | Macadamia Nut Oil | Macadamia Seed Oil | Huile de Macadamia @nut
 Carthamus Tinctorius Seed Oil | Carthamus Tinctorius Oleosomes | Safflower Oil | Safflower Seed Oil | Huile de Carthame | Distelöl
-Vitis Vinifera Seed Oil | Grape Seed Oil | Huile de Pépins de Raisin | Traubenkernöl
+Vitis Vinifera Seed Oil | Grape Seed Oil | Huile de Pépins de Raisin | Traubenkernöl | Vitis Vinifera Oil
 Limnanthes Alba Seed Oil | Meadowfoam Seed Oil | Meadowfoam Oil
 Oenothera Biennis Oil | Oenothera Biennis Seed Oil | Evening Primrose Oil | Huile d'Onagre | Nachtkerzenöl
 Borago Officinalis Seed Oil | Borage Oil | Borage Seed Oil | Huile de Bourrache
@@ -113,7 +113,7 @@ Ribes Nigrum Seed Oil | Blackcurrant Seed Oil
     `
 Glycine Soja Oil | Glycine Max Oil | Soybean Oil | Soy Oil | Soya Oil | Huile de Soja | Sojaöl | Aceite de Soja @soy
 Ricinus Communis Seed Oil | Ricinus Communis Oil | Castor Oil | Castor Seed Oil | Huile de Ricin | Rizinusöl | Aceite de Ricino
-Brassica Campestris Seed Oil | Brassica Napus Seed Oil | Canola Oil | Rapeseed Oil | Huile de Colza | Rapsöl
+Brassica Campestris Seed Oil | Brassica Napus Seed Oil | Canola Oil | Rapeseed Oil | Huile de Colza | Rapsöl | Brassica Campestris Oil | Brassica Napus Oil
 Olus Oil | Vegetable Oil | Huile Végétale | Huiles Végétales | Pflanzenöl | Aceite Vegetal
 Zea Mays Oil | Zea Mays Germ Oil | Corn Oil | Huile de Maïs
 Arachis Hypogaea Oil | Peanut Oil | Arachis Oil | Groundnut Oil | Huile d'Arachide | Erdnussöl
@@ -150,7 +150,7 @@ Laurus Nobilis Fruit Oil | Laurel Berry Oil | Huile de Baies de Laurier @allerge
 Lupinus Albus Seed Oil | Lupin Oil
 Lycium Barbarum Seed Oil | Goji Seed Oil
 Mauritia Flexuosa Fruit Oil | Buriti Oil
-Melia Azadirachta Seed Oil | Azadirachta Indica Seed Oil | Neem Oil
+Melia Azadirachta Seed Oil | Azadirachta Indica Seed Oil | Neem Oil | Azadirachta Indica Oil
 Nigella Sativa Seed Oil | Black Seed Oil | Black Cumin Seed Oil | Huile de Nigelle
 Nelumbium Speciosum Flower Oil
 Oenocarpus Bataua Fruit Oil

@@ -11,7 +11,7 @@ const GROUP_PATTERNS: readonly (readonly [Group, RegExp])[] = [
   ['wheat', /(?<!buck)wheat|triticum|(?<!corn |mays )gluten/],
   [
     'tree nuts',
-    /almond|amygdalus|argan(?:ia|ate|\b)|\bshea|butyrospermum|vitellaria|macad[ae]mi|corylus|hazelnut|juglans|walnut|anacardium|cashew|bertholletia|brazil nut|pistacia vera|pistachio|\bcarya|hickory|(?<!horse )chestnut|pecan|castanea|aleurites molucc|kukui|sclerocarya|marula|gevuina|canarium (?:indicum|ovatum)|schinziophyton|mongongo|caryodendron|\bpinus \w+ (?:seed|kernel)/,
+    /almond|amygdalus|prunus dulcis|\bamandes?\b|mandorl[ae]|almendra|argan(?:ia|ate|\b)|\bshea|butyrospermum|vitellaria|macad[ae]mi|corylus|hazelnut|juglans|walnut|anacardium|cashew|bertholletia|brazil nut|pistacia vera|pistachio|\bcarya|hickory|(?<!horse )chestnut|pecan|castanea|aleurites molucc|kukui|sclerocarya|marula|gevuina|canarium (?:indicum|ovatum)|schinziophyton|mongongo|caryodendron|\bpinus \w+ (?:seed|kernel)/,
   ],
   ['lanolin', /(?<!si)lanol|laneth|lanae|lanosterol|\bwool (?:wax|fat|alcohol)/],
   ['parabens', /paraben|hydroxybenzoate/],
@@ -27,7 +27,7 @@ const GROUP_PATTERNS: readonly (readonly [Group, RegExp])[] = [
 const OTHER_GLUTEN_GRAINS = /hordeum|barley|secale|\brye\b|\bmalt\b|\bbeer\b/;
 
 const ANIMAL =
-  /beeswax|cera (?:alba|flava)|honey(?!suckle|dew|bush)|\bmel\b|propolis|royal jelly|\bbee\b|(?<!si)lanol|laneth|lanae|(?<!indigo )carmine|cochineal|\b(?:goat|donkey|camel|mare|sheep|hydrolyzed|skim|nonfat) milk|^milk(?! thistle)|\blac\b|whey|casein|yogh?urt|colostrum|(?<!corn |mays |corn\) )\bsilk\b|sericin|fibroin|collagen|elastin|keratin|gelatin|snail|\bwool\b|\b(?:fish|pig|pigskin|calf|bovine|porcine|sheep|equus|roe|salmon|tuna|pisc(?:es|um)|placental?|umbilical|larva)\b|\bhorse (?:fat|oil|amnion|tissue)|tallow|\blard\b|shellac|\bpearl\b|caviar|\begg\b|\b(?:emu|mink|menhaden) oil/;
+  /beeswax|cera (?:alba|flava)|honey(?!suckle|dew|bush)|\bmel\b|propolis|royal jelly|\bbee\b|(?<!si)lanol|laneth|lanae|(?<!indigo )carmine|cochineal|\b(?:goat|donkey|camel|mare|sheep|hydrolyzed|skim|nonfat) milk|^milk(?! thistle)|\blac\b|whey|casein|yogh?urt|colostrum|(?<!corn |mays |corn\) )\bsilk\b|sericin|fibroin|collagen|elastin|keratin|gelatin|snail|\bwool\b|\b(?:fish|pig|pigskin|calf|bovine|porcine|sheep|equus|roe|salmon|tuna|pisc(?:es|um)|placental?|umbilical|larva)\b|\bhorse (?:fat|oil|amnion|tissue)|tallow|\blard\b|shellac|\bpearl\b|caviar|\begg\b|\b(?:emu|mink|menhaden|alligator|crocodile|badger|bear|donkey|marmot|ostrich|seal|snake|turtle|whale|boar|eel|neatsfoot|cricket|grasshopper|mealworm|liver|roughy) oil|\b(?:deer|antler|oyster(?! mushroom)|ostrea|silkworm|spongilla|shark|salmo|gadus|krill|euphausia|jellyfish|starfish|squid|shrimp|milt|ov(?:i|um)|castoreum|ambergris|connective tissue|sea (?:cucumber|hare|urchin))\b|^coral (?:extract|powder)|(?:us|ces|bifida)[ /]milk(?! thistle)/;
 const NOT_ANIMAL = /synthetic|vegan|vegetable|\bplant\b|phyto|\b[sr]h-/;
 
 /**

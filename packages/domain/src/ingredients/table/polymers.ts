@@ -188,7 +188,10 @@ Colophonium | Rosin | Colophony | Colophane @allergen
 Glyceryl Rosinate | Colophony Glyceryl Ester @allergen
 Glyceryl Hydrogenated Rosinate @allergen
 Methyl Hydrogenated Rosinate @allergen
-Methyl Dihydroabietate @allergen
+Methyl Dihydroabietate | Hydrogenated Methyl Abietate @allergen
+Abietic Acid @allergen
+Abietyl Alcohol @allergen
+Hydroabietyl Alcohol @allergen
 HEMA | 2-Hydroxyethyl Methacrylate @allergen
 Di-HEMA Trimethylhexyl Dicarbamate @allergen
 `,

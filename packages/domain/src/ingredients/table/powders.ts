@@ -60,6 +60,9 @@ Cyclodextrin
 Hydroxypropyl Cyclodextrin
 Nylon-6
 Nylon-12
+Opal Powder
+Jade Powder
+Halloysite
 Polymethyl Methacrylate
 HDI/Trimethylol Hexyllactone Crosspolymer | Hexyllactone Crosspolymer
 Acrylonitrile/Methyl Methacrylate/Vinylidene Chloride Copolymer | Acrylonitrile Copolymer Microspheres

@@ -14,9 +14,9 @@ Phenoxyethanol | 2-Phenoxyethanol | Fenoxietanol | Fenossietanolo
       note: 'A well-studied preservative that seldom causes allergy.',
     },
     `
-Methylparaben | Methyl Hydroxybenzoate | Methyl Parahydroxybenzoate | Parahydroxybenzoate de Méthyle | Metilparabeno
-Ethylparaben | Ethyl Hydroxybenzoate | Etilparabeno
-Propylparaben | Propyl Hydroxybenzoate | Propyl Parahydroxybenzoate | Parahydroxybenzoate de Propyle | Propilparabeno
+Methylparaben | Methyl Hydroxybenzoate | Methyl Parahydroxybenzoate | Parahydroxybenzoate de Méthyle | Metilparabeno | E218
+Ethylparaben | Ethyl Hydroxybenzoate | Etilparabeno | E214
+Propylparaben | Propyl Hydroxybenzoate | Propyl Parahydroxybenzoate | Parahydroxybenzoate de Propyle | Propilparabeno | E216
 Butylparaben | Butilparabeno
 Sodium Methylparaben
 Sodium Ethylparaben
@@ -65,8 +65,8 @@ Pentylparaben
       },
     },
     `
-Methylisothiazolinone | Metilisotiazolinona
-Methylchloroisothiazolinone | Chloromethylisothiazolinone | Metilcloroisotiazolinona
+Methylisothiazolinone | Metilisotiazolinona | 2-Methyl-4-Isothiazolin-3-One | 2-Methyl-2H-Isothiazol-3-One
+Methylchloroisothiazolinone | Chloromethylisothiazolinone | Metilcloroisotiazolinona | 5-Chloro-2-Methyl-4-Isothiazolin-3-One | 5-Chloro-2-Methyl-2H-Isothiazol-3-One
 `,
   ),
   ...define(
@@ -160,7 +160,7 @@ Tosylamide/Formaldehyde Resin
     `
 Iodopropynyl Butylcarbamate | IPBC
 Benzalkonium Chloride | Benzalkonium Bromide | Benzalkonium Saccharinate | Chlorure de Benzalkonium
-Methyldibromo Glutaronitrile
+Methyldibromo Glutaronitrile | MDBGN
 Glutaral | Glutaraldehyde
 Thimerosal | Thiomersal
 p-Chloro-m-Cresol | Chlorocresol

@@ -8,7 +8,7 @@ import { CLEANSERS } from './cleansers.ts';
 import { COLOURS } from './colours.ts';
 import { EMOLLIENTS } from './emollients.ts';
 import { EMULSIFIERS } from './emulsifiers.ts';
-import { ESSENTIAL_OILS } from './essential-oils.ts';
+import { ESSENTIAL_OILS, RARE_ESSENTIAL_OILS } from './essential-oils.ts';
 import { EXFOLIANTS } from './exfoliants.ts';
 import { FORMULA_AIDS } from './formula-aids.ts';
 import { FRAGRANCE } from './fragrance.ts';
@@ -47,6 +47,7 @@ export const RULES: readonly IngredientRule[] = [
   ...POWDERS,
   ...PRESERVATIVES,
   ...PROTEINS,
+  ...RARE_ESSENTIAL_OILS,
   ...SILICONES,
   ...SOLVENTS,
   ...SOOTHERS,
