@@ -18,6 +18,7 @@ export interface FlagRow {
 export interface IngredientRow {
   id: string;
   name: string;
+  recognised: boolean;
   cells: ('listed' | 'may contain' | null)[];
 }
 
@@ -69,8 +70,13 @@ export function compareReadings(readings: readonly LabelReading[], profile: Prep
       row.cells[column] = points;
       flags.set(flag.id, row);
     }
-    [...contentsOf(reading)].forEach(([id, { name, mayContain }], place) => {
-      const row: IngredientRow = ingredients.get(id) ?? { id, name, cells: blank() };
+    [...contentsOf(reading)].forEach(([id, { name, rule, mayContain }], place) => {
+      const row: IngredientRow = ingredients.get(id) ?? {
+        id,
+        name,
+        recognised: rule !== null,
+        cells: blank(),
+      };
       row.cells[column] = mayContain ? 'may contain' : 'listed';
       ingredients.set(id, row);
       highest.set(id, Math.min(place, highest.get(id) ?? place));

@@ -27,6 +27,8 @@ export interface Inquiry {
 /** The chance of a reaction to a product with the culprit, and to one without. Neither is sure: doses differ, and so do causes. */
 const REACTS = { with: 0.85, without: 0.03 };
 const PRIOR_ODDS: Record<Repute, number> = { allergen: 12, irritant: 4, none: 1 };
+/** A troublesome group stands for several ingredients, any of which could be the cause. */
+const GROUP_ODDS = 3;
 /** No ingredient is taken to be rarer than this, or one reaction would blame whichever is most obscure. */
 const MIN_SHARE = 0.03;
 /** A suspect is dropped when it is this many times less likely than the first. */
@@ -74,8 +76,11 @@ export function findSuspects(trials: readonly Trial[], prevalence: ReadonlyMap<s
   function weigh(suspect: Suspect) {
     const known = shares.get(suspect.id) ?? prevalence.get(suspect.id) ?? 0;
     const share = Math.min(0.99, Math.max(MIN_SHARE, known));
+    const breadth = suspect.kind === 'group' && suspect.repute !== 'none' ? GROUP_ODDS : 1;
+    // Few people react to what they seldom meet, or to what nearly everything holds.
+    const exposure = Math.sqrt(share) * (1 - share);
     return (
-      Math.log(PRIOR_ODDS[suspect.repute] * (1 - share)) +
+      Math.log(PRIOR_ODDS[suspect.repute] * breadth * exposure) +
       logOdds(suspect.reacted, reacted.length, share, REACTS.with, REACTS.without) +
       logOdds(suspect.fine, fine.length, share, 1 - REACTS.with, 1 - REACTS.without)
     );

@@ -43,13 +43,14 @@ export function AlternativeList({ product, relation, onPick, without = [] }: Pro
     );
   }
   if (data.length === 0) return <EmptyState icon="magnify-close" {...NONE[relation]} />;
-  return data
-    .filter((alternative) => !without.includes(alternative.product.id))
-    .map((alternative) => (
-      <AlternativeRow
-        key={alternative.product.id}
-        {...alternative}
-        onPress={onPick && (() => onPick(alternative.product))}
-      />
-    ));
+  const others = data.filter((alternative) => !without.includes(alternative.product.id));
+  if (others.length === 0)
+    return <EmptyState icon="check" title="No others" message="Every one is in the comparison already." />;
+  return others.map((alternative) => (
+    <AlternativeRow
+      key={alternative.product.id}
+      {...alternative}
+      onPress={onPick && (() => onPick(alternative.product))}
+    />
+  ));
 }

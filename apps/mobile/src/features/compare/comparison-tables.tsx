@@ -93,11 +93,17 @@ function Ingredients({ title, rows, none }: { title: string; rows: readonly Ingr
     <Section title={`${title} (${rows.length})`}>
       {rows.length === 0 && <Row title={none} />}
       <ShowMore items={rows} atFirst={SHOWN_AT_FIRST}>
-        {({ id, name, cells }) => (
+        {({ id, name, recognised, cells }) => (
           <TableRow
             key={id}
             name={name}
-            detail={cells.includes('may contain') ? '? means “may contain”' : undefined}
+            detail={
+              cells.includes('may contain')
+                ? '? means “may contain”'
+                : recognised
+                  ? undefined
+                  : 'Not recognised'
+            }
             spoken={cells
               .map((cell, index) => `${cell ? PRESENCE[cell] : 'not in'} ${LETTERS[index]}`)
               .join(', ')}

@@ -9,7 +9,7 @@ export function PregnancyRow() {
     <ChoiceRow
       role="switch"
       title="Pregnancy caution"
-      detail="Warns of retinoids and hydroquinone, and stops suggesting them. Scores stay the same. No warning does not mean safe: ask your clinician."
+      detail="Warns of retinoids and hydroquinone, and stops suggesting them. It cannot say what is safe: ask your clinician."
       checked={on}
       onPress={() => edit({ type: 'profile.setPregnancyCaution', on: !on })}
     />

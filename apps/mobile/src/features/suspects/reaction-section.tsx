@@ -18,8 +18,16 @@ export function ReactionSection({ product }: { product: Product }) {
   const current = useUserState((state) => state.notes[product.id]?.reaction);
 
   async function mark(reaction: Reaction | null) {
-    if ((await edit({ type: 'product.setReaction', product, reaction })) && reaction === 'reacted')
-      toast('Reaction noted', { action: { label: 'See suspects', onClick: openSuspects } });
+    if (!(await edit({ type: 'product.setReaction', product, reaction })) || reaction !== 'reacted') return;
+    const id = toast('Reaction noted', {
+      action: {
+        label: 'See suspects',
+        onClick() {
+          toast.dismiss(id);
+          openSuspects();
+        },
+      },
+    });
   }
 
   return (

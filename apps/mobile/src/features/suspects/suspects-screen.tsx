@@ -1,4 +1,6 @@
+import { ruleForKey } from '@skinscan/domain/ingredients/rule-for-key';
 import { evidenceFor, strengthOf, type Strength } from '@skinscan/domain/insights/evidence';
+import { plainName } from '@skinscan/domain/insights/shoppers-words';
 import type { Inquiry, Suspect } from '@skinscan/domain/insights/suspects';
 import { someOf } from '@skinscan/domain/scoring/wording';
 import { router } from 'expo-router';
@@ -11,7 +13,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { GUTTER, useColours } from '@/ui/theme';
-import { count } from '@/ui/words';
+import { capitalise, count } from '@/ui/words';
 import { MarkedProducts } from './marked-products';
 import { useInquiry, useMarks } from './use-suspects';
 
@@ -96,6 +98,14 @@ function Suspects({ inquiry }: { inquiry: Inquiry }) {
   );
 }
 
+function whatItIs({ id, name, kind, members }: Suspect): string {
+  if (kind === 'group') return `A group, here ${someOf(members)}. `;
+  const rule = kind === 'ingredient' && ruleForKey(id);
+  if (!rule) return 'A name that we do not recognise. ';
+  const plain = plainName(rule);
+  return plain.toLowerCase() === name.toLowerCase() ? '' : `${capitalise(plain)}. `;
+}
+
 function SuspectCard({ suspect, place, inquiry }: { suspect: Suspect; place: number; inquiry: Inquiry }) {
   const colours = useColours();
   const repute = REPUTES[suspect.repute];
@@ -113,7 +123,7 @@ function SuspectCard({ suspect, place, inquiry }: { suspect: Suspect; place: num
         </Text>
         {repute && <Badge tone="fair" label={repute} />}
         <Text variant="small" colour="muted">
-          {suspect.kind === 'group' && `A group, here ${someOf(suspect.members)}. `}
+          {whatItIs(suspect)}
           {evidenceFor(suspect, inquiry)}
         </Text>
         <View style={styles.avoid}>
