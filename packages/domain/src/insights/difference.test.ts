@@ -35,6 +35,12 @@ test('it never says "no" of what the other has in another form, or may contain',
     expect(words('Aqua, Parfum, Limonene', to, sensitive)).not.toContain('no fragrance');
 });
 
+test('what helps this user is never called by a word that warns', () => {
+  expect(words('Aqua', 'Aqua, Cocos Nucifera Oil', dry)).toBe('adds coconut oil');
+  const oily = { skinType: 'oily', concerns: ['oiliness', 'acne'] };
+  expect(words('Aqua', 'Aqua, Sodium Laureth Sulfate, Niacinamide', oily)).toBe('adds niacinamide');
+});
+
 test('it never says "adds" of what the first has in another form', () => {
   expect(words('Aqua, Ceramide AP', 'Aqua, Ceramide NP, Urea', dry)).toBe('adds urea');
 });

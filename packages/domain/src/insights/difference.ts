@@ -9,7 +9,7 @@ const MOST_REASONS = 3;
 /** Fewer points are worth neither a chemist's name nor a "but". */
 const NOTABLE = 4;
 /** These suit some skin, but nobody would take "adds sulfates" for praise. */
-const NEVER_PRAISED = ['adds sulfates', 'adds drying alcohol', 'adds fragrance'];
+const NEVER_PRAISED = ['sulfates', 'drying alcohol', 'fragrance', 'pore-clogging oils'];
 
 const WITHOUT: Record<Preference, string> = {
   fragranceFree: 'no fragrance',
@@ -55,7 +55,10 @@ function onlyIn({ weighted }: Findings, other: LabelReading, verb: string, sign:
     const isUnwanted = effect.avoids.length > 0 || effect.breaks.length > 0 || effect.pregnancyCaution;
     if (isUnwanted || names.has(plainName(rule))) continue;
     const word = shoppersWord(rule);
-    const isWhole = !words.has(word);
+    const isMisnamed = effect.points > 0 && NEVER_PRAISED.includes(word);
+    // Coconut oil and tea tree oil can be praised under their own names.
+    if (isMisnamed && !/ (oil|butter)$/.test(plainName(rule))) continue;
+    const isWhole = !isMisnamed && !words.has(word);
     const name = isWhole ? word : plainName(rule);
     const points = (changes.get(name)?.points ?? 0) + sign * effect.points;
     changes.set(name, { words: `${verb} ${name}`, points, isWhole, isEveryday: isEveryday(name) });
@@ -81,9 +84,7 @@ function joined(reasons: readonly string[]): string {
 export function differenceInWords(from: LabelReading, to: LabelReading, profile: PreparedProfile): string {
   const [before, after] = [findingsIn(from, profile), findingsIn(to, profile)];
   const changes = [...onlyIn(before, to, 'no', -1), ...onlyIn(after, from, 'adds', 1)];
-  const gains = changes
-    .filter(({ points, words }) => points > 0 && !NEVER_PRAISED.includes(words))
-    .sort((a, b) => b.points - a.points);
+  const gains = changes.filter(({ points }) => points > 0).sort((a, b) => b.points - a.points);
   const telling = gains.filter((gain) => gain.isEveryday || gain.points >= NOTABLE);
   const warnings = warningsGone(before, after);
   const named = telling.length + warnings.length > 0 ? telling : gains.slice(0, 2);
