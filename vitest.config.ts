@@ -6,7 +6,7 @@ export default defineConfig({
       'packages/**/*.test.ts',
       'apps/server/**/*.test.ts',
       'apps/mobile/src/client/**/*.test.ts',
-      'tests/system/**/*.test.ts',
+      'tests/{system,stored}/**/*.test.ts',
     ],
     setupFiles: ['tests/support/loopback-only.ts'],
     env: { CATALOGUE_SOURCE: 'sample' },

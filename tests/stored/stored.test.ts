@@ -1,0 +1,71 @@
+import { apiClient } from '@skinscan/server/testing/api-client';
+import { startTestServer } from '@skinscan/server/testing/test-server';
+import { cpSync, globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createClient } from '../../apps/mobile/src/client/client.ts';
+import { createNodePhone } from '../../apps/mobile/src/client/testing/node-ports.ts';
+import { CREDENTIALS, servedByApi, shownOnPhone } from './contents.ts';
+
+const versions = globSync('*/expected.json', { cwd: import.meta.dirname }).map(dirname);
+
+describe.each(versions)('what version %s stored', (version) => {
+  const folder = join(import.meta.dirname, version);
+  const { madeAt, session, served, shown } = JSON.parse(readFileSync(join(folder, 'expected.json'), 'utf8'));
+  // A day later, so that the stored session is still alive however old the folder is.
+  const now = () => new Date(Date.parse(madeAt) + 24 * 60 * 60 * 1000);
+
+  async function openServer() {
+    const dataDir = mkdtempSync(join(tmpdir(), 'skinscan-stored-'));
+    cpSync(join(folder, 'server'), dataDir, { recursive: true });
+    const server = await startTestServer({ env: { DATA_DIR: dataDir, DATABASE_URL: '' }, now });
+    onTestFinished(() => server.close().then(() => rmSync(dataDir, { recursive: true })));
+    return server;
+  }
+
+  async function openPhone(server, { withStoredData }) {
+    const phone = createNodePhone(server.url, { now });
+    const notices = [];
+    if (withStoredData) {
+      cpSync(join(folder, 'phone'), phone.folder, { recursive: true });
+      await phone.ports.secrets.set('session', session);
+      phone.setOnline(false);
+    }
+    const client = createClient(phone.ports, (notice) => notices.push(notice));
+    onTestFinished(() => client.close().then(phone.discard));
+    await (withStoredData ? client.start() : client.signIn(CREDENTIALS));
+    return { ...phone, notices, account: client.store.getState().account };
+  }
+
+  test('opens whole on the server', async () => {
+    const server = await openServer();
+    const { body } = await server.anonymous.post('/auth/signin', CREDENTIALS);
+    expect(await servedByApi(apiClient(server.url, body.accessToken))).toMatchObject(served);
+  });
+
+  test('opens whole on the phone, offline', async () => {
+    const { account } = await openPhone(await openServer(), { withStoredData: true });
+    expect(await shownOnPhone(account)).toMatchObject(shown);
+  });
+
+  test('syncs its outbox and uploads its photo', async () => {
+    const server = await openServer();
+    const old = await openPhone(server, { withStoredData: true });
+    expect(await old.account.unsentWork()).toBeGreaterThan(25);
+    old.setOnline(true);
+    await old.account.photos.sendNow();
+    await expect.poll(old.account.unsentWork).toBe(0);
+    expect(old.notices.filter(({ tone }) => tone === 'error')).toEqual([]);
+
+    const { account } = await openPhone(server, { withStoredData: false });
+    await account.records.sync();
+    const { state, ticks, photos } = await shownOnPhone(account);
+    const { updatedAt: _restamped, ...profile } = shown.state.profile;
+    const { lists, saved, steps, notes, dismissedAdvice } = shown.state;
+    expect(state).toMatchObject({ profile, lists, saved, steps, notes, dismissedAdvice });
+    expect(Object.keys(state.ownProducts).sort()).toEqual(Object.keys(shown.state.ownProducts).sort());
+    expect(ticks).toEqual(shown.ticks);
+    expect(photos).toEqual(shown.photos.map((photo) => ({ ...photo, uploadState: 'uploaded' })));
+  });
+});
