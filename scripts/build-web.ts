@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, globSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, existsSync, globSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, join } from 'node:path';
 import { MOBILE, ROOT, run } from './run.ts';
 
 export const WEB_BUILD = join(MOBILE, 'dist/web');
@@ -32,8 +33,22 @@ export async function buildWeb() {
     cwd: MOBILE,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  copyRecogniser();
   await writeServiceWorker();
   writeFileSync(stamp, inputs);
+}
+
+/** Serves tesseract.js from the app's own address, where `src/platform/ocr.web.ts` looks for it. */
+function copyRecogniser() {
+  const require = createRequire(join(MOBILE, 'package.json'));
+  const folder = join(WEB_BUILD, 'ocr', require('tesseract.js/package.json').version);
+  for (const file of [
+    'tesseract.js/dist/worker.min.js',
+    'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+    '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  ]) {
+    cpSync(require.resolve(file), join(folder, basename(file)));
+  }
 }
 
 /** Keeps the whole app in the browser, so that it starts with no connection. */
@@ -42,8 +57,16 @@ async function writeServiceWorker() {
   await generateSW({
     globDirectory: WEB_BUILD,
     globPatterns: ['**/*.{html,js,wasm,ttf,png,ico,webmanifest}'],
-    // Expo keeps the assets of libraries under a folder named node_modules, which Workbox skips by default.
-    globIgnores: [],
+    // This replaces Workbox's default, which would skip the libraries' assets that Expo keeps under node_modules.
+    globIgnores: ['ocr/**'],
+    // The recogniser is several megabytes, so it is kept from its first use rather than from the first visit.
+    runtimeCaching: [
+      {
+        urlPattern: /\/ocr\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'ocr', expiration: { maxEntries: 3 } },
+      },
+    ],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     swDest: join(WEB_BUILD, 'sw.js'),

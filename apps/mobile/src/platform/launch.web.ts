@@ -1,4 +1,5 @@
 import type { Launch } from './launch';
+import { ocr } from './ocr';
 
 const TAB_LOCK = 'skinscan-tab';
 
@@ -9,6 +10,9 @@ export async function launch(): Promise<Launch> {
       'Browsers allow the camera and offline storage only over HTTPS. Open this address with https://.',
     );
   if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+  // Whoever installs the app expects all of it to work offline, the reading of labels included.
+  if (matchMedia('(display-mode: standalone)').matches)
+    navigator.serviceWorker?.ready.then(() => ocr.prepare()).catch(() => undefined);
 
   const channel = new BroadcastChannel(TAB_LOCK);
   const hold = (options: LockOptions) =>

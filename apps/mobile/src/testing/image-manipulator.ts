@@ -19,11 +19,20 @@ export async function savePicture(folderName) {
 export const SaveFormat = { JPEG: 'jpeg' };
 
 export const ImageManipulator = {
-  manipulate: (uri) => ({
+  /** Takes a file, or an image that was rendered before. */
+  manipulate: (source) => ({
+    crop({ originX, originY, width, height }) {
+      if (originX + width > source.width || originY + height > source.height) throw new Error('Invalid crop');
+      return this;
+    },
+    rotate() {
+      return this;
+    },
     release() {},
     async renderAsync() {
-      if (!new File(uri).exists) throw new Error(`Could not load ${uri}`);
-      return { release() {}, saveAsync: async () => ({ uri: await savePicture('ImageManipulator') }) };
+      if (typeof source === 'string' && !new File(source).exists) throw new Error(`Could not load ${source}`);
+      const saveAsync = async () => ({ uri: await savePicture('ImageManipulator') });
+      return { width: 8, height: 8, release() {}, saveAsync };
     },
   }),
 };

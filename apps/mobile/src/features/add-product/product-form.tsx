@@ -2,9 +2,12 @@ import { NOT_A_BARCODE, parseBarcode } from '@skinscan/domain/barcodes/parse-bar
 import { newProductId } from '@skinscan/domain/commands/edits';
 import { ProductDraft, ProductKind, type Product } from '@skinscan/domain/schemas/product';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useClient } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
+import { useLabelDraft } from '@/features/label/label-draft';
+import { LabelSteps } from '@/features/label/label-steps';
 import { Button } from '@/ui/button';
 import { useDiscardGuard } from '@/ui/discard-guard';
 import { FormField, useSchemaForm } from '@/ui/form';
@@ -26,19 +29,26 @@ interface Props {
   /** The product being corrected or completed. */
   known: Product | undefined;
   barcode: string | undefined;
+  /** Ingredients that were read before the form opened. */
+  list?: string;
+  onBack?(): void;
 }
 
-export function ProductForm({ known, barcode }: Props) {
+export function ProductForm({ known, barcode, list, onBack }: Props) {
   const { ports } = useClient();
   const edit = useEdit();
-  const { control, handleSubmit, formState } = useSchemaForm(Form, {
+  const { control, handleSubmit, setValue, formState } = useSchemaForm(Form, {
     name: known?.name ?? '',
     brand: known?.brand ?? '',
     barcode: known?.barcode ?? barcode ?? '',
-    ingredientsText: known?.ingredientsText ?? '',
+    ingredientsText: list ?? known?.ingredientsText ?? '',
     ...(known && { kind: known.kind }),
   });
-  const { question, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const label = useLabelDraft();
+  const [photographing, setPhotographing] = useState(false);
+  const { question, allowLeaving } = useDiscardGuard(
+    formState.isDirty || label.hasInput || list !== undefined,
+  );
   const ingredientsText = useWatch({ control, name: 'ingredientsText' });
 
   const save = handleSubmit(async ({ barcode: typed, kind, ...fields }) => {
@@ -49,8 +59,28 @@ export function ProductForm({ known, barcode }: Props) {
     router.dismissTo(`/product/${productId}`);
   });
 
+  function takeList(text: string) {
+    setValue('ingredientsText', text, { shouldDirty: true, shouldValidate: true });
+    setPhotographing(false);
+  }
+
+  if (photographing) {
+    return (
+      <>
+        <LabelSteps
+          draft={label}
+          doneLabel="Use this list"
+          onDone={takeList}
+          onLeave={() => setPhotographing(false)}
+        />
+        {question}
+      </>
+    );
+  }
+
   return (
     <Screen
+      onBack={onBack}
       title={known?.source === 'user' ? 'Edit product' : 'Add product'}
       footer={
         <Button kind="main" label="Save product" busy={formState.isSubmitting} onPress={() => save()} />
@@ -69,6 +99,13 @@ export function ProductForm({ known, barcode }: Props) {
             label={known ? 'Barcode' : 'Barcode (optional)'}
             inputMode="numeric"
             readOnly={known !== undefined}
+          />
+        )}
+        {list === undefined && (
+          <Button
+            icon="camera-outline"
+            label="Photograph the ingredients"
+            onPress={() => setPhotographing(true)}
           />
         )}
         <FormField

@@ -15,3 +15,6 @@ export type AddProductParams = {
 
 export const openAddProduct = (params: AddProductParams = {}) =>
   router.push({ pathname: '/add-product', params });
+
+/** Opens the camera on an ingredient list. Its score can then be saved under that barcode or product. */
+export const openLabel = (params: AddProductParams = {}) => router.push({ pathname: '/label', params });

@@ -4,10 +4,11 @@ import { Callout } from '@/ui/callout';
 import { goBack } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { openAddProduct } from './links';
+import { PhotographButton } from './photograph-button';
 
 export function NotFound({ barcode }: { barcode: Barcode | null }) {
   const message = barcode
-    ? `The catalogue has nothing under ${barcode.digits}. Add its ingredients and you get a score now, and on every later scan.`
+    ? `The catalogue has nothing under ${barcode.digits}. Photograph its ingredients and you get a score now, and on every later scan.`
     : 'It may have been deleted, or the link may be incomplete.';
   return (
     <>
@@ -21,11 +22,8 @@ export function NotFound({ barcode }: { barcode: Barcode | null }) {
         </Callout>
       )}
       <EmptyState icon="barcode-off" title="Product not found" message={message}>
-        <Button
-          kind="main"
-          label="Add it yourself"
-          onPress={() => openAddProduct({ barcode: barcode?.digits })}
-        />
+        <PhotographButton kind="main" barcode={barcode?.digits} />
+        <Button label="Add it yourself" onPress={() => openAddProduct({ barcode: barcode?.digits })} />
       </EmptyState>
     </>
   );
@@ -60,6 +58,7 @@ interface NoAnswerProps {
 
 export const NoAnswer = ({ why, digits, onRetry }: NoAnswerProps) => (
   <EmptyState {...NO_ANSWER[why]}>
+    <PhotographButton kind={why === 'offline' ? 'main' : 'outline'} barcode={digits} />
     <Button kind={why === 'offline' ? 'outline' : 'main'} label="Retry" onPress={onRetry} />
     <Button label="Add it yourself" onPress={() => openAddProduct({ barcode: digits })} />
   </EmptyState>

@@ -20,6 +20,7 @@ import { GUTTER } from '@/ui/theme';
 import { kindLabel } from '@/ui/words';
 import { FormulaChange } from './formula-change';
 import { openAddProduct } from './links';
+import { PhotographButton } from './photograph-button';
 import { ProductSource } from './product-source';
 
 export function ProductPage({ product }: { product: Product }) {
@@ -27,13 +28,10 @@ export function ProductPage({ product }: { product: Product }) {
     <EmptyState
       icon="text-box-plus-outline"
       title="Add its ingredients"
-      message="Copy the list from the pack and you get a score at once."
+      message="Photograph the list on the pack, or type it, and you get a score at once."
     >
-      <Button
-        kind="main"
-        label="Add the ingredients"
-        onPress={() => openAddProduct({ productId: product.id })}
-      />
+      <PhotographButton kind="main" productId={product.id} />
+      <Button label="Add the ingredients" onPress={() => openAddProduct({ productId: product.id })} />
     </EmptyState>
   );
   const footer = (

@@ -11,7 +11,7 @@ import { Row } from '@/ui/row';
 import { goBack } from '@/ui/screen';
 import { ConfirmSheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { openAddProduct } from './links';
+import { openAddProduct, openLabel } from './links';
 
 /** Where the data came from, and how to correct it. */
 export function ProductSource({ product }: { product: Product }) {
@@ -26,10 +26,10 @@ export function ProductSource({ product }: { product: Product }) {
       ) : (
         <>
           <Row
-            icon="pencil-outline"
+            icon="camera-outline"
             title="The label differs"
-            detail="Enter the list on your pack and use that instead"
-            onPress={correct}
+            detail="Photograph or type the list on your pack and use that instead"
+            onPress={() => openLabel({ productId: product.id })}
           />
           {!product.sample && (
             <Row

@@ -17,6 +17,7 @@ const NEED_PROFILE = [
   'search',
   'product/[code]',
   'add-product',
+  'label',
   'password',
   'add-step',
   'routine-calendar',

@@ -1,4 +1,5 @@
 import type { LabelEntry, LabelReading } from '@skinscan/domain/ingredients/reading';
+import { isMarkedAsGuess } from '@skinscan/domain/ocr/guess-mark';
 import type { Score } from '@skinscan/domain/scoring/score';
 import { useState } from 'react';
 import { Badge } from '@/ui/callout';
@@ -55,6 +56,7 @@ export function IngredientList({ reading, score, printed, onOpen }: Props) {
             <Wrap gap={4}>
               {has('avoid') && <Badge tone="poor" label="You avoid this" />}
               {has('preference') && <Badge tone="poor" label="Breaks a preference" />}
+              {isMarkedAsGuess(entry) && <Badge tone="fair" label="Guessed from a picture" />}
               {!entry.rule && <Badge tone="fair" label="Not recognised" />}
             </Wrap>
           </Row>

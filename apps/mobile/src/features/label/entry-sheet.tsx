@@ -1,0 +1,50 @@
+import { confirmed, typedEntries, type PhotographedEntry } from '@skinscan/domain/ocr/photographed-list';
+import { useMemo, useState } from 'react';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Inset } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { doubtOf } from './doubts';
+
+const LONGEST_CORRECTION = 1000;
+
+interface Props {
+  entry: PhotographedEntry;
+  onReplace(entries: PhotographedEntry[]): void;
+  onClose(): void;
+}
+
+export function EntrySheet({ entry, onReplace, onClose }: Props) {
+  const [typed, setTyped] = useState(entry.text);
+  const entries = useMemo(() => typedEntries(typed, entry), [typed, entry]);
+  const isChanged = typed !== entry.text;
+  const readings = entries.map(({ text, key }) =>
+    key ? `${text}: recognised.` : `${text}: not recognised.`,
+  );
+  const footer = (
+    <>
+      <Button
+        kind="main"
+        label={isChanged ? 'Use this' : 'This is right'}
+        disabled={entries.length === 0}
+        onPress={() => onReplace(isChanged ? entries : [confirmed(entry)])}
+      />
+      <Button label="Not on the pack" onPress={() => onReplace([])} />
+    </>
+  );
+  return (
+    <Sheet title="Check against the pack" onClose={onClose} footer={footer}>
+      <Inset>
+        <Field
+          label="As printed"
+          value={typed}
+          onChangeText={setTyped}
+          hint={isChanged ? readings.join(' ') : doubtOf(entry).detail}
+          maxLength={LONGEST_CORRECTION}
+          autoCorrect={false}
+          autoCapitalize="words"
+        />
+      </Inset>
+    </Sheet>
+  );
+}

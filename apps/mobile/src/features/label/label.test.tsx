@@ -1,0 +1,76 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { extractTextFromImage } from 'expo-text-extractor';
+import { Platform } from 'react-native';
+import { openApp, press, signIn, type } from '@/testing/app';
+import { savePicture } from '@/testing/image-manipulator';
+import { phone } from '@/testing/phone';
+
+/** Vision answers with lines, and ML Kit with blocks of them. */
+function recogniseNext(...lines) {
+  extractTextFromImage.mockImplementationOnce(async (uri) => {
+    if (!new File(uri).exists) throw new Error(`File not found: ${uri}`);
+    return Platform.OS === 'ios' ? lines : [lines.join('\n')];
+  });
+}
+
+async function takePicture() {
+  phone.takePicture = async () => ({ uri: await savePicture('Camera') });
+  await waitFor(() => expect(phone.camera).not.toBeNull());
+  phone.camera.onCameraReady();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Take the picture' })).toBeEnabled());
+  await press('Take the picture');
+}
+
+const picturesLeft = () =>
+  ['Camera', 'ImageManipulator'].flatMap((name) => new Directory(Paths.cache, name).list());
+
+test('two pictures of a bottle are read, corrected, scored and saved under its barcode, and then deleted', async () => {
+  const api = await signIn({ avoidList: ['linalool'] });
+  await openApp('/product/4006381333931');
+  await press('Photograph the ingredients');
+  await takePicture();
+  // The list runs along the pack, so the first try finds nothing.
+  recogniseNext();
+  recogniseNext('INGREDIENTS: Aqua, Glycerin, Cetearyl Al', 'Niacinamide, Panthenol, Wqzxkr, Xan');
+  await press('Read the whole picture');
+
+  await press(/^Add a picture/);
+  await takePicture();
+  recogniseNext('Glycerin, Cetearyl Alcohol, Urea,', 'Panthenol, Wqzxkr, Xanthan Gum, Llnalcol.');
+  await press('Read the whole picture');
+  expect(await screen.findByText('2 of 9 names to check')).toBeVisible();
+  expect(picturesLeft()).toEqual([]);
+
+  await press(/^Wqzxkr/);
+  await type('As printed', 'Allantoin');
+  await press('Use this');
+  await press('See the score');
+  expect(await screen.findByText('Guessed from a picture')).toBeVisible();
+  expect(screen.getByText('You avoid this')).toBeVisible();
+
+  await press('Save for the next scan');
+  await type('Name', 'Shop Lotion');
+  await press('Save product');
+  expect(await screen.findByRole('heading', { name: 'Shop Lotion' })).toBeVisible();
+  await waitFor(async () =>
+    expect((await api('GET', '/products/barcode/4006381333931')).ingredientsText).toBe(
+      'Aqua, Glycerin, Cetearyl Alcohol, Urea, Niacinamide, Panthenol, Allantoin, Xanthan Gum, Linalool (?)',
+    ),
+  );
+});
+
+test('a recogniser that fails says so, and the abandoned picture is deleted', async () => {
+  await signIn();
+  await openApp('/label');
+  await takePicture();
+  extractTextFromImage.mockRejectedValueOnce(new Error('err'));
+  await press('Read the whole picture');
+  expect(await screen.findByText('The picture could not be read')).toBeVisible();
+
+  await press('Type the list');
+  await fireEvent.changeText(await screen.findByLabelText('Ingredients'), 'Aqua, Glycerin');
+  await press('See the score');
+  expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
+  expect(picturesLeft()).toEqual([]);
+});

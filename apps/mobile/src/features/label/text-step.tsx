@@ -1,0 +1,51 @@
+import { ProductDraft } from '@skinscan/domain/schemas/product';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ReadingPreview } from '@/features/add-product/reading-preview';
+import { Button } from '@/ui/button';
+import { FormField, useSchemaForm } from '@/ui/form';
+import { Inset } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+
+const Form = ProductDraft.pick('ingredientsText');
+
+interface Props {
+  initial: string;
+  doneLabel: string;
+  /** Told of every change, so that going back loses nothing. */
+  onChange(text: string): void;
+  onDone(text: string): void;
+  onBack(): void;
+}
+
+export function TextStep({ initial, doneLabel, onChange, onDone, onBack }: Props) {
+  const { control, handleSubmit, formState } = useSchemaForm(Form, { ingredientsText: initial });
+  const text = useWatch({ control, name: 'ingredientsText' });
+  const { isDirty } = formState;
+  useEffect(() => {
+    if (isDirty) onChange(text);
+  }, [isDirty, text, onChange]);
+  const done = handleSubmit(({ ingredientsText }) => onDone(ingredientsText));
+
+  return (
+    <Screen
+      title="Type or paste"
+      onBack={onBack}
+      footer={<Button kind="main" label={doneLabel} onPress={() => done()} />}
+    >
+      <Inset>
+        <FormField
+          control={control}
+          name="ingredientsText"
+          label="Ingredients"
+          placeholder="Aqua, Glycerin, Niacinamide…"
+          hint="As printed, with its commas."
+          multiline
+          autoCorrect={false}
+          style={{ minHeight: 240 }}
+        />
+      </Inset>
+      <ReadingPreview ingredientsText={text} />
+    </Screen>
+  );
+}

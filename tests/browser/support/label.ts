@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+import { button } from './app.ts';
+
+const FONT = import.meta.resolve('@expo-google-fonts/archivo/400Regular/Archivo_400Regular.ttf');
+
+/** A slightly tilted picture of print, in the app's own typeface so that it is the same on every machine. */
+export async function drawLabel(lines: string[], { ink = '#222', paper = '#eee8dc' } = {}): Promise<Buffer> {
+  const text = `<span foreground="${ink}">${lines.join('\n')}</span>`;
+  const print = await sharp({
+    text: { text, font: 'Archivo 30', fontfile: fileURLToPath(FONT), spacing: 8, rgba: true },
+  })
+    .flatten({ background: paper })
+    .extend({ top: 40, bottom: 40, left: 40, right: 40, background: paper })
+    .png()
+    .toBuffer();
+  return sharp(print).rotate(2, { background: paper }).jpeg().toBuffer();
+}
+
+export async function choosePicture(page: Page, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a picture').click();
+  await (await chooser).setFiles({ name: 'label.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** Drags a corner of the crop frame with a finger, by a share of the picture's height. */
+export async function dragCorner(page: Page, corner: 'top-left' | 'bottom-right', down: number) {
+  const handle = (await page.getByTestId(`crop-${corner}`).boundingBox())!;
+  const picture = (await page.getByRole('img', { name: 'Your picture of the label' }).first().boundingBox())!;
+  const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (const share of [0.5, 1]) {
+    const touchPoints = [{ x, y: y + share * down * picture.height }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
