@@ -51,7 +51,7 @@ export function SearchScreen() {
 }
 
 function Results({ query }: { query: string }) {
-  const { products, phoneOnly, isSearching, isError, hasMore, loadMore, retry } = useSearch(query);
+  const { products, answered, phoneOnly, isSearching, isError, hasMore, loadMore, retry } = useSearch(query);
 
   const empty = isError ? (
     <EmptyState icon="alert-outline" title="The search failed" message="Nothing is lost. Try it again.">
@@ -70,6 +70,8 @@ function Results({ query }: { query: string }) {
 
   return (
     <FlatList
+      role="region"
+      aria-label={answered ? `Results for ${answered}` : 'Results'}
       data={products}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ProductRow product={item} />}

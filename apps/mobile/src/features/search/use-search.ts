@@ -19,7 +19,7 @@ export function useSearch(query: string) {
   const { data, isFetching, isPlaceholderData, isError, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: ['search', query, useCatalogueVersion(), ownVersion],
-      queryFn: ({ pageParam, signal }) => search(query, pageParam, signal),
+      queryFn: async ({ pageParam, signal }) => ({ query, ...(await search(query, pageParam, signal)) }),
       initialPageParam: FIRST_PAGE,
       getNextPageParam: ({ next }) => next,
       placeholderData: keepPreviousData,
@@ -38,6 +38,8 @@ export function useSearch(query: string) {
 
   return {
     products,
+    /** What `products` were found for, which trails the typing. */
+    answered: data?.pages[0]?.query,
     phoneOnly: data?.pages.at(-1)?.phoneOnly ?? false,
     isSearching: isFetching || isPageShort,
     isError,
