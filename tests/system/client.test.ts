@@ -217,13 +217,11 @@ test.each([
 
 test('search gives the phone’s results and then the server’s, 20 at a time and each once', async () => {
   const device = await phoneOn(await serveCreams(75));
-  await device
-    .account()
-    .records.edit({
-      type: 'product.put',
-      productId: '04000000000001',
-      draft: { name: 'My cream', barcode: '4000000000001', ingredientsText: 'Aqua' },
-    });
+  await device.account().records.edit({
+    type: 'product.put',
+    productId: '04000000000001',
+    draft: { name: 'My cream', barcode: '4000000000001', ingredientsText: 'Aqua' },
+  });
   const pages = [];
   for (let cursor; cursor !== null;) {
     const { items, next } = await device.account().search('cream', cursor);

@@ -102,7 +102,7 @@ export function readSettings(env: Environment) {
     mail: mail && {
       url: mail.SMTP_URL,
       linkBase: mail.PUBLIC_URL,
-      from: mail.MAIL_FROM ?? `SkinScan <no-reply@${new URL(mail.PUBLIC_URL).hostname}>`,
+      from: mail.MAIL_FROM ?? `Skinscan <no-reply@${new URL(mail.PUBLIC_URL).hostname}>`,
     },
     s3: s3 && {
       endpoint: s3.S3_ENDPOINT,

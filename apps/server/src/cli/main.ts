@@ -3,7 +3,7 @@ import { Command } from 'commander';
 import { OperatorError } from '../operator-error.ts';
 
 // Each command is imported when it is run, so that none pays for another's libraries.
-const program = new Command('skinscan').description('The SkinScan server and its tools');
+const program = new Command('skinscan').description('The Skinscan server and its tools');
 
 program
   .command('serve')

@@ -7,5 +7,5 @@ export async function serve() {
   let closing: Promise<never> | undefined;
   const stop = () => (closing ??= server.close().then(() => process.exit(0)));
   process.on('SIGTERM', stop).on('SIGINT', stop);
-  console.log(`SkinScan is running at ${server.url}`);
+  console.log(`Skinscan is running at ${server.url}`);
 }

@@ -41,7 +41,7 @@ export async function openDatabase(settings: Settings, log: Log): Promise<Databa
     await db.destroy();
     const { message, code } = error as NodeJS.ErrnoException;
     if (/previously executed migration .* is missing/.test(message)) {
-      throw new OperatorError('The database was written by a newer version of SkinScan. Upgrade this one.');
+      throw new OperatorError('The database was written by a newer version of Skinscan. Upgrade this one.');
     }
     const setting = usesPostgres(settings) ? 'DATABASE_URL' : 'DATA_DIR';
     throw new OperatorError(`Could not open the database (${message || code}). Check ${setting}.`, {

@@ -44,7 +44,7 @@ export function describeApi(routes: Route[]) {
     excludeStaticFile: false,
     defaultValidationErrorResponse: false,
     documentation: {
-      info: { title: 'SkinScan API', description: 'Accounts, products, sync and photos', version: '1' },
+      info: { title: 'Skinscan API', description: 'Accounts, products, sync and photos', version: '1' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
   });

@@ -181,7 +181,7 @@ describe('the old catalogue stays after', () => {
 test('a download says who is asking', async () => {
   await using mock = await startMockExport();
   expect((await load(mock.url)).installed.info).toMatchObject({ products: 50, sample: false });
-  expect(mock.requests[0]['user-agent']).toMatch(/^SkinScan\/\d/);
+  expect(mock.requests[0]['user-agent']).toMatch(/^Skinscan\/\d/);
 });
 
 test('the version follows the content, and only the last two builds are kept', async () => {

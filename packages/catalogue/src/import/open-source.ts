@@ -4,7 +4,7 @@ import { createGunzip } from 'node:zlib';
 import { ImportError } from './import-error.ts';
 
 const HEAD_BYTES = 64 * 1024;
-const USER_AGENT = 'SkinScan/0.1 (self-hosted; weekly catalogue download)';
+const USER_AGENT = 'Skinscan/0.1 (self-hosted; weekly catalogue download)';
 
 export const isUrl = (source: string) => /^https?:\/\//i.test(source);
 

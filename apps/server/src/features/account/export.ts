@@ -23,7 +23,7 @@ const BOOKKEEPING = new Set<string>([
   'fileChecks',
 ] satisfies (keyof Tables)[]);
 
-const README = `This is everything that SkinScan's server holds about your account.
+const README = `This is everything that Skinscan's server holds about your account.
 
 account.json  your e-mail address, and when the account was made
 data/         a JSON file for each kind of record: skin profile, lists, routines, photo notes and so on

@@ -28,21 +28,19 @@ async function withProfile(server) {
 }
 
 const completion = (content) => (response) =>
-  response
-    .setHeader('content-type', 'application/json')
-    .end(
-      JSON.stringify({
-        choices: [
-          {
-            message: {
-              role: 'assistant',
-              content: typeof content === 'string' ? content : JSON.stringify(content),
-            },
-            finish_reason: 'stop',
+  response.setHeader('content-type', 'application/json').end(
+    JSON.stringify({
+      choices: [
+        {
+          message: {
+            role: 'assistant',
+            content: typeof content === 'string' ? content : JSON.stringify(content),
           },
-        ],
-      }),
-    );
+          finish_reason: 'stop',
+        },
+      ],
+    }),
+  );
 
 /** The server, set to call a stand-in for a model's endpoint whose `reply` a test can change. */
 async function withModel() {

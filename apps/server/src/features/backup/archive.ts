@@ -105,7 +105,7 @@ function isWhole(db: Sqlite.Database) {
 /** Reads the whole file through first, so that a damaged one is refused before anything is changed. */
 export function openArchive(path: string) {
   if (!existsSync(path)) throw new OperatorError(`There is no file at ${path}.`);
-  const damaged = new OperatorError(`${path} is not a SkinScan backup, or is damaged or cut short.`);
+  const damaged = new OperatorError(`${path} is not a Skinscan backup, or is damaged or cut short.`);
   if (!isBackup(path)) throw damaged;
 
   const db = new Sqlite(path, { readonly: true });
@@ -120,6 +120,6 @@ export function openArchive(path: string) {
 }
 
 export const newerBackup = () =>
-  new OperatorError('This backup was made by a newer version of SkinScan. Upgrade this one.');
+  new OperatorError('This backup was made by a newer version of Skinscan. Upgrade this one.');
 
 export type ArchiveReader = ReturnType<typeof reader>;
