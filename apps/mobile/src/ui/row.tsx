@@ -10,6 +10,8 @@ export interface RowProps extends Pick<
   'onPress' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'
 > {
   title: string;
+  /** Where the title can be as long as a catalogue's names. */
+  titleLines?: number;
   detail?: string;
   icon?: IconName;
   colour?: keyof Colours;
@@ -24,6 +26,7 @@ export interface RowProps extends Pick<
 /** An edge-to-edge line of a list. */
 export function Row({
   title,
+  titleLines,
   detail,
   icon,
   colour,
@@ -38,7 +41,7 @@ export function Row({
     <>
       {leading ?? (icon && <Icon name={icon} colour={colour} />)}
       <View style={styles.words}>
-        <Text variant="strong" colour={colour}>
+        <Text variant="strong" colour={colour} numberOfLines={titleLines}>
           {title}
         </Text>
         {detail ? (

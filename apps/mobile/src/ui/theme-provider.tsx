@@ -6,8 +6,9 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { palettes, paperTheme, useScheme } from './theme';
+import { palettes, paperTheme, SchemeContext } from './theme';
 
 export function useAppFonts(): boolean {
   const [loaded, error] = useFonts({
@@ -20,7 +21,7 @@ export function useAppFonts(): boolean {
 }
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const scheme = useScheme();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themes = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return {
@@ -30,9 +31,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   }, [scheme]);
 
   return (
-    <PaperProvider theme={themes.paper}>
-      <NavigationThemeProvider value={themes.navigation}>{children}</NavigationThemeProvider>
-      <StatusBar style="auto" />
-    </PaperProvider>
+    <SchemeContext value={scheme}>
+      <PaperProvider theme={themes.paper}>
+        <NavigationThemeProvider value={themes.navigation}>{children}</NavigationThemeProvider>
+        <StatusBar style="auto" />
+      </PaperProvider>
+    </SchemeContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 const light = {
@@ -39,7 +39,10 @@ const dark: Colours = {
 };
 
 export const palettes = { light, dark };
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** Hundreds of parts read the colours, so only the provider listens to the system. */
+export const SchemeContext = createContext<keyof typeof palettes>('light');
+export const useScheme = () => use(SchemeContext);
 export const useColours = () => palettes[useScheme()];
 
 export type Tone = 'good' | 'fair' | 'poor' | 'neutral';

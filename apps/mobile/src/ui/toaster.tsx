@@ -1,12 +1,17 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster as Sonner } from 'sonner-native';
 import { Icon } from './icon';
 import { TOUCH, TYPE, useColours } from './theme';
+
+/** Clear of a tab bar with a screen's main button above it. */
+const ABOVE_CONTROLS = 148;
 
 export function Toaster() {
   const colours = useColours();
   return (
     <Sonner
-      position="top-center"
+      position="bottom-center"
+      offset={useSafeAreaInsets().bottom + ABOVE_CONTROLS}
       visibleToasts={2}
       icons={{
         success: <Icon name="check-bold" colour="ground" />,
@@ -14,8 +19,10 @@ export function Toaster() {
         info: <Icon name="information-outline" colour="ground" />,
       }}
       toastOptions={{
-        style: { backgroundColor: colours.ink, borderRadius: 0 },
-        titleStyle: { ...TYPE.smallStrong, fontWeight: '400', color: colours.ground },
+        style: { backgroundColor: colours.ink, borderRadius: 0, paddingVertical: 10 },
+        textContainerStyle: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+        buttonsStyle: { marginTop: 0 },
+        titleStyle: { ...TYPE.smallStrong, flex: 1, fontWeight: '400', color: colours.ground },
         actionButtonStyle: {
           minHeight: TOUCH,
           justifyContent: 'center',

@@ -38,3 +38,7 @@ export interface Score {
   recognised: number;
   total: number;
 }
+
+/** The entries that the user avoids or that break a preference. None of them is ever called good for them. */
+export const unwantedPositions = ({ flags }: Score): ReadonlySet<number> =>
+  new Set(flags.flatMap(({ kind, positions }) => (kind === 'weight' ? [] : positions)));

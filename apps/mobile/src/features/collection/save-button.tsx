@@ -24,7 +24,7 @@ export function SaveButton({ product, style }: { product: Product; style?: Style
           onDone={({ name }) => {
             setOpen(false);
             // Brief, because it covers Back.
-            toast.success(`Saved to ${name}`, { duration: 1500 });
+            toast.success(`Saved to ${name}`);
           }}
           onClose={() => setOpen(false)}
         />

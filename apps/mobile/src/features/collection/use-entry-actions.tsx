@@ -6,12 +6,11 @@ import { useCallback, useState } from 'react';
 import { toast } from 'sonner-native';
 import { useAccount, useUserState } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
+import { offerUndo } from '@/ui/offer-undo';
 import { Row } from '@/ui/row';
 import { ConfirmSheet, Sheet } from '@/ui/sheet';
 import { ListPicker } from './list-picker';
 import { OpenedRow, OpenedSheet } from './opened';
-
-const UNDO_MS = 8000;
 
 type Open = { entry: SavedProduct; product: Product } & (
   { view: 'options' | 'move' | 'opened' } | { view: 'confirm'; periods: Period[] }
@@ -39,16 +38,7 @@ export function useEntryActions() {
       setOpen(mustAsk ? { view: 'confirm', entry, product, periods: plan.periods } : null);
       if (!plan || mustAsk || !(await edit(plan.remove))) return false;
 
-      const id = toast(`Removed ${product.name} from ${state.lists[entry.listId]?.name}`, {
-        duration: UNDO_MS,
-        action: {
-          label: 'Undo',
-          onClick() {
-            toast.dismiss(id);
-            void edit(plan.undo);
-          },
-        },
-      });
+      offerUndo(`Removed ${product.name} from ${state.lists[entry.listId]?.name}`, () => edit(plan.undo));
       return true;
     },
     [records, edit],
@@ -85,7 +75,7 @@ export function useEntryActions() {
             editFor={(to) => ({ type: 'saved.move', productId: product.id, from: entry.listId, to })}
             onDone={({ name }) => {
               close();
-              toast.success(`Moved to ${name}`, { duration: 1500 });
+              toast.success(`Moved to ${name}`);
             }}
             onClose={close}
           />

@@ -1,5 +1,6 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ReactionBadge } from '@/features/suspects/reaction-notice';
 import { ProductImage } from '@/ui/product-image';
 import { Row, type RowProps } from '@/ui/row';
@@ -10,6 +11,9 @@ import { useScoredLabel } from './use-products';
 export const describeProduct = ({ brand, quantity, sample, source }: Product) =>
   [brand, quantity, sample && 'Sample', source === 'user' && 'Added by you'].filter(Boolean).join(' · ');
 
+/** Below this many points of ordinary-sized text, the name needs the picture's room. */
+const WIDTH_FOR_PICTURE = 340;
+
 interface Props extends Partial<Pick<RowProps, 'detail' | 'onPress' | 'action' | 'children' | 'leading'>> {
   product: Product;
 }
@@ -17,11 +21,13 @@ interface Props extends Partial<Pick<RowProps, 'detail' | 'onPress' | 'action' |
 /** A product with its score for this user, wherever products are listed. It opens the product unless told otherwise. */
 export const ProductRow = memo(function ProductRow({ product, children, ...row }: Props) {
   const { score } = useScoredLabel(product.ingredientsText);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row
       title={product.name}
+      titleLines={3}
       detail={describeProduct(product)}
-      leading={<ProductImage product={product} size={52} />}
+      leading={width / fontScale >= WIDTH_FOR_PICTURE && <ProductImage product={product} size={52} />}
       trailing={<ScoreTicket score={score} />}
       onPress={() => openProduct(product.id)}
       {...row}

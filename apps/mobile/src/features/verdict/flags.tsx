@@ -1,4 +1,4 @@
-import type { Flag, Score } from '@skinscan/domain/scoring/score';
+import { unwantedPositions, type Flag, type Score } from '@skinscan/domain/scoring/score';
 import { useState } from 'react';
 import { Icon } from '@/ui/icon';
 import { Section } from '@/ui/layout';
@@ -16,8 +16,7 @@ export function Flags({ score, onOpen }: Props) {
   const flags = score.flags
     .filter(({ kind }) => kind !== 'limit')
     .sort((a, b) => Math.abs(b.effect) - Math.abs(a.effect));
-  // An ingredient that the user avoids is never called good for them, whatever it does for others.
-  const unwanted = new Set(flags.flatMap(({ kind, positions }) => (kind === 'weight' ? [] : positions)));
+  const unwanted = unwantedPositions(score);
   const good = flags.filter(
     ({ effect, positions }) => effect > 0 && !positions.some((position) => unwanted.has(position)),
   );

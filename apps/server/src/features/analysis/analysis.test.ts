@@ -98,6 +98,15 @@ test.skipIf(!hasSharedData)(
   },
 );
 
+test('an avoided ingredient is warned of, and never said to help', async () => {
+  await using server = await startTestServer();
+  const user = await server.signUp();
+  await user.put('/profile', { ...PROFILE, avoidList: ['vitamin B3'] });
+  const { summary } = (await user.post('/analysis', CREAM)).body;
+  expect(summary).toContain('Contains Niacinamide, which is on your avoid list.');
+  expect(summary).not.toMatch(/it has [^.]*Niacinamide/);
+});
+
 test('what cannot be analysed says why', async () => {
   await using server = await startTestServer();
   const [user, other] = [await withProfile(server), await withProfile(server)];

@@ -2,7 +2,7 @@ import type { LabelReading } from '@skinscan/domain/ingredients/reading';
 import { activesOf } from '@skinscan/domain/routines/actives';
 import { MAX_SUMMARY_LENGTH } from '@skinscan/domain/schemas/analysis';
 import type { ProductKind } from '@skinscan/domain/schemas/product';
-import type { Score, ScoringProfile } from '@skinscan/domain/scoring/score';
+import { unwantedPositions, type Score, type ScoringProfile } from '@skinscan/domain/scoring/score';
 import { someOf, TRAIT_WORDS } from '@skinscan/domain/scoring/wording';
 import { fit, nameOf } from './table-facts.ts';
 
@@ -43,10 +43,10 @@ function whatItIs({ kind, reading: { entries } }: Subject) {
 }
 
 /** Concerns that the same ingredients serve share a sentence. */
-function whatHelps({ reading, profile }: Subject): string[] {
-  const rules = [
-    ...new Set(reading.entries.flatMap(({ rule, mayContain }) => (rule && !mayContain ? rule : []))),
-  ];
+function whatHelps({ reading, profile, score }: Subject): string[] {
+  const unwanted = unwantedPositions(score);
+  const welcome = reading.entries.filter(({ position }) => !unwanted.has(position));
+  const rules = [...new Set(welcome.flatMap(({ rule, mayContain }) => (rule && !mayContain ? rule : [])))];
   const byHelpers = Map.groupBy(profile.concerns, (concern) => {
     const weight = ({ weights }: (typeof rules)[number]) => weights[concern] ?? 0;
     const best = rules.filter((rule) => weight(rule) > 0).toSorted((a, b) => weight(b) - weight(a));

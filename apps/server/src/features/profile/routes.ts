@@ -2,7 +2,6 @@ import { profileEdit } from '@skinscan/domain/commands/edits';
 import type { UserState } from '@skinscan/domain/commands/state';
 import { ProfileAnswers, SkinProfile } from '@skinscan/domain/schemas/profile';
 import type { Api, Caller } from '../../http/route.ts';
-import { PROFILE_KINDS } from '../records/read-state.ts';
 import { found, type RecordsService } from '../records/service.ts';
 
 const response = SkinProfile.and({ userId: 'string' });
@@ -11,14 +10,14 @@ const present = ({ userId }: Caller, { profile }: UserState) => ({ userId, ...fo
 
 export function profileRoutes(api: Api, records: RecordsService) {
   api.get('/profile', { summary: 'The skin profile', response }, async ({ caller }) =>
-    present(caller, await records.state(caller, PROFILE_KINDS)),
+    present(caller, await records.state(caller, ['profile'])),
   );
   api.put(
     '/profile',
     { summary: 'Create or replace the skin profile', body: ProfileAnswers, response },
     ({ caller, body }) =>
       records.change(caller, async ({ state, edit }) =>
-        present(caller, await edit(profileEdit((await state(PROFILE_KINDS)).profile, body))),
+        present(caller, await edit(profileEdit((await state(['profile'])).profile, body))),
       ),
   );
 }

@@ -6,12 +6,12 @@ import { STATE_KINDS, type StateKind } from '@skinscan/domain/schemas/sync';
 import type { Database } from '../../database/database.ts';
 import { countRows, readRows } from './rows.ts';
 
-export const PROFILE_KINDS = ['profile', 'avoided'] as const;
-
 function openReader(trx: Database, userId: string) {
   const draft = new Draft(EMPTY_STATE);
   async function read(kind: StateKind, ids?: readonly string[]) {
     for (const row of await readRows(trx, userId, kind, ids)) draft.put(kind, row);
+    // A profile without its avoid list would look whole, and warn of nothing.
+    if (kind === 'profile') await read('avoided');
   }
   return { draft, read };
 }
@@ -39,7 +39,7 @@ export async function readDraftFor(trx: Database, userId: string, edits: readonl
   const concern = (...prefixes: string[]) =>
     edits.some(({ type }) => prefixes.some((prefix) => type.startsWith(prefix)));
 
-  if (concern('profile.', 'avoid.')) for (const kind of PROFILE_KINDS) await read(kind);
+  if (concern('profile.', 'avoid.')) await read('profile');
   if (concern('advice.')) await read('dismissedAdvice');
   if (!concern('product.', 'list.', 'saved.', 'step.')) return new Draft(draft.state);
 
