@@ -77,6 +77,7 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        { object: 'Intl', property: 'Segmenter', message: 'Hermes lacks it.' },
       ],
     },
   },

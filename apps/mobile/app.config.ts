@@ -28,6 +28,10 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SIGNAL },
     // Face photos and skin data stay out of cloud backups; the server holds the copy.
     allowBackup: false,
+    // Expo's template asks for these. Pictures come through the system's picker, which needs none.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [

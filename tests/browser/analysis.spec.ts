@@ -37,6 +37,6 @@ test('an analysis can be read offline, until the profile changes', async ({ page
     .last()
     .click();
   await button(page, /^Avoid this/).click();
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
   await expect(button(page, /^Analyse/)).toBeVisible();
 });

@@ -118,7 +118,7 @@ test('the score opens into its arithmetic, and an ingredient into its sheet', as
   const sheet = page.getByRole('dialog');
   const lines = (await sheet.innerText()).match(/^[+−]\d+$/gm)!;
   expect(lines.reduce((sum, line) => sum + Number(line.replace('−', '-')), 70)).toBe(score);
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
 
   await button(page, /^Panthenol/)
     .last()
@@ -127,7 +127,7 @@ test('the score opens into its arithmetic, and an ingredient into its sheet', as
   await expect(sheet).toContainText(/Evidence: (strong|some|weak)/);
   await button(page, /^Avoid this/).click();
   await expect(sheet).toContainText('On your avoid list');
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
   expect(await shownScore(page)).toBe(score - 30);
 });
 

@@ -141,7 +141,7 @@ test('steps are fixed, advised on, reordered, edited and deleted', async ({ page
   await expect(page.getByRole('alert')).toHaveText(['Use at most 30 characters', 'Choose at least one day']);
   await field(page, 'Label').fill('Acid night');
   await box(page, 'Sunday').click();
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save step').click();
   await expect(row(page, TONER)).toContainText('Acid night · Sun');
@@ -196,7 +196,7 @@ test('Home follows the clock, and ticks land on the right day of the calendar', 
   await button(page, 'Previous month').click();
   await button(page, 'Thursday 31 December').click();
   await box(page, TONER).click();
-  await button(page, 'Close').click();
+  await button(page, /^Close$/).click();
   await expect(button(page, 'Thursday 31 December: evening ticked')).toBeVisible();
   await goBack(page);
   await openTab(page, 'Home');

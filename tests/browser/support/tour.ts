@@ -29,7 +29,7 @@ function walker(page: Page, visit: (name: string) => Promise<void>) {
   async function sheet(name: string, opener: string | RegExp) {
     await tap(opener);
     await stop(name, page.getByRole('dialog'));
-    await inSheet(page, 'Close').click();
+    await inSheet(page, /^Close$/).click();
   }
   return { tap, stop, sheet };
 }

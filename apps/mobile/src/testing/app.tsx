@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { randomUUID } from 'node:crypto';
+import { secrets } from '@/platform/secrets';
 import { phone } from './phone';
 
 export const PASSWORD = 'correct horse battery';
@@ -33,7 +34,7 @@ export async function signIn(answers = {}) {
     avoidList: [],
     ...answers,
   });
-  phone.keychain.set('session', JSON.stringify(tokens));
+  await secrets.set('session', JSON.stringify(tokens));
   return api;
 }
 

@@ -72,6 +72,7 @@ jest.mock('expo-camera', () => {
   };
 });
 
+jest.mock('expo-image-manipulator', () => require('./image-manipulator'));
 jest.mock('expo-text-extractor', () => ({ isSupported: true, extractTextFromImage: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => {

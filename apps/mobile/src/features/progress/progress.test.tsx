@@ -12,7 +12,6 @@ import { openApp, press, signIn, type } from '@/testing/app';
 import { phone } from '@/testing/phone';
 import { savePicture } from '@/testing/image-manipulator';
 
-jest.mock('expo-image-manipulator', () => require('@/testing/image-manipulator'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

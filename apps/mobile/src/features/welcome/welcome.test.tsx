@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { newEmail, openApp, PASSWORD, press, type } from '@/testing/app';
+import { newEmail, openApp, PASSWORD, press, signIn, type } from '@/testing/app';
 import { phone } from '@/testing/phone';
 
 test('a new user signs up, takes the quiz, and leaves nothing behind at sign-out', async () => {
@@ -26,6 +26,14 @@ test('a new user signs up, takes the quiz, and leaves nothing behind at sign-out
   await press('Sign out');
   expect(await screen.findByText('Does it suit your skin?')).toBeVisible();
   expect(databases.list()).toEqual([]);
+  expect([...phone.keychain.keys()]).toEqual([]);
+});
+
+test('a reinstalled app does not open the last user’s session, which iOS keeps', async () => {
+  await signIn();
+  for (const item of Paths.document.list()) item.delete();
+  await openApp();
+  expect(await screen.findByText('Does it suit your skin?')).toBeVisible();
   expect([...phone.keychain.keys()]).toEqual([]);
 });
 
