@@ -1,5 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Press } from './press';
 import { Text } from './text';
@@ -36,7 +35,7 @@ export function Button({ label, onPress, kind = 'outline', icon, busy, disabled,
       style={[styles.button, kind !== 'link' && [styles.boxed, box], style]}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={colours[ink]} aria-hidden />
+        <ActivityIndicator color={colours[ink]} aria-hidden />
       ) : (
         icon && <Icon name={icon} size={20} colour={ink} />
       )}

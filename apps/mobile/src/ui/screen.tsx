@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './text';
 import { GUTTER, useColours } from './theme';
 

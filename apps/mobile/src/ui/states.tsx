@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { GUTTER, useColours } from './theme';
@@ -32,7 +31,7 @@ export function EmptyState({ icon, title, message, children }: Props) {
 export function Loading({ label }: { label: string }) {
   return (
     <View role="progressbar" aria-label={label} style={styles.loading}>
-      <ActivityIndicator aria-hidden />
+      <ActivityIndicator aria-hidden color={useColours().ink} />
       <Text variant="small" colour="muted">
         {label}
       </Text>

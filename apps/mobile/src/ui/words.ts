@@ -3,7 +3,7 @@ import type { ProductKind } from '@skinscan/domain/schemas/product';
 export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const count = (amount: number, one: string, many = `${one}s`) =>
-  `${amount.toLocaleString('en-GB')} ${amount === 1 ? one : many}`;
+  `${amount < 1000 ? amount : amount.toLocaleString('en-GB')} ${amount === 1 ? one : many}`;
 
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';

@@ -1,4 +1,4 @@
-import { MIN_QUERY_LENGTH } from '@skinscan/domain/schemas/product';
+import { MIN_QUERY_LENGTH, type Product } from '@skinscan/domain/schemas/product';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -50,6 +50,10 @@ export function SearchScreen() {
   );
 }
 
+const renderRow = ({ item }: { item: Product }) => <ProductRow product={item} />;
+/** Rows keep their place as results change, since filling one again is cheaper than making it. */
+const placeOf = (_: Product, index: number) => String(index);
+
 function Results({ query }: { query: string }) {
   const { products, answered, phoneOnly, isSearching, isError, hasMore, loadMore, retry } = useSearch(query);
 
@@ -73,8 +77,9 @@ function Results({ query }: { query: string }) {
       role="region"
       aria-label={answered ? `Results for ${answered}` : 'Results'}
       data={products}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ProductRow product={item} />}
+      keyExtractor={placeOf}
+      renderItem={renderRow}
+      maxToRenderPerBatch={4}
       initialNumToRender={8}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

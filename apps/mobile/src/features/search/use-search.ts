@@ -4,9 +4,11 @@ import { useEffect, useMemo } from 'react';
 import { FIRST_PAGE } from '@/client/products/search';
 import { useAccount, useUserState } from '@/features/account/context';
 import { useCatalogueVersion } from '@/features/product/use-products';
+import { useSettled } from '@/ui/use-settled';
 
-/** The phone answers every keystroke; the server is asked once typing pauses. */
-const PAUSE_MS = 250;
+/** Each keystroke gets the rows that fit above a keyboard. The rest, and the server, wait for a pause. */
+const PAUSE_MS = 300;
+const ROWS_WHILE_TYPING = 6;
 
 export function useSearch(query: string) {
   const { search } = useAccount();
@@ -26,22 +28,22 @@ export function useSearch(query: string) {
       gcTime: 0,
     });
 
-  const products = useMemo(() => data?.pages.flatMap(({ items }) => items) ?? [], [data]);
-  const canLoadMore = hasNextPage && !isFetching && !isPlaceholderData && !isError;
-  const isPageShort = canLoadMore && products.length < SEARCH_PAGE_SIZE;
+  const hasPaused = useSettled(query, PAUSE_MS);
+  const found = useMemo(() => data?.pages.flatMap(({ items }) => items) ?? [], [data]);
+  const products = useMemo(() => (hasPaused ? found : found.slice(0, ROWS_WHILE_TYPING)), [found, hasPaused]);
+  const canLoadMore = hasPaused && hasNextPage && !isFetching && !isPlaceholderData && !isError;
+  const isPageShort = canLoadMore && found.length < SEARCH_PAGE_SIZE;
 
   useEffect(() => {
-    if (!isPageShort) return;
-    const timer = setTimeout(fetchNextPage, PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [isPageShort, query, fetchNextPage]);
+    if (isPageShort) void fetchNextPage();
+  }, [isPageShort, data, fetchNextPage]);
 
   return {
     products,
     /** What `products` were found for, which trails the typing. */
     answered: data?.pages[0]?.query,
     phoneOnly: data?.pages.at(-1)?.phoneOnly ?? false,
-    isSearching: isFetching || isPageShort,
+    isSearching: !hasPaused || isFetching || isPageShort,
     isError,
     hasMore: hasNextPage,
     loadMore: () => void (canLoadMore && !isPageShort && fetchNextPage()),
