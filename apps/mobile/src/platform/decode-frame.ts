@@ -15,8 +15,16 @@ const ATTEMPTS = [
 export async function decodeFrame(pixelsAt: (scale: number) => ImageData | Promise<ImageData>) {
   for (const { scale, options } of ATTEMPTS) {
     const reads = await readBarcodes(await pixelsAt(scale), options);
-    if (reads.length > 0)
-      return reads.map(({ format, text }) => ({ format: FORMATS[format], rawValue: text }));
+    if (reads.length === 0) continue;
+    return reads.map(({ format, text, position: { topLeft, topRight, bottomRight, bottomLeft } }) => ({
+      format: FORMATS[format],
+      rawValue: text,
+      // expo-camera drops a read that equals the last in every field, and we wait for two.
+      cornerPoints: [topLeft, topRight, bottomRight, bottomLeft].map(({ x, y }) => ({
+        x: x / scale,
+        y: y / scale,
+      })),
+    }));
   }
   return [];
 }

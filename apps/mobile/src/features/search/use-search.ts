@@ -8,7 +8,7 @@ import { useSettled } from '@/ui/use-settled';
 
 /** Each keystroke gets the rows that fit above a keyboard. The rest, and the server, wait for a pause. */
 const PAUSE_MS = 300;
-const ROWS_WHILE_TYPING = 6;
+const ROWS_WHILE_TYPING = 5;
 
 export function useSearch(query: string) {
   const { search } = useAccount();
