@@ -3,6 +3,7 @@ const ALSO_TRANSFORMED = ['ky', 'arktype', '@ark', 'arkregex', 'entities', 'sonn
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 2,
   // The query cache's five-minute timers outlive the screens.
   forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
