@@ -15,3 +15,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lockfile) {
 }
 
 runOnNode24(process.argv.slice(2));
+
+// npm passes a signal only to its shell, which dies without passing it on and would leave the server running.
+const shell = process.ppid;
+setInterval(() => process.ppid !== shell && process.emit('SIGTERM'), 500).unref();
