@@ -13,3 +13,8 @@ declare module '*/generated/pack-info' {
   const info: { builtAt: string; sample: boolean };
   export default info;
 }
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

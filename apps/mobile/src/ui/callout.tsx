@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { GUTTER, useTone, type Tone } from './theme';
+import { GUTTER, useFills, washOf, type Tone } from './theme';
 
 const ICONS = {
   good: 'check-bold',
@@ -24,10 +24,7 @@ interface Props {
 export function Callout({ tone, title, message, icon, children }: Props) {
   const colour = tone === 'neutral' ? 'ink' : tone;
   return (
-    <View
-      role={tone === 'poor' ? 'alert' : undefined}
-      style={[styles.callout, { backgroundColor: useTone(tone).wash }]}
-    >
+    <View role={tone === 'poor' ? 'alert' : undefined} style={[styles.callout, useFills()[washOf(tone)]]}>
       <Icon name={icon ?? ICONS[tone]} colour={colour} />
       <View style={styles.words}>
         {title ? (
@@ -45,7 +42,7 @@ export function Callout({ tone, title, message, icon, children }: Props) {
 export function Badge({ tone, label }: { tone: Tone; label: string }) {
   const colour = tone === 'neutral' ? 'ink' : tone;
   return (
-    <View style={[styles.badge, { backgroundColor: useTone(tone).wash }]}>
+    <View style={[styles.badge, useFills()[washOf(tone)]]}>
       {tone !== 'neutral' && <Icon name={ICONS[tone]} size={14} colour={colour} />}
       <Text variant="smallStrong" colour={colour} style={styles.badgeLabel}>
         {label}

@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH } from './theme';
 
 export interface PressProps extends Omit<PressableProps, 'style'> {
@@ -13,10 +13,12 @@ export function Press({ style, role = 'button', disabled, ...props }: PressProps
       role={role}
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: TOUCH, minWidth: TOUCH },
+        styles.target,
         style,
         (pressed || disabled) && { opacity: disabled ? 0.45 : 0.65 },
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: TOUCH, minWidth: TOUCH } });

@@ -1,9 +1,8 @@
 import type { Product, ProductKind } from '@skinscan/domain/schemas/product';
-import { Image } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { useColours } from './theme';
+import { RemoteImage } from './remote-image';
+import { useFills } from './theme';
 
 const KIND_ICONS: Record<ProductKind, IconName> = {
   cleanser: 'chart-bubble',
@@ -26,23 +25,11 @@ export function ProductImage({
   product: Pick<Product, 'imageUrl' | 'kind'>;
   size: number;
 }) {
-  const [failedUrl, setFailedUrl] = useState<string>();
   const { imageUrl, kind } = product;
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { width: size, height: size, backgroundColor: useColours().wash }]}
-    >
+    <View aria-hidden style={[styles.frame, useFills().wash, { width: size, height: size }]}>
       <Icon name={KIND_ICONS[kind]} size={size * 0.5} colour="muted" />
-      {imageUrl && imageUrl !== failedUrl ? (
-        <Image
-          source={imageUrl}
-          alt=""
-          recyclingKey={imageUrl}
-          onError={() => setFailedUrl(imageUrl)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {imageUrl ? <RemoteImage url={imageUrl} /> : null}
     </View>
   );
 }

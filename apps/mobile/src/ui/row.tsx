@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Press, type PressProps } from './press';
 import { Text } from './text';
-import { GUTTER, useColours, type Colours } from './theme';
+import { GUTTER, themedStyles, type Colours } from './theme';
 
 export interface RowProps extends Pick<
   PressProps,
@@ -36,7 +36,7 @@ export function Row({
   children,
   ...press
 }: RowProps) {
-  const colours = useColours();
+  const styles = useStyles();
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} colour={colour} />)}
@@ -60,7 +60,7 @@ export function Row({
   );
   const style = [styles.content, action ? styles.beforeAction : null];
   return (
-    <View style={[styles.row, { backgroundColor: colours.block, borderColor: colours.rule }]}>
+    <View style={styles.row}>
       {press.onPress ? (
         <Press {...press} style={style}>
           {content}
@@ -73,8 +73,14 @@ export function Row({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+const useStyles = themedStyles((colours) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    backgroundColor: colours.block,
+    borderColor: colours.rule,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -87,4 +93,4 @@ const styles = StyleSheet.create({
   beforeAction: { paddingRight: 4 },
   words: { flex: 1 },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
-});
+}));

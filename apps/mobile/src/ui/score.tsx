@@ -6,7 +6,7 @@ import { Badge } from './callout';
 import { Icon } from './icon';
 import { Wrap } from './layout';
 import { Text } from './text';
-import { FONTS, GUTTER, useColours, useTone } from './theme';
+import { FONTS, GUTTER, useColours, useFills, washOf } from './theme';
 
 export const BANDS = {
   good: { word: 'Good', tone: 'good', colour: 'good', icon: 'check-circle' },
@@ -98,7 +98,7 @@ export function ScoreTicket({ score }: { score: ScoreSummary }) {
       accessible
       role="img"
       aria-label={describeScore(score)}
-      style={[styles.ticket, { backgroundColor: useTone(band.tone).wash }]}
+      style={[styles.ticket, useFills()[washOf(band.tone)]]}
     >
       <Text variant="heading" colour={band.colour} maxFontSizeMultiplier={1.3}>
         {score.value ?? '?'}

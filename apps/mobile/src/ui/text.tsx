@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { TYPE, useColours, type Colours } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { TYPE, useInks, type Colours } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -7,6 +7,7 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', colour = 'ink', style, ...props }: Props) {
-  const colours = useColours();
-  return <NativeText {...props} style={[TYPE[variant], { color: colours[colour] }, style]} />;
+  return <NativeText {...props} style={[variants[variant], useInks()[colour], style]} />;
 }
+
+const variants = StyleSheet.create(TYPE);

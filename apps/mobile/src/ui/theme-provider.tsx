@@ -1,13 +1,13 @@
 import { Archivo_400Regular } from '@expo-google-fonts/archivo/400Regular';
 import { Archivo_600SemiBold } from '@expo-google-fonts/archivo/600SemiBold';
 import { ArchivoNarrow_700Bold } from '@expo-google-fonts/archivo-narrow/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { ICON_FONT } from './icon';
 import { palettes, paperTheme, SchemeContext } from './theme';
 
 export function useAppFonts(): boolean {
@@ -15,7 +15,7 @@ export function useAppFonts(): boolean {
     Archivo_400Regular,
     Archivo_600SemiBold,
     ArchivoNarrow_700Bold,
-    ...MaterialCommunityIcons.font,
+    ...ICON_FONT,
   });
   return loaded || error !== null;
 }

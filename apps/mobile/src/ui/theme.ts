@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 const light = {
@@ -45,14 +46,31 @@ export const SchemeContext = createContext<keyof typeof palettes>('light');
 export const useScheme = () => use(SchemeContext);
 export const useColours = () => palettes[useScheme()];
 
+/** Styles that use the colours, made once for each scheme. For the parts that a list draws many of. */
+export function themedStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
+  define: (colours: Colours) => Styles,
+) {
+  const made: Partial<Record<keyof typeof palettes, Styles>> = {};
+  const madeFor = (scheme: keyof typeof palettes) =>
+    (made[scheme] ??= StyleSheet.create(define(palettes[scheme])) as Styles);
+  return function useStyles() {
+    return madeFor(useScheme());
+  };
+}
+
+const inEachColour = <Property extends string>(property: Property) =>
+  themedStyles(
+    (colours) =>
+      Object.fromEntries(
+        Object.entries(colours).map(([name, value]) => [name, { [property]: value }]),
+      ) as Record<keyof Colours, Record<Property, string>>,
+  );
+export const useInks = inEachColour('color');
+export const useFills = inEachColour('backgroundColor');
+
 export type Tone = 'good' | 'fair' | 'poor' | 'neutral';
 
-export function useTone(tone: Tone) {
-  const colours = useColours();
-  return tone === 'neutral'
-    ? { ink: colours.ink, wash: colours.wash }
-    : { ink: colours[tone], wash: colours[`${tone}Wash`] };
-}
+export const washOf = (tone: Tone) => (tone === 'neutral' ? 'wash' : (`${tone}Wash` as const));
 
 export const GUTTER = 16;
 export const TOUCH = 44;

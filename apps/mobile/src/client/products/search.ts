@@ -97,3 +97,4 @@ export function createSearch({ api, network, records, catalogue, cache }: Produc
     };
   };
 }
+export type Search = ReturnType<typeof createSearch>;

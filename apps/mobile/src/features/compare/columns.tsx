@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/button';
 import { Press } from '@/ui/press';
 import { bannerTone, ScoreTicket } from '@/ui/score';
 import { Text } from '@/ui/text';
-import { useColours, useTone } from '@/ui/theme';
+import { useColours, useFills, washOf } from '@/ui/theme';
 import { count } from '@/ui/words';
 import { Letter, NARROW_SCALE } from './table';
 
@@ -68,7 +68,7 @@ function Warning({ tone, label }: { tone: 'poor' | 'fair'; label: string }) {
       variant="smallStrong"
       colour={tone}
       maxFontSizeMultiplier={NARROW_SCALE}
-      style={[styles.warning, { backgroundColor: useTone(tone).wash }]}
+      style={[styles.warning, useFills()[washOf(tone)]]}
     >
       {label}
     </Text>

@@ -1,17 +1,18 @@
 import { savedProductIds, sortEntries } from '@skinscan/domain/collection/entries';
-import { MAX_NAME_LENGTH, MIN_QUERY_LENGTH, type Product } from '@skinscan/domain/schemas/product';
+import type { Product } from '@skinscan/domain/schemas/product';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { SearchSession } from '@/client/products/search-session';
 import { useUserState } from '@/features/account/context';
 import { AlternativeList } from '@/features/alternatives/alternative-list';
 import { useScannedProducts } from '@/features/home/recent-scans';
 import { ProductRow } from '@/features/product/product-row';
 import { useProducts } from '@/features/product/use-products';
+import { SearchField } from '@/features/search/search-field';
 import { useSearch } from '@/features/search/use-search';
 import { Button } from '@/ui/button';
 import { Tabs } from '@/ui/choice';
-import { Field } from '@/ui/field';
-import { Icon } from '@/ui/icon';
 import { Inset } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { ShowMore } from '@/ui/show-more';
@@ -38,8 +39,8 @@ export function ProductPicker({ compared, onPick, onClose }: Props) {
   const [first] = compared;
   const sources = first && first.kind !== 'not skincare' ? SOURCES : SOURCES.slice(1);
   const [source, setSource] = useState(sources[0]!.value);
-  const [typed, setTyped] = useState('');
-  const query = typed.trim();
+  const session = useSearch();
+  const isSearch = useStore(session.store, ({ answered }) => answered !== null);
   const choice = { without: compared.map(({ id }) => id), onPick };
   // The sheet keeps its height, so that the field does not move under a thumb as results come and go.
   const minHeight = useWindowDimensions().height;
@@ -48,23 +49,12 @@ export function ProductPicker({ compared, onPick, onClose }: Props) {
     <Sheet title="Add a product" onClose={onClose}>
       <View style={[styles.content, { minHeight }]}>
         <Inset>
-          <Field
-            label="Product name or brand"
-            hideLabel
-            placeholder="Product name or brand"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            maxLength={MAX_NAME_LENGTH}
-            value={typed}
-            onChangeText={setTyped}
-            leading={<Icon name="magnify" />}
-          />
+          <SearchField onType={session.type} />
         </Inset>
-        {query.length < MIN_QUERY_LENGTH && <Tabs options={sources} value={source} onChange={setSource} />}
+        {!isSearch && <Tabs options={sources} value={source} onChange={setSource} />}
         <View>
-          {query.length >= MIN_QUERY_LENGTH ? (
-            <Found query={query} {...choice} />
+          {isSearch ? (
+            <Found session={session} {...choice} />
           ) : source === 'better' && first ? (
             <AlternativeList product={first} relation="better" {...choice} />
           ) : source === 'saved' ? (
@@ -90,18 +80,19 @@ function Scanned(choice: Choice) {
   return <Choices products={products} none="No other recent scans" {...choice} />;
 }
 
-function Found({ query, ...choice }: Choice & { query: string }) {
-  const { products, isSearching, isError, hasMore, loadMore } = useSearch(query);
+function Found({ session, ...choice }: Choice & { session: SearchSession }) {
+  const { products, status } = useStore(session.store);
+  const isSearching = status === 'typing' || status === 'loading';
   if (isSearching && products.length === 0) return <Loading label="Searching" />;
   return (
     <>
       <Choices
         products={products}
-        none={isError ? 'The search failed' : 'No other products match'}
+        none={status === 'failed' ? 'The search failed' : 'No other products match'}
         all
         {...choice}
       />
-      {hasMore && !isSearching && <Button kind="link" label="Show more" onPress={loadMore} />}
+      {status === 'has more' && <Button kind="link" label="Show more" onPress={session.loadMore} />}
     </>
   );
 }
