@@ -7,7 +7,7 @@ import {
   saveProfile,
   uuid,
 } from '@skinscan/domain/commands/testing/editor';
-import { HISTORY_PAGE_SIZE } from '@skinscan/domain/schemas/sync';
+import { HISTORY_PAGE_SIZE } from '@skinscan/domain/limits';
 import { setUploadState } from '@skinscan/server/features/photos/records';
 import { startTestServer } from '@skinscan/server/testing/test-server';
 import { afterAll, expect, test } from 'vitest';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
 import type { Product } from '@skinscan/domain/schemas/product';
-import { MAX_COMMANDS_PER_SYNC } from '@skinscan/domain/schemas/sync';
+import { MAX_COMMANDS_PER_SYNC } from '@skinscan/domain/limits';
 import { randomUUID } from 'node:crypto';
 import type { BrowserUser } from './user.ts';
 

@@ -1,5 +1,5 @@
 import { resolveAvoidEntry, sameAvoidEntry } from '@skinscan/domain/ingredients/avoid';
-import { MAX_AVOID_ENTRIES, MAX_AVOID_LENGTH } from '@skinscan/domain/schemas/profile';
+import { MAX_AVOID_ENTRIES, MAX_AVOID_LENGTH } from '@skinscan/domain/limits';
 
 /** A comma between digits is part of a name, as in 1,2-Hexanediol. */
 const SEPARATOR = /[;\n，、]|,(?!\d)|(?<!\d),/;

@@ -6,7 +6,8 @@ import {
   type ReminderSettings,
   type TimeOfDay,
 } from '@skinscan/domain/routines/reminders';
-import { PERIODS, type Period } from '@skinscan/domain/schemas/records';
+import { PERIODS } from '@skinscan/domain/choices';
+import type { Period } from '@skinscan/domain/schemas/records';
 import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import type { Notifications, Ports } from './ports.ts';

@@ -1,5 +1,5 @@
 import type { Reminder } from '@skinscan/domain/routines/reminders';
-import { WEEKDAYS } from '@skinscan/domain/schemas/records';
+import { WEEKDAYS } from '@skinscan/domain/choices';
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifications } from '@/client/ports';

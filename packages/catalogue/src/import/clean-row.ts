@@ -1,6 +1,6 @@
 import { parseBarcode } from '@skinscan/domain/barcodes/parse-barcode';
 import { classifyProduct } from '@skinscan/domain/products/classify-product';
-import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@skinscan/domain/schemas/product';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@skinscan/domain/limits';
 import { decodeHTMLStrict } from 'entities';
 import type { ProductRow } from '../format.ts';
 import { mainBrand } from './brands.ts';

@@ -1,5 +1,5 @@
 import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
-import { PRODUCT_KINDS } from '@skinscan/domain/schemas/product';
+import { PRODUCT_KINDS } from '@skinscan/domain/choices';
 import type { Database } from 'better-sqlite3';
 import { NEVER_SUGGESTED, type Summaries } from '../format.ts';
 import type { IndexEntry } from './index-entry.ts';

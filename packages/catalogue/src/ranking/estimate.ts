@@ -1,5 +1,6 @@
 import { normaliseName } from '@skinscan/domain/ingredients/normalise-name';
-import { PRODUCT_KINDS, type ProductKind } from '@skinscan/domain/schemas/product';
+import { PRODUCT_KINDS } from '@skinscan/domain/choices';
+import type { ProductKind } from '@skinscan/domain/schemas/product';
 import { ruleEffect, type PreparedProfile } from '@skinscan/domain/scoring/rule-effect';
 import { scoreValue } from '@skinscan/domain/scoring/score-reading';
 import { NEVER_SUGGESTED } from '../format.ts';

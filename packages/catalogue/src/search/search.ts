@@ -1,5 +1,6 @@
 import { queryWords, titleKey } from '@skinscan/domain/products/match-product';
-import { SEARCH_PAGE_SIZE, type SearchPage } from '@skinscan/domain/schemas/product';
+import { SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
+import type { SearchPage } from '@skinscan/domain/schemas/product';
 import type { CatalogueFile } from '../catalogue-file.ts';
 import { hashTitle } from '../format.ts';
 import { once } from '../once.ts';

@@ -1,4 +1,5 @@
-import { PREFERENCES, type ProfileAnswers } from '../schemas/profile.ts';
+import { PREFERENCES } from '../choices.ts';
+import type { ProfileAnswers } from '../schemas/profile.ts';
 
 /**
  * Equal for two profiles only if they score alike. `updatedAt` would not do: the server stamps a synced edit

@@ -13,7 +13,7 @@ import {
   StepDetails,
 } from '../schemas/records.ts';
 import { Day, Instant, Uuid, text } from '../schemas/text.ts';
-import { LIMITS } from './limits.ts';
+import { LIMITS } from '../limits.ts';
 
 /** Every change that a user can make. Outboxes hold these, so a released shape must keep parsing. */
 export const Edit = type.or(

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
-import type { Change, RowOf, StateKind } from '../schemas/sync.ts';
+import type { StateKind } from './kinds.ts';
+import type { Change, RowOf } from '../schemas/sync.ts';
 import { byPosition } from './select.ts';
 import { copyTable, type TableName, type UserState } from './state.ts';
 

@@ -1,7 +1,8 @@
 import { parseBarcode } from '../barcodes/parse-barcode.ts';
 import type { ProductDraft } from '../schemas/product.ts';
 import type { ProfileAnswers } from '../schemas/profile.ts';
-import { savedId, type Period, type RoutineStep } from '../schemas/records.ts';
+import { savedId } from './ids.ts';
+import type { Period, RoutineStep } from '../schemas/records.ts';
 import type { EditOf } from './command.ts';
 import { nameKey, productFor, savedEntries, stepsUsing } from './select.ts';
 import type { UserState } from './state.ts';

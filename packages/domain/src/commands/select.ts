@@ -1,13 +1,7 @@
 import type { Product } from '../schemas/product.ts';
-import {
-  DEFAULT_LISTS,
-  PERIODS,
-  savedId,
-  type CollectionList,
-  type Period,
-  type RoutineStep,
-  type SavedProduct,
-} from '../schemas/records.ts';
+import { DEFAULT_LISTS, PERIODS } from '../choices.ts';
+import { savedId } from './ids.ts';
+import type { CollectionList, Period, RoutineStep, SavedProduct } from '../schemas/records.ts';
 import type { UserState } from './state.ts';
 
 /** Ties go by id, so that every phone shows one order. */

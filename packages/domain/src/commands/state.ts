@@ -1,13 +1,13 @@
 import type { Product } from '../schemas/product.ts';
 import type { SkinProfile } from '../schemas/profile.ts';
-import {
-  DEFAULT_LISTS,
-  type AvoidedIngredient,
-  type CollectionList,
-  type DismissedAdvice,
-  type ProductNote,
-  type RoutineStep,
-  type SavedProduct,
+import { DEFAULT_LISTS } from '../choices.ts';
+import type {
+  AvoidedIngredient,
+  CollectionList,
+  DismissedAdvice,
+  ProductNote,
+  RoutineStep,
+  SavedProduct,
 } from '../schemas/records.ts';
 
 export type Table<Row> = Readonly<Record<string, Row>>;

@@ -1,4 +1,4 @@
-import { MAX_AVOID_LENGTH } from '../schemas/profile.ts';
+import { MAX_AVOID_LENGTH } from '../limits.ts';
 import { type AvoidTarget, broadTargets, CUT_SHORT, resolveAvoidEntry } from './avoid-target.ts';
 import { knownNames, ruleNamed } from './dictionary.ts';
 import { lazy } from './lazy.ts';

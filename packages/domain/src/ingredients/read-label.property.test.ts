@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MAX_LABEL_LENGTH } from '../schemas/product.ts';
+import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { readLabel } from './read-label.ts';
 import { rulesOf } from './reading.ts';
 import { RULES } from './table/rules.ts';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { MAX_LABEL_LENGTH } from '../schemas/product.ts';
+import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { scoreReading } from '../scoring/score-reading.ts';
 import { LabelTooLongError, readLabel } from './read-label.ts';
 import { rulesOf } from './reading.ts';

@@ -1,4 +1,4 @@
-import { MAX_LABEL_LENGTH } from '../schemas/product.ts';
+import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { cleanText } from './label/clean-text.ts';
 import { markEssentialOils } from './label/footnotes.ts';
 import { readEntries } from './label/read-entries.ts';

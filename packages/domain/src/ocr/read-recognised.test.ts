@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { knownNames } from '../ingredients/dictionary.ts';
 import { readLabel } from '../ingredients/read-label.ts';
-import { MAX_LABEL_LENGTH } from '../schemas/product.ts';
+import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { isMarkedAsGuess } from './guess-mark.ts';
 import { confirmed, editedEntries, listText, typedEntries } from './photographed-list.ts';
 import { readRecognised } from './read-recognised.ts';

@@ -3,7 +3,7 @@ import { HEADING, LINKS, MAY_CONTAIN, QUALIFIERS } from '../ingredients/label/vo
 import { normaliseName } from '../ingredients/normalise-name.ts';
 import { readLabel } from '../ingredients/read-label.ts';
 import type { LabelEntry } from '../ingredients/reading.ts';
-import { MAX_LABEL_LENGTH } from '../schemas/product.ts';
+import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { listSpans } from './list-spans.ts';
 import { locate, type Located } from './locate.ts';
 import { mend, type MendedText } from './mend.ts';

@@ -1,4 +1,5 @@
-import { MIN_QUERY_LENGTH, type Product } from '../schemas/product.ts';
+import { MIN_QUERY_LENGTH } from '../limits.ts';
+import type { Product } from '../schemas/product.ts';
 import { searchableWords, toWords } from './words.ts';
 
 type Searchable = Pick<Product, 'name' | 'brand' | 'ingredientsText'>;

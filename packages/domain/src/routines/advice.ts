@@ -1,5 +1,6 @@
 import type { UserState } from '../commands/state.ts';
-import { PRODUCT_KINDS, type ProductKind } from '../schemas/product.ts';
+import { PRODUCT_KINDS } from '../choices.ts';
+import type { ProductKind } from '../schemas/product.ts';
 import type { Period } from '../schemas/records.ts';
 import type { RoutineItem } from './routine.ts';
 

@@ -1,5 +1,6 @@
 import type { Tick } from '../schemas/history.ts';
-import { WEEKDAYS, type Period } from '../schemas/records.ts';
+import { WEEKDAYS } from '../choices.ts';
+import type { Period } from '../schemas/records.ts';
 import { shiftDay, weekdayOf } from './days.ts';
 
 /** A month is written YYYY-MM. */

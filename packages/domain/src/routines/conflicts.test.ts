@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { WEEKDAYS } from '../schemas/records.ts';
+import { WEEKDAYS } from '../choices.ts';
 import { alternate, describeConflict, findConflicts } from './conflicts.ts';
 import { ACID, item, RETINOL, VITAMIN_C } from './testing/items.ts';
 

@@ -1,5 +1,6 @@
 import type { EditOf } from '../commands/command.ts';
-import { WEEKDAYS, type Weekday } from '../schemas/records.ts';
+import { WEEKDAYS } from '../choices.ts';
+import type { Weekday } from '../schemas/records.ts';
 import { daysOf } from './days.ts';
 import type { RoutineItem } from './routine.ts';
 

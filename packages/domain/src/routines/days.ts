@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { WEEKDAYS, type Period, type StepDetails, type Weekday } from '../schemas/records.ts';
+import { WEEKDAYS } from '../choices.ts';
+import type { Period, StepDetails, Weekday } from '../schemas/records.ts';
 
 /** An evening runs until this hour of the next day. */
 export const NIGHT_ENDS_AT = 4;

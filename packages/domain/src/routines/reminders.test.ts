@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { tickId } from '../schemas/history.ts';
+import { tickId } from '../commands/ids.ts';
 import { NO_REMINDERS, planReminders } from './reminders.ts';
 import { item } from './testing/items.ts';
 

@@ -1,7 +1,9 @@
 import { stepsOf } from '../commands/select.ts';
 import type { UserState } from '../commands/state.ts';
-import { tickId, type Tick } from '../schemas/history.ts';
-import { PERIODS, type Period, type Weekday } from '../schemas/records.ts';
+import { tickId } from '../commands/ids.ts';
+import type { Tick } from '../schemas/history.ts';
+import { PERIODS } from '../choices.ts';
+import type { Period, Weekday } from '../schemas/records.ts';
 import { isDueOn, localDay, NIGHT_ENDS_AT, shiftDay, weekdayOf } from './days.ts';
 
 export interface TimeOfDay {

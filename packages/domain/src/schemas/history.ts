@@ -1,12 +1,12 @@
 import { type } from 'arktype';
-import { MAX_NAME_LENGTH, ProductId } from './product.ts';
+import { MAX_NAME_LENGTH } from '../limits.ts';
+import { ProductId } from './product.ts';
 import { Period } from './records.ts';
 import { Day, Instant, Uuid, text } from './text.ts';
 
 /** One step done on one day. Its identity is the day and the step. */
 export const Tick = type({ id: text(100), day: Day, period: Period, stepId: Uuid, productId: ProductId });
 export type Tick = typeof Tick.infer;
-export const tickId = (day: string, stepId: string) => `${day}_${stepId}`;
 
 /** A product entering or leaving a routine. It keeps the name, since the product may be gone later. */
 export const RoutineChange = type({

@@ -1,21 +1,8 @@
 import { type } from 'arktype';
+import { PRODUCT_KINDS } from '../choices.ts';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../limits.ts';
 import { Instant, requiredText, text } from './text.ts';
 
-export const MAX_LABEL_LENGTH = 20_000;
-export const MAX_NAME_LENGTH = 120;
-
-export const PRODUCT_KINDS = [
-  'cleanser',
-  'toner',
-  'serum',
-  'moisturiser',
-  'eye care',
-  'mask',
-  'sunscreen',
-  'lip',
-  'body',
-  'not skincare',
-] as const;
 export const ProductKind = type.enumerated(...PRODUCT_KINDS);
 export type ProductKind = typeof ProductKind.infer;
 
@@ -51,7 +38,5 @@ export const Product = type({
 });
 export type Product = typeof Product.infer;
 
-export const SEARCH_PAGE_SIZE = 20;
-export const MIN_QUERY_LENGTH = 2;
 export const SearchPage = type({ items: Product.array(), page: 'number.integer', hasMore: 'boolean' });
 export type SearchPage = typeof SearchPage.infer;

@@ -1,21 +1,7 @@
 import { type } from 'arktype';
+import { CONCERNS, SKIN_TYPES } from '../choices.ts';
+import { MAX_AVOID_ENTRIES, MAX_AVOID_LENGTH } from '../limits.ts';
 import { Instant, requiredText } from './text.ts';
-
-export const SKIN_TYPES = ['oily', 'dry', 'combination', 'normal', 'sensitive'] as const;
-export const CONCERNS = [
-  'acne',
-  'aging',
-  'hyperpigmentation',
-  'dryness',
-  'sensitivity',
-  'redness',
-  'large pores',
-  'dullness',
-  'oiliness',
-] as const;
-export const PREFERENCES = ['fragranceFree', 'alcoholFree', 'vegan', 'noEssentialOils'] as const;
-export const MAX_AVOID_ENTRIES = 20;
-export const MAX_AVOID_LENGTH = 40;
 
 export const SkinType = type.enumerated(...SKIN_TYPES);
 export type SkinType = typeof SkinType.infer;

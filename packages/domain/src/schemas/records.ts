@@ -1,9 +1,9 @@
 import { type } from 'arktype';
-import { MAX_LABEL_LENGTH, ProductId } from './product.ts';
+import { PERIODS, WEEKDAYS } from '../choices.ts';
+import { MAX_LABEL_LENGTH } from '../limits.ts';
+import { ProductId } from './product.ts';
 import { AvoidEntry } from './profile.ts';
 import { Day, Instant, Uuid, requiredText, text } from './text.ts';
-
-export const DEFAULT_LISTS = { owned: 'Owned', wishlist: 'Wishlist', finished: 'Finished' } as const;
 
 export const ListId = Uuid.or("'owned' | 'wishlist' | 'finished'");
 export const ListName = requiredText(40, 'Enter a name for the list');
@@ -13,13 +13,10 @@ export type CollectionList = typeof CollectionList.infer;
 /** Its identity is the list and the product: `id` is `savedId(listId, productId)`. */
 export const SavedProduct = type({ id: 'string', productId: ProductId, listId: ListId, savedAt: Instant });
 export type SavedProduct = typeof SavedProduct.infer;
-export const savedId = (listId: string, productId: string) => `${listId}_${productId}`;
 
-export const PERIODS = ['morning', 'evening'] as const;
 export const Period = type.enumerated(...PERIODS);
 export type Period = typeof Period.infer;
 
-export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export const Weekday = type.enumerated(...WEEKDAYS);
 export type Weekday = typeof Weekday.infer;
 

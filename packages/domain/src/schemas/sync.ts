@@ -1,5 +1,7 @@
 import { type } from 'arktype';
 import { Refusal } from '../commands/command.ts';
+import type { Kind } from '../commands/kinds.ts';
+import { MAX_COMMANDS_PER_SYNC } from '../limits.ts';
 import { ProgressPhoto, RoutineChange, Tick } from './history.ts';
 import { Product } from './product.ts';
 import { SkinProfile } from './profile.ts';
@@ -13,11 +15,7 @@ import {
 } from './records.ts';
 import { Uuid, text } from './text.ts';
 
-export const MAX_SYNC_BYTES = 1024 * 1024;
-export const MAX_COMMANDS_PER_SYNC = 100;
-export const HISTORY_PAGE_SIZE = 2_000;
-
-const STATE_ROWS = {
+export const ROWS = {
   profile: SkinProfile.omit('avoidList').and({ id: "'profile'" }),
   avoided: AvoidedIngredient,
   lists: CollectionList,
@@ -27,19 +25,11 @@ const STATE_ROWS = {
   notes: ProductNote,
   steps: RoutineStep,
   dismissedAdvice: DismissedAdvice,
-};
-const HISTORY_ROWS = { ticks: Tick, routineChanges: RoutineChange, photos: ProgressPhoto };
-
-/** Every kind of record that syncs. A record refers only to kinds that come before its own. */
-export const ROWS = { ...STATE_ROWS, ...HISTORY_ROWS };
-export type StateKind = keyof typeof STATE_ROWS;
-export type HistoryKind = keyof typeof HISTORY_ROWS;
-export type Kind = keyof typeof ROWS;
+  ticks: Tick,
+  routineChanges: RoutineChange,
+  photos: ProgressPhoto,
+} satisfies Record<Kind, unknown>;
 export type RowOf<K extends Kind> = (typeof ROWS)[K]['infer'];
-
-export const STATE_KINDS = Object.keys(STATE_ROWS) as StateKind[];
-export const KINDS = Object.keys(ROWS) as Kind[];
-export const isStateKind = (kind: Kind): kind is StateKind => kind in STATE_ROWS;
 
 /** A record's new value, or null for its deletion. */
 export type Change<K extends Kind = Kind> = { [P in K]: { kind: P; id: string; row: RowOf<P> | null } }[K];

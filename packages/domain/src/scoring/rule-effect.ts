@@ -1,6 +1,7 @@
 import { type AvoidTarget, resolveAvoidEntry } from '../ingredients/avoid.ts';
 import type { IngredientRule } from '../ingredients/rule.ts';
-import { type Concern, type Preference, PREFERENCES, type SkinType } from '../schemas/profile.ts';
+import { PREFERENCES } from '../choices.ts';
+import type { Concern, Preference, SkinType } from '../schemas/profile.ts';
 import { PREFERENCE_RULES } from './preferences.ts';
 import type { ScoringProfile } from './score.ts';
 

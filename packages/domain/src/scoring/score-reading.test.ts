@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { ruleNamed } from '../ingredients/dictionary.ts';
 import { RULES } from '../ingredients/table/rules.ts';
 import { profileWith } from '../ingredients/testing/profiles.ts';
-import { CONCERNS, SKIN_TYPES } from '../schemas/profile.ts';
+import { CONCERNS, SKIN_TYPES } from '../choices.ts';
 import { compareScores } from './compare-scores.ts';
 import { bandOf, scoreLabel } from './score-reading.ts';
 import type { Score } from './score.ts';

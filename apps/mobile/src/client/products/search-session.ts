@@ -1,4 +1,5 @@
-import { MIN_QUERY_LENGTH, SEARCH_PAGE_SIZE, type Product } from '@skinscan/domain/schemas/product';
+import { MIN_QUERY_LENGTH, SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
+import type { Product } from '@skinscan/domain/schemas/product';
 import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import { FIRST_PAGE, type Search, type SearchCursor } from './search.ts';

@@ -1,5 +1,6 @@
 import { mergeResults } from '@skinscan/domain/products/merge-results';
-import { SEARCH_PAGE_SIZE, SearchPage, type Product } from '@skinscan/domain/schemas/product';
+import { SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
+import { SearchPage, type Product } from '@skinscan/domain/schemas/product';
 import { ApiError } from '../api.ts';
 import { isCurrent, type ProductSources } from './products.ts';
 

@@ -1,4 +1,4 @@
-import { MAX_SYNC_BYTES } from '@skinscan/domain/schemas/sync';
+import { MAX_SYNC_BYTES } from '@skinscan/domain/limits';
 
 /** A character is at most three bytes of UTF-8, and the rest of a request needs a little room. */
 export const MAX_BATCH_CHARS = Math.floor(MAX_SYNC_BYTES / 3) - 4096;

@@ -1,4 +1,5 @@
-import { MAX_COMMANDS_PER_SYNC, SyncAnswer } from '@skinscan/domain/schemas/sync';
+import { MAX_COMMANDS_PER_SYNC } from '@skinscan/domain/limits';
+import { SyncAnswer } from '@skinscan/domain/schemas/sync';
 import type { Api, RequestOptions } from '../api.ts';
 import type { Notify } from '../notices.ts';
 import { takeBatch } from './batch.ts';

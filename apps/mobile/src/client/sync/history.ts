@@ -1,7 +1,7 @@
 import type { Sql } from '@skinscan/catalogue/sql';
 import type { Refusal } from '@skinscan/domain/commands/command';
 import { applyToPhoto, type HistoryEffect } from '@skinscan/domain/commands/history';
-import { LIMITS } from '@skinscan/domain/commands/limits';
+import { LIMITS } from '@skinscan/domain/limits';
 import { tooMany } from '@skinscan/domain/commands/refusals';
 import type { ProgressPhoto } from '@skinscan/domain/schemas/history';
 import type { RowOf } from '@skinscan/domain/schemas/sync';

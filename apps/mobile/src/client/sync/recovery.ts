@@ -1,5 +1,6 @@
 import type { Sql } from '@skinscan/catalogue/sql';
-import { KINDS, type StampedChange } from '@skinscan/domain/schemas/sync';
+import { KINDS } from '@skinscan/domain/commands/kinds';
+import type { StampedChange } from '@skinscan/domain/schemas/sync';
 import type { Api, RequestOptions } from '../api.ts';
 import { takeBatch } from './batch.ts';
 import { readRecords } from './storage.ts';

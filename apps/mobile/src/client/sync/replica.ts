@@ -5,7 +5,8 @@ import { Draft, withChanges } from '@skinscan/domain/commands/draft';
 import type { HistoryEffect } from '@skinscan/domain/commands/history';
 import { invalid } from '@skinscan/domain/commands/refusals';
 import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
-import { STATE_KINDS, type Change, type StateKind, type WireRecord } from '@skinscan/domain/schemas/sync';
+import { isStateKind, STATE_KINDS, type StateKind } from '@skinscan/domain/commands/kinds';
+import type { Change, WireRecord } from '@skinscan/domain/schemas/sync';
 import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import type { RecordsView } from '../records.ts';
@@ -43,7 +44,7 @@ async function readState(sql: Sql): Promise<UserState> {
 
 /** A newer server may send kinds that this app does not know. They wait on disk for the app's update. */
 const knownChanges = (records: readonly WireRecord[]) =>
-  records.filter(({ kind }) => STATE_KINDS.includes(kind as StateKind)) as unknown as Change<StateKind>[];
+  records.filter(({ kind }) => isStateKind(kind)) as unknown as Change<StateKind>[];
 
 function replay(snapshot: UserState, outbox: readonly Unsent[]) {
   const draft = new Draft(snapshot);

@@ -1,6 +1,7 @@
 import type { Sql, Statement } from '@skinscan/catalogue/sql';
 import type { Command } from '@skinscan/domain/commands/command';
-import type { Kind, RowOf, StampedChange, SyncRequest, WireRecord } from '@skinscan/domain/schemas/sync';
+import type { Kind } from '@skinscan/domain/commands/kinds';
+import type { RowOf, StampedChange, SyncRequest, WireRecord } from '@skinscan/domain/schemas/sync';
 
 export const SYNC_TABLES = [
   // What the server last said of each record. A null row is a deletion, kept so that a restore cannot undo it.

@@ -1,5 +1,6 @@
 import { classifyProduct } from '@skinscan/domain/products/classify-product';
-import { PRODUCT_KINDS, type ProductDraft } from '@skinscan/domain/schemas/product';
+import { PRODUCT_KINDS } from '@skinscan/domain/choices';
+import type { ProductDraft } from '@skinscan/domain/schemas/product';
 import { useDeferredValue, useMemo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { Chip } from '@/ui/choice';

@@ -1,5 +1,5 @@
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
-import { MAX_LABEL_LENGTH } from '@skinscan/domain/schemas/product';
+import { MAX_LABEL_LENGTH } from '@skinscan/domain/limits';
 import { useDeferredValue, useMemo } from 'react';
 import { titleOf } from '@/features/verdict/ingredient-list';
 import { Callout } from '@/ui/callout';

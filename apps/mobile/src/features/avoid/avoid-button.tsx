@@ -1,6 +1,6 @@
 import { sameAvoidEntry, suggestGroupFor } from '@skinscan/domain/ingredients/avoid';
 import { profileEdit } from '@skinscan/domain/commands/edits';
-import { MAX_AVOID_ENTRIES } from '@skinscan/domain/schemas/profile';
+import { MAX_AVOID_ENTRIES } from '@skinscan/domain/limits';
 import { useProfile } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
 import { Button } from '@/ui/button';

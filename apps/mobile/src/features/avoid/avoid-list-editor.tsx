@@ -1,5 +1,5 @@
 import { resolveAvoidEntry, suggestAvoidEntries, suggestGroupFor } from '@skinscan/domain/ingredients/avoid';
-import { MAX_AVOID_ENTRIES } from '@skinscan/domain/schemas/profile';
+import { MAX_AVOID_ENTRIES } from '@skinscan/domain/limits';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addToAvoidList } from '@/client/avoid-list';

@@ -1,6 +1,6 @@
 import { holdsOwned } from '@skinscan/domain/collection/expiry';
 import type { Product } from '@skinscan/domain/schemas/product';
-import { savedId } from '@skinscan/domain/schemas/records';
+import { savedId } from '@skinscan/domain/commands/ids';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useUserState } from '@/features/account/context';

@@ -1,5 +1,5 @@
 import { orderedLists } from '@skinscan/domain/commands/select';
-import { savedId } from '@skinscan/domain/schemas/records';
+import { savedId } from '@skinscan/domain/commands/ids';
 import { useMemo } from 'react';
 import { useUserState } from '@/features/account/context';
 

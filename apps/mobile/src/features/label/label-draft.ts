@@ -5,7 +5,7 @@ import {
   type PhotographedEntry,
   type PhotographedList,
 } from '@skinscan/domain/ocr/photographed-list';
-import { MAX_LABEL_LENGTH } from '@skinscan/domain/schemas/product';
+import { MAX_LABEL_LENGTH } from '@skinscan/domain/limits';
 import { useEffect, useState } from 'react';
 import { toast } from 'sonner-native';
 import { discardPicture } from '@/platform/pictures';

@@ -1,5 +1,5 @@
 import type { RoutineChange } from '@skinscan/domain/schemas/history';
-import { PERIODS } from '@skinscan/domain/schemas/records';
+import { PERIODS } from '@skinscan/domain/choices';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';

@@ -1,4 +1,5 @@
-import { PREFERENCES, type ProfileAnswers } from '@skinscan/domain/schemas/profile';
+import { PREFERENCES } from '@skinscan/domain/choices';
+import type { ProfileAnswers } from '@skinscan/domain/schemas/profile';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { CONCERN_OPTIONS, PREFERENCE_OPTIONS, SKIN_TYPE_OPTIONS } from './options';

@@ -1,5 +1,6 @@
 import { profileEdit } from '@skinscan/domain/commands/edits';
-import { CONCERNS, PREFERENCES, SKIN_TYPES, type ProfileAnswers } from '@skinscan/domain/schemas/profile';
+import { CONCERNS, PREFERENCES, SKIN_TYPES } from '@skinscan/domain/choices';
+import type { ProfileAnswers } from '@skinscan/domain/schemas/profile';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

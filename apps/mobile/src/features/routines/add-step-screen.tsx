@@ -1,7 +1,7 @@
 import { productFor } from '@skinscan/domain/commands/select';
 import { matchProduct, queryWords } from '@skinscan/domain/products/match-product';
 import type { Product } from '@skinscan/domain/schemas/product';
-import { savedId } from '@skinscan/domain/schemas/records';
+import { savedId } from '@skinscan/domain/commands/ids';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { monthOf, monthRange, shiftMonth, tickedDays } from '@skinscan/domain/routines/calendar';
-import { PERIODS } from '@skinscan/domain/schemas/records';
+import { PERIODS } from '@skinscan/domain/choices';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';

@@ -1,4 +1,5 @@
-import { WEEKDAYS, type Weekday } from '@skinscan/domain/schemas/records';
+import { WEEKDAYS } from '@skinscan/domain/choices';
+import type { Weekday } from '@skinscan/domain/schemas/records';
 import { StyleSheet, View } from 'react-native';
 import { Inset } from '@/ui/layout';
 import { Press } from '@/ui/press';

@@ -1,4 +1,5 @@
-import { PERIODS, type Period } from '@skinscan/domain/schemas/records';
+import { PERIODS } from '@skinscan/domain/choices';
+import type { Period } from '@skinscan/domain/schemas/records';
 import { useState } from 'react';
 import { FormError } from '@/ui/form';
 import { Inset, Section } from '@/ui/layout';

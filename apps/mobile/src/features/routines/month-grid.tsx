@@ -1,5 +1,6 @@
 import { weeksOf } from '@skinscan/domain/routines/calendar';
-import { PERIODS, WEEKDAYS, type Period } from '@skinscan/domain/schemas/records';
+import { PERIODS, WEEKDAYS } from '@skinscan/domain/choices';
+import type { Period } from '@skinscan/domain/schemas/records';
 import { StyleSheet, View } from 'react-native';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';

@@ -1,4 +1,5 @@
-import { PERIODS, type StepDetails, type Weekday } from '@skinscan/domain/schemas/records';
+import { PERIODS } from '@skinscan/domain/choices';
+import type { StepDetails, Weekday } from '@skinscan/domain/schemas/records';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { capitalise } from '@/ui/words';

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@skinscan/domain/schemas/product';
+import { MAX_NAME_LENGTH } from '@skinscan/domain/limits';
 import { useRef, useState, type ComponentRef } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton } from '@/ui/button';

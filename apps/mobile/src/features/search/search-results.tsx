@@ -1,4 +1,5 @@
-import { MIN_QUERY_LENGTH, type Product } from '@skinscan/domain/schemas/product';
+import { MIN_QUERY_LENGTH } from '@skinscan/domain/limits';
+import type { Product } from '@skinscan/domain/schemas/product';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';

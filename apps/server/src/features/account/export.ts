@@ -1,5 +1,5 @@
 import type { ProgressPhoto } from '@skinscan/domain/schemas/history';
-import { KINDS } from '@skinscan/domain/schemas/sync';
+import { KINDS } from '@skinscan/domain/commands/kinds';
 import { makeZip } from 'client-zip';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';

@@ -1,7 +1,7 @@
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { AnalysisContent } from '@skinscan/domain/schemas/analysis';
-import { CONCERNS } from '@skinscan/domain/schemas/profile';
+import { CONCERNS } from '@skinscan/domain/choices';
 import { hasSharedData, sharedData } from '@skinscan/domain/testing/shared-data';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';

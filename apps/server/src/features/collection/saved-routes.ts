@@ -1,7 +1,8 @@
 import { productFor } from '@skinscan/domain/commands/select';
 import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
 import { Product } from '@skinscan/domain/schemas/product';
-import { SavedProduct, savedId } from '@skinscan/domain/schemas/records';
+import { savedId } from '@skinscan/domain/commands/ids';
+import { SavedProduct } from '@skinscan/domain/schemas/records';
 import { notFound } from '../../http/api-error.ts';
 import type { Api, Caller } from '../../http/route.ts';
 import { IdParams as params } from '../records/params.ts';

@@ -1,4 +1,4 @@
-import { MIN_QUERY_LENGTH } from '@skinscan/domain/schemas/product';
+import { MIN_QUERY_LENGTH } from '@skinscan/domain/limits';
 import { type } from 'arktype';
 import type { Api } from '../../http/route.ts';
 import { ApiProduct, ApiSearchPage } from './api-product.ts';

@@ -1,6 +1,7 @@
 import { matchProduct } from '@skinscan/domain/products/match-product';
 import { mergeResults } from '@skinscan/domain/products/merge-results';
-import { SEARCH_PAGE_SIZE, type SearchPage } from '@skinscan/domain/schemas/product';
+import { SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
+import type { SearchPage } from '@skinscan/domain/schemas/product';
 import type { Context } from '../../context.ts';
 import type { Caller } from '../../http/route.ts';
 import type { CatalogueService } from '../catalogue/service.ts';

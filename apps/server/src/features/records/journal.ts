@@ -1,4 +1,5 @@
-import { isStateKind, type Change, type Kind, type StampedChange } from '@skinscan/domain/schemas/sync';
+import { isStateKind, type Kind } from '@skinscan/domain/commands/kinds';
+import type { Change, StampedChange } from '@skinscan/domain/schemas/sync';
 import type { Database, Tables } from '../../database/database.ts';
 import { chunks } from './chunks.ts';
 import { readRows, writeRows } from './rows.ts';

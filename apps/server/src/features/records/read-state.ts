@@ -1,8 +1,8 @@
 import type { Edit } from '@skinscan/domain/commands/command';
 import { Draft } from '@skinscan/domain/commands/draft';
 import { EMPTY_STATE, type UserState } from '@skinscan/domain/commands/state';
-import { savedId } from '@skinscan/domain/schemas/records';
-import { STATE_KINDS, type StateKind } from '@skinscan/domain/schemas/sync';
+import { savedId } from '@skinscan/domain/commands/ids';
+import { STATE_KINDS, type StateKind } from '@skinscan/domain/commands/kinds';
 import type { Database } from '../../database/database.ts';
 import { countRows, readRows } from './rows.ts';
 

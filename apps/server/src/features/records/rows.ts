@@ -1,4 +1,5 @@
-import { ROWS, type Change, type Kind, type RowOf } from '@skinscan/domain/schemas/sync';
+import type { Kind } from '@skinscan/domain/commands/kinds';
+import { ROWS, type Change, type RowOf } from '@skinscan/domain/schemas/sync';
 import type { Kysely } from 'kysely';
 import type { Database, Tables } from '../../database/database.ts';
 import { chunks } from './chunks.ts';

@@ -2,7 +2,7 @@ import { applyTo } from '@skinscan/domain/commands/apply';
 import type { Command, Refusal } from '@skinscan/domain/commands/command';
 import type { Draft } from '@skinscan/domain/commands/draft';
 import { applyToPhoto, type PhotoEffect } from '@skinscan/domain/commands/history';
-import { LIMITS } from '@skinscan/domain/commands/limits';
+import { LIMITS } from '@skinscan/domain/limits';
 import { tooMany } from '@skinscan/domain/commands/refusals';
 import type { UserState } from '@skinscan/domain/commands/state';
 import type { ProgressPhoto } from '@skinscan/domain/schemas/history';

@@ -1,7 +1,7 @@
 import type { Edit } from '@skinscan/domain/commands/command';
 import type { UserState } from '@skinscan/domain/commands/state';
 import type { Product } from '@skinscan/domain/schemas/product';
-import type { Kind, StateKind } from '@skinscan/domain/schemas/sync';
+import type { Kind, StateKind } from '@skinscan/domain/commands/kinds';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/database.ts';

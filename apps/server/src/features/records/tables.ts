@@ -1,4 +1,5 @@
-import type { Kind, RowOf } from '@skinscan/domain/schemas/sync';
+import type { Kind } from '@skinscan/domain/commands/kinds';
+import type { RowOf } from '@skinscan/domain/schemas/sync';
 import type { Migration } from 'kysely/migration';
 
 /** A record as a row: an absent field is null, and one that is neither text nor a number is JSON. */

@@ -1,20 +1,14 @@
 import { Draft } from '@skinscan/domain/commands/draft';
-import { LIMITS } from '@skinscan/domain/commands/limits';
+import { LIMITS } from '@skinscan/domain/limits';
 import { repair } from '@skinscan/domain/commands/repair';
 import { isInUse } from '@skinscan/domain/commands/rules/copies';
 import { bumpProfileVersion } from '@skinscan/domain/commands/rules/profile';
 import type { TableName, UserState } from '@skinscan/domain/commands/state';
 import type { Product } from '@skinscan/domain/schemas/product';
-import { DEFAULT_LISTS, savedId } from '@skinscan/domain/schemas/records';
-import {
-  KINDS,
-  ROWS,
-  isStateKind,
-  type Kind,
-  type StampedChange,
-  type StateKind,
-  type WireRecord,
-} from '@skinscan/domain/schemas/sync';
+import { DEFAULT_LISTS } from '@skinscan/domain/choices';
+import { savedId } from '@skinscan/domain/commands/ids';
+import { KINDS, isStateKind, type Kind, type StateKind } from '@skinscan/domain/commands/kinds';
+import { ROWS, type StampedChange, type WireRecord } from '@skinscan/domain/schemas/sync';
 import type { Database } from '../../database/database.ts';
 import { commit, readEntries, readHead, type Entry, type Write } from '../records/journal.ts';
 import { readState } from '../records/read-state.ts';

@@ -1,5 +1,6 @@
 import type { Edit } from '@skinscan/domain/commands/command';
-import { MAX_SYNC_BYTES, RecoveryRequest, SyncAnswer, SyncRequest } from '@skinscan/domain/schemas/sync';
+import { MAX_SYNC_BYTES } from '@skinscan/domain/limits';
+import { RecoveryRequest, SyncAnswer, SyncRequest } from '@skinscan/domain/schemas/sync';
 import type { Api } from '../../http/route.ts';
 import type { FileRemoval } from '../photos/file-removal.ts';
 import type { SyncService } from './service.ts';

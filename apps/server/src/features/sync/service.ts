@@ -1,11 +1,7 @@
 import { parseCommand } from '@skinscan/domain/commands/apply';
 import type { Command } from '@skinscan/domain/commands/command';
-import {
-  HISTORY_PAGE_SIZE,
-  type RecoveryRequest,
-  type SyncAnswer,
-  type SyncRequest,
-} from '@skinscan/domain/schemas/sync';
+import { HISTORY_PAGE_SIZE } from '@skinscan/domain/limits';
+import type { RecoveryRequest, SyncAnswer, SyncRequest } from '@skinscan/domain/schemas/sync';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/database.ts';
 import type { Caller } from '../../http/route.ts';

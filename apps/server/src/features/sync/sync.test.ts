@@ -1,4 +1,4 @@
-import { LIMITS } from '@skinscan/domain/commands/limits';
+import { LIMITS } from '@skinscan/domain/limits';
 import { addStep, AT, createList, product, save, uuid } from '@skinscan/domain/commands/testing/editor';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';

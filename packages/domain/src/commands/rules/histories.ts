@@ -1,4 +1,5 @@
-import { tickId, type PhotoDetails } from '../../schemas/history.ts';
+import { tickId } from '../ids.ts';
+import type { PhotoDetails } from '../../schemas/history.ts';
 import type { Rules } from './rule.ts';
 
 function photoDetails({ note, rating }: PhotoDetails): PhotoDetails {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { ListName } from '../../schemas/records.ts';
-import { LIMITS } from '../limits.ts';
+import { LIMITS } from '../../limits.ts';
 import { orderedLists } from '../select.ts';
 import { createEditor, createList, product, save, uuid } from '../testing/editor.ts';
 

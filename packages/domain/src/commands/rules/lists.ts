@@ -1,7 +1,8 @@
-import { savedId, type SavedProduct } from '../../schemas/records.ts';
+import { savedId } from '../ids.ts';
+import type { SavedProduct } from '../../schemas/records.ts';
 import type { Refusal } from '../command.ts';
 import type { Draft } from '../draft.ts';
-import { LIMITS } from '../limits.ts';
+import { LIMITS } from '../../limits.ts';
 import { duplicate, gone, tooMany } from '../refusals.ts';
 import { nameKey, tidy } from '../select.ts';
 import type { Rules } from './rule.ts';

@@ -2,7 +2,7 @@ import { NOT_A_BARCODE, parseBarcode } from '../../barcodes/parse-barcode.ts';
 import { classifyProduct } from '../../products/classify-product.ts';
 import type { ProductNote } from '../../schemas/records.ts';
 import type { Draft } from '../draft.ts';
-import { LIMITS } from '../limits.ts';
+import { LIMITS } from '../../limits.ts';
 import { gone, invalid, tooMany } from '../refusals.ts';
 import { productFor, savedEntries, stepsUsing, tidy } from '../select.ts';
 import { asCopy, dropUnusedCopy, isInUse, keepProduct } from './copies.ts';

@@ -1,7 +1,7 @@
-import { MAX_AVOID_ENTRIES, type ProfileAnswers } from '../../schemas/profile.ts';
+import { MAX_AVOID_ENTRIES, LIMITS } from '../../limits.ts';
+import type { ProfileAnswers } from '../../schemas/profile.ts';
 import type { Refusal } from '../command.ts';
 import type { Draft } from '../draft.ts';
-import { LIMITS } from '../limits.ts';
 import { tooMany } from '../refusals.ts';
 import { nameKey, nextPosition, tidy } from '../select.ts';
 import type { RuleContext, Rules } from './rule.ts';

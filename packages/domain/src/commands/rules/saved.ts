@@ -1,8 +1,8 @@
 import type { Product } from '../../schemas/product.ts';
-import { savedId } from '../../schemas/records.ts';
+import { savedId } from '../ids.ts';
 import type { Refusal } from '../command.ts';
 import type { Draft } from '../draft.ts';
-import { LIMITS } from '../limits.ts';
+import { LIMITS } from '../../limits.ts';
 import { duplicate, gone, tooMany } from '../refusals.ts';
 import { productFor, savedEntries, stepsUsing } from '../select.ts';
 import { dropUnusedCopy, keepProduct } from './copies.ts';

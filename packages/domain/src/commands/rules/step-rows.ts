@@ -1,6 +1,7 @@
-import { PERIODS, WEEKDAYS, type Period, type RoutineStep, type StepDetails } from '../../schemas/records.ts';
+import { PERIODS, WEEKDAYS } from '../../choices.ts';
+import type { Period, RoutineStep, StepDetails } from '../../schemas/records.ts';
 import type { Draft } from '../draft.ts';
-import { LIMITS } from '../limits.ts';
+import { LIMITS } from '../../limits.ts';
 import { tooMany } from '../refusals.ts';
 import { stepsOf } from '../select.ts';
 

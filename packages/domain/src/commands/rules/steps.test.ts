@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { WEEKDAYS } from '../../schemas/records.ts';
-import { LIMITS } from '../limits.ts';
+import { WEEKDAYS } from '../../choices.ts';
+import { LIMITS } from '../../limits.ts';
 import { stepsOf } from '../select.ts';
 import { addStep, createEditor, product, save, uuid } from '../testing/editor.ts';
 

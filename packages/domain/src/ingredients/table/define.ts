@@ -1,4 +1,4 @@
-import { MAX_AVOID_LENGTH } from '../../schemas/profile.ts';
+import { MAX_AVOID_LENGTH } from '../../limits.ts';
 import type { Evidence, Group, IngredientRule, Role, Tag, Weights } from '../rule.ts';
 
 /** Points never come without the sentence and the grade that explain them. */

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { CONCERNS, MAX_AVOID_LENGTH, SKIN_TYPES } from '../../schemas/profile.ts';
+import { CONCERNS, SKIN_TYPES } from '../../choices.ts';
+import { MAX_AVOID_LENGTH } from '../../limits.ts';
 import { ruleNamed } from '../dictionary.ts';
 import { lookupKey } from '../normalise-name.ts';
 import { define } from './define.ts';

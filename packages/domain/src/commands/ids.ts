@@ -1,0 +1,2 @@
+export const savedId = (listId: string, productId: string) => `${listId}_${productId}`;
+export const tickId = (day: string, stepId: string) => `${day}_${stepId}`;
