@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { randomUUID } from 'node:crypto';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { secrets } from '@/platform/secrets';
 import { phone } from './phone';
 
@@ -38,10 +39,14 @@ export async function signIn(answers = {}) {
   return api;
 }
 
+// With a cold cache, compiling the app takes most of a test's time limit, so it has a limit of its own.
+const routes = getMockContext('./app');
+beforeAll(() => routes.keys().forEach((route) => routes(route)), 15 * 60_000);
+
 /** Renders the whole app. expo-router's own helper would fake the timers, and the server is real. */
 export function openApp(path = '/') {
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  return render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+  return render(<ExpoRoot context={routes} location={path} />);
 }
 
 export const press = async (name, role = 'button') =>
@@ -51,5 +56,15 @@ export const type = async (label, text) => fireEvent.changeText(await screen.fin
 /** Reports one frame's read, as the native scanner would. */
 export async function showToCamera(data, symbology) {
   await waitFor(() => expect(phone.camera?.onBarcodeScanned).toBeDefined());
-  await act(() => phone.camera.onBarcodeScanned({ data, type: symbology }));
+  // iOS has no UPC-A. It reports an EAN-13, once for each name that it was asked for by.
+  const nativeType = (type) => (Platform.OS === 'ios' && type === 'upc_a' ? 'ean13' : type);
+  const { barcodeScannerSettings, onBarcodeScanned } = phone.camera;
+  for (const type of barcodeScannerSettings.barcodeTypes.map(nativeType))
+    if (type === nativeType(symbology)) await act(() => onBarcodeScanned({ data, type }));
+}
+
+/** Android's Back. On iOS, which has none, it presses the arrow. */
+export async function goBack() {
+  if (Platform.OS === 'ios') return press('Back');
+  return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }

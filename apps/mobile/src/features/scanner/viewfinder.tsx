@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { CameraView, type BarcodeScanningResult } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { prepareBarcodeDecoder } from '@/platform/barcode-decoder';
 import { Icon } from '@/ui/icon';
 import { Press } from '@/ui/press';
@@ -17,7 +17,8 @@ interface Props {
   onUnavailable(): void;
 }
 
-const SETTINGS = { barcodeTypes: [...SYMBOLOGIES] };
+// To iOS a UPC-A is an EAN-13. Asked for both, it reports each frame twice, which would pass for two reads.
+const SETTINGS = { barcodeTypes: SYMBOLOGIES.filter((type) => type !== 'upc_a' || Platform.OS !== 'ios') };
 // The picture behind these is dark or busy in either theme.
 const { signal, ink, ground, scrim } = palettes.dark;
 
