@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import equal from 'fast-deep-equal';
 import { AppState } from 'react-native';
 import type { Network } from '@/client/ports';
 
@@ -14,7 +15,12 @@ export function createNetwork(): Network {
   }
 
   void getNetworkStateAsync().then(note);
-  addNetworkStateListener(announce);
+  // Android also reports every change of signal strength, and each announcement costs requests.
+  let heard: NetworkState | undefined;
+  addNetworkStateListener((state) => {
+    if (!equal(state, heard) || online !== state.isConnected) announce(state);
+    heard = state;
+  });
   AppState.addEventListener('change', (state) => {
     if (state === 'active') void getNetworkStateAsync().then(announce);
   });
