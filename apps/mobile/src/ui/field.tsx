@@ -1,5 +1,6 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { startTransition, useOptimistic, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Text } from './text';
 import { TYPE, useColours } from './theme';
 
@@ -22,12 +23,17 @@ export function Field({
   leading,
   trailing,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...input
 }: FieldProps) {
   const colours = useColours();
   const [focused, setFocused] = useState(false);
+  // In a sheet, `value` comes a render late. A phone would put the old text back meanwhile, and lose the cursor.
+  const [shown, show] = useOptimistic(value);
+  useAnnouncement(error);
   const borderColor = error ? colours.poor : focused ? colours.ink : colours.muted;
   return (
     <View style={styles.field}>
@@ -38,6 +44,11 @@ export function Field({
           aria-label={label}
           placeholderTextColor={colours.muted}
           {...input}
+          value={shown}
+          onChangeText={(text) => {
+            if (value !== undefined) startTransition(() => show(text));
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -9,6 +9,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import { useAnnouncement } from './announce';
 import { IconButton } from './button';
 import { Callout } from './callout';
 import { Field, type FieldProps } from './field';
@@ -75,5 +76,7 @@ export function PasswordField<Values extends FieldValues>(props: Props<Values>) 
 }
 
 /** A failure of the whole form, such as the server's refusal. */
-export const FormError = ({ message }: { message: string | undefined }) =>
-  message ? <Callout tone="poor" message={message} /> : null;
+export function FormError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
+  return message ? <Callout tone="poor" message={message} /> : null;
+}

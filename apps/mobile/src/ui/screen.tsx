@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { useHardwareBack } from './hardware-back';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './text';
 import { GUTTER, useColours } from './theme';
@@ -36,6 +37,7 @@ export function Screen({ title, tab, onBack = goBack, actions, footer, scroll = 
       {(title || back || actions) && (
         <View style={[styles.header, tab && styles.tabHeader, back && styles.afterBack]}>
           {back && <IconButton icon="arrow-left" label="Back" onPress={back} />}
+          {back && back !== goBack && <StepBack onBack={back} />}
           <View style={styles.fill}>
             {title ? (
               <Text
@@ -78,6 +80,12 @@ export function Screen({ title, tab, onBack = goBack, actions, footer, scroll = 
       ) : null}
     </View>
   );
+}
+
+/** Where the arrow leads to an earlier step of the same route, so does Android's Back. */
+function StepBack({ onBack }: { onBack(): void }) {
+  useHardwareBack(onBack, useIsFocused());
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,7 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster as Sonner } from 'sonner-native';
 import { Icon } from './icon';
 import { TOUCH, TYPE, useColours } from './theme';
@@ -6,12 +9,18 @@ import { TOUCH, TYPE, useColours } from './theme';
 /** Clear of a tab bar with a screen's main button above it. */
 const ABOVE_CONTROLS = 148;
 
+/** Sonner's own window is modal, and would hold VoiceOver inside a toast for as long as it shows. */
+const ToastWindow = ({ children }: { children: ReactNode }) => (
+  <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>
+);
+
 export function Toaster() {
   const colours = useColours();
   return (
     <Sonner
       position="bottom-center"
       offset={useSafeAreaInsets().bottom + ABOVE_CONTROLS}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? ToastWindow : undefined}
       visibleToasts={2}
       icons={{
         success: <Icon name="check-bold" colour="ground" />,

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { extractTextFromImage } from 'expo-text-extractor';
 import { Platform } from 'react-native';
-import { openApp, press, signIn, type } from '@/testing/app';
+import { goBack, openApp, press, signIn, type } from '@/testing/app';
 import { savePicture } from '@/testing/image-manipulator';
 import { phone } from '@/testing/phone';
 
@@ -73,4 +73,7 @@ test('a recogniser that fails says so, and the abandoned picture is deleted', as
   await press('See the score');
   expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
   expect(picturesLeft()).toEqual([]);
+
+  await goBack();
+  expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Aqua, Glycerin');
 });

@@ -31,7 +31,9 @@ export function TimeRow({ title, time, onChange }: Props) {
   ) : (
     <Row
       title={title}
-      trailing={<DateTimePicker {...picker} display="compact" themeVariant={scheme} aria-label={title} />}
+      trailing={
+        <DateTimePicker {...picker} display="compact" themeVariant={scheme} accessibilityLabel={title} />
+      }
     />
   );
 }

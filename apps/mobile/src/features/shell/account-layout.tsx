@@ -1,12 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState } from 'react';
-import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import type { Account } from '@/client/account';
 import { AccountContext, useAccount, useClient, useRecords } from '@/features/account/context';
 import { useReminderTaps } from '@/features/routines/use-reminder-taps';
 import { Button } from '@/ui/button';
+import { OverlayHost } from '@/ui/overlay';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
 
@@ -49,9 +49,9 @@ function SignedIn({ account }: { account: Account }) {
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queries}>
-        <Portal.Host>
+        <OverlayHost>
           <AccountRoutes />
-        </Portal.Host>
+        </OverlayHost>
       </QueryClientProvider>
     </AccountContext>
   );
@@ -65,7 +65,8 @@ function AccountRoutes() {
   if (!hasProfile && !hasSynced) return <FirstSync />;
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    // From iOS 26 a swipe anywhere means Back, which would take the label's crop frame from under the finger.
+    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Protected guard={hasProfile} redirectTo="/quiz">
         {NEED_PROFILE.map((name) => (
           <Stack.Screen key={name} name={name} />
