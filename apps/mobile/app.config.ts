@@ -10,6 +10,9 @@ const usesCleartextTraffic = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('htt
 const cameraPermission =
   'Skinscan uses the camera to read barcodes and ingredient lists, and to take your progress photos.';
 
+/** What reaches the server, by Apple's names. docs/privacy.md has it in ours. */
+const COLLECTED = ['EmailAddress', 'UserID', 'Health', 'SensitiveInfo', 'PhotosorVideos', 'OtherUserContent'];
+
 const config: ExpoConfig = {
   name: 'Skinscan',
   slug: 'skinscan',
@@ -21,13 +24,27 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.skinscan',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Skinscan needs this only if its server is on your own network.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: 'app.skinscan',
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: SIGNAL },
     // Face photos and skin data stay out of cloud backups; the server holds the copy.
     allowBackup: false,
+    // Without it a reminder can be an hour late. From Android 14 it is the user's to turn on.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template asks for these. Pictures come through the system's picker, which needs none.
     blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
       (name) => `android.permission.${name}`,
