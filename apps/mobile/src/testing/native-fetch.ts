@@ -3,7 +3,7 @@
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-export function createNativeFetch(isOnline) {
+export function createNativeFetch(phone) {
   class NativeResponse extends globalThis.expo.SharedObject {
     get status() {
       return this.reply.status;
@@ -20,8 +20,9 @@ export function createNativeFetch(isOnline) {
     get _rawHeaders() {
       return this.reply.headers;
     }
+    /** A body that has not all arrived goes on as events. */
     async startStreaming() {
-      return this.reply.body;
+      return phone.stallsStreams ? null : this.reply.body;
     }
     cancelStreaming() {}
     async arrayBuffer() {
@@ -40,7 +41,7 @@ export function createNativeFetch(isOnline) {
 
     async start(url, { method, headers }, body) {
       if (new URL(url).hostname !== '127.0.0.1') throw new Error(`A test tried to reach ${url}`);
-      if (!isOnline()) throw new Error('The Internet connection appears to be offline.');
+      if (!phone.online) throw new Error('The Internet connection appears to be offline.');
       const reply = await new Promise((resolve, reject) => {
         this.sent = request(url, { method, headers: Object.fromEntries(headers), agent: false }, resolve).on(
           'error',

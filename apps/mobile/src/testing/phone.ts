@@ -1,6 +1,8 @@
 /** The state of the stand-in phone, which tests read and change. It is reset before each test. */
 export const phone = {
   online: true,
+  /** Whether a reply that is read as a stream never ends. */
+  stallsStreams: false,
   keychain: new Map(),
   networkListeners: new Set(),
   cameraPermission: null,
@@ -11,6 +13,7 @@ export const phone = {
 
   reset() {
     this.online = true;
+    this.stallsStreams = false;
     this.keychain.clear();
     this.tasks.clear();
     this.networkListeners.clear();

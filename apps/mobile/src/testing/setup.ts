@@ -1,14 +1,16 @@
 import { configure } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { AbortController } from 'react-native/src/private/webapis/dom/abort-api/AbortController';
+import { AbortSignal_public as AbortSignal } from 'react-native/src/private/webapis/dom/abort-api/AbortSignal';
 import { Headers, Request, Response } from 'whatwg-fetch';
 import { notifications } from './notifications';
 import { phone } from './phone';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-Object.assign(globalThis, { Headers, Request, Response });
+Object.assign(globalThis, { AbortController, AbortSignal, Headers, Request, Response });
 jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => ({
-  ExpoFetchModule: require('./native-fetch').createNativeFetch(() => require('./phone').phone.online),
+  ExpoFetchModule: require('./native-fetch').createNativeFetch(require('./phone').phone),
 }));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -106,7 +108,10 @@ jest.mock('expo-asset', () => {
 });
 
 File.downloadFileAsync = async (url, destination) => {
-  destination.writeSync(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`Unable to download: response has status ${response.status}`);
+  if (destination.exists) throw new Error('Destination already exists');
+  destination.writeSync(new Uint8Array(await response.arrayBuffer()));
   return destination;
 };
 

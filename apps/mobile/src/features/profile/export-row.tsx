@@ -1,6 +1,6 @@
 import { localDay } from '@skinscan/domain/routines/days';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { toast } from 'sonner-native';
 import { ApiError } from '@/client/api';
 import { useAccount, useClient } from '@/features/account/context';
@@ -16,18 +16,25 @@ export function ExportRow() {
   const { now } = useClient().ports;
   const { api, photos, unsentWork } = useAccount();
   const [missing, setMissing] = useState(0);
+  // Signing out removes this row, and the zip must not reach whoever has the phone next.
+  const download = useRef<AbortController>(undefined);
+  useEffect(() => () => download.current?.abort(), []);
 
   const { mutate, isPending } = useMutation({
     // The server makes the zip, so it needs what is still only on this phone.
     async mutationFn(accepted: number) {
+      const { signal } = (download.current = new AbortController());
       setMissing(0);
       if (accepted === 0) await photos.sendNow();
       const unsent = await unsentWork();
       if (unsent > accepted) return setMissing(unsent);
-      const zip = await api.stream('account/export', { timeoutMs: FIRST_BYTE_MS });
+      const zip = await api.stream('account/export', { timeoutMs: FIRST_BYTE_MS, signal });
       await shareZip(`skinscan-${localDay(now())}.zip`, zip);
     },
-    onError: (error) => toast.error(error instanceof ApiError ? error.message : CUT_SHORT),
+    onError(error) {
+      if (!download.current?.signal.aborted)
+        toast.error(error instanceof ApiError ? error.message : CUT_SHORT);
+    },
   });
 
   return (

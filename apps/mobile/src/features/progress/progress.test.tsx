@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { ExpoFetchModule } from 'expo/src/winter/fetch/ExpoFetchModule';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
@@ -95,4 +96,21 @@ test('the export reaches the share sheet, and deleting the account clears it wit
   await screen.findByText('Your account and its data have been deleted.');
   expect([kept(), cached()]).toEqual([[], []]);
   for (const clear of clears) expect(clear).toHaveBeenCalled();
+});
+
+test('signing out cancels an export that is still arriving', async () => {
+  const cancel = jest.spyOn(ExpoFetchModule.NativeRequest.prototype, 'cancel');
+  shareAsync.mockClear();
+  await signIn();
+  await openApp('/profile');
+  phone.stallsStreams = true;
+  await press(/Export my data/);
+  await waitFor(() => expect(cached()).toHaveLength(1));
+  expect(cancel).not.toHaveBeenCalled();
+
+  await press('Sign out');
+  await screen.findByLabelText('Password');
+  expect(cancel).toHaveBeenCalled();
+  expect([cached(), shareAsync.mock.calls]).toEqual([[], []]);
+  expect(screen.queryByText(/The export did not finish/)).toBeNull();
 });
