@@ -5,11 +5,12 @@ import { basename, join } from 'node:path';
 import { MOBILE, ROOT, run } from './run.ts';
 
 export const WEB_BUILD = join(MOBILE, 'dist/web');
+const SCRIPTS = '_expo/static/js/web';
 
 const INPUTS = [
   'package-lock.json',
   'scripts/build-web.ts',
-  'apps/mobile/{app.config.ts,index.ts,metro.config.js}',
+  'apps/mobile/{app.config.ts,babel.config.js,index.web.ts,metro.config.js}',
   'apps/mobile/{app,src,assets,public}/**',
   'packages/*/src/**',
 ];
@@ -33,9 +34,25 @@ export async function buildWeb() {
     cwd: MOBILE,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  preloadForStart();
   copyRecogniser();
   await writeServiceWorker();
   writeFileSync(stamp, inputs);
+}
+
+const built = (pattern: string) => globSync(pattern, { cwd: WEB_BUILD }).map((file) => file.replaceAll('\\', '/'));
+
+/** The page's own script is small, so the app and its fonts are asked for before it runs. */
+function preloadForStart() {
+  const links = [
+    ...built(`${SCRIPTS}/web-entry-*.js`).map((file) => `<link rel="preload" as="script" href="/${file}" />`),
+    ...built('assets/**/*.ttf').map((file) => `<link rel="preload" as="font" crossorigin href="/${file}" />`),
+  ];
+  const page = join(WEB_BUILD, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+  // op-sqlite looks beside its worker first, and on a poor connection would wait there before it used its copy.
+  for (const file of built('assets/**/sqlite3.*.wasm'))
+    cpSync(join(WEB_BUILD, file), join(WEB_BUILD, SCRIPTS, 'sqlite3.wasm'));
 }
 
 /** Serves tesseract.js from the app's own address, where `src/platform/ocr.web.ts` looks for it. */

@@ -154,6 +154,7 @@ export async function createPhone(
     const { api } = openSession(ports, await storedTokens(ports), (reason) => (phone.signedOut = reason));
     const notify = (notice) => phone.notices.push(notice);
     app = Object.assign(self, { records: await openRecords({ sql, api, ports, notify, timers }) });
+    app.records.syncIfOnline();
   }
 
   const tokens = await server.services.auth.sessions.start(server.context.db, user.user, 'password');

@@ -40,6 +40,7 @@ export async function openAccount({ ports, user, api, catalogue, notify }: Optio
   const scanQueue = startScanQueue({ scans, products, network, notify });
   const reminders = notifications && (await openReminders({ sql, records, notifications, ports }));
   const photos = openPhotos({ ports, userId: user.id, api, records });
+  ports.afterPaint(records.syncIfOnline);
 
   return {
     user,

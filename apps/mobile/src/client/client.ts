@@ -87,7 +87,7 @@ export function createClient(ports: Ports, notify: Notify) {
       await finishWipe();
       const tokens = await storedTokens(ports);
       return tokens ? enter(tokens) : signedOut();
-    });
+    }).then(() => ports.afterPaint(checkCatalogue));
 
   /** Signs in with tokens from any source, in place of whoever is signed in. */
   const signInWith = (tokens: Tokens) =>
@@ -106,10 +106,10 @@ export function createClient(ports: Ports, notify: Notify) {
     await signInWith(tokens);
   }
 
-  const checkCatalogue = () => void catalogue.update();
+  let isClosed = false;
+  const checkCatalogue = () => void (isClosed || catalogue.update());
   const stopListening = ports.network.onChange(checkCatalogue);
   const timer = setInterval(checkCatalogue, CATALOGUE_CHECK_MS);
-  checkCatalogue();
 
   return {
     store,
@@ -128,6 +128,7 @@ export function createClient(ports: Ports, notify: Notify) {
     signOut: (ended?: 'deleted') => inTurn(() => leave(ended)),
 
     async close() {
+      isClosed = true;
       stopListening();
       clearInterval(timer);
       await last;

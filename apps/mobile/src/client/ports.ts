@@ -8,6 +8,8 @@ export interface Ports extends PhotoPorts {
   serverUrl: string;
   fetch: typeof fetch;
   now(): Date;
+  /** Puts off what can wait, such as the first sync, until the screen has been drawn. */
+  afterPaint(task: () => void): void;
   newId(): string;
   databases: Databases;
   secrets: Secrets;

@@ -25,6 +25,7 @@ export interface Records {
   edit(edit: Edit): Promise<Refusal | null>;
   /** Tries to sync now. Resolves when the attempt ends, whether or not it worked. */
   sync(): Promise<void>;
+  syncIfOnline(): void;
   /** Histories, with unsent edits included. */
   history: {
     /** Both days are included. */

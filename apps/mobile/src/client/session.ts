@@ -24,7 +24,7 @@ export const storeTokens = (ports: SessionPorts, tokens: Tokens) =>
 
 export async function storedTokens(ports: SessionPorts): Promise<Tokens | null> {
   const stored = await ports.secrets.get(SESSION_KEY);
-  return stored === null ? null : Tokens.assert(JSON.parse(stored));
+  return stored === null ? null : JSON.parse(stored);
 }
 
 export const forgetTokens = (ports: SessionPorts) => ports.secrets.remove(SESSION_KEY);

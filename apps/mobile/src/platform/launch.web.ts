@@ -1,19 +1,17 @@
+import { lazy } from '@skinscan/domain/ingredients/lazy';
 import type { Launch } from './launch';
-import { ocr } from './ocr';
+import { createStorage, startWorker } from './storage';
 
 const TAB_LOCK = 'skinscan-tab';
 
 /** The browser lets one tab at a time open the app's files, so tabs take turns through a lock. */
-export async function launch(): Promise<Launch> {
+export const launch = lazy(async (): Promise<Launch> => {
   if (!window.isSecureContext)
     throw new Error(
       'Browsers allow the camera and offline storage only over HTTPS. Open this address with https://.',
     );
-  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
-  // Whoever installs the app expects all of it to work offline, the reading of labels included.
-  if (matchMedia('(display-mode: standalone)').matches)
-    navigator.serviceWorker?.ready.then(() => ocr.prepare()).catch(() => undefined);
 
+  startWorker();
   const channel = new BroadcastChannel(TAB_LOCK);
   const hold = (options: LockOptions) =>
     new Promise<boolean>((resolve) => {
@@ -21,6 +19,7 @@ export async function launch(): Promise<Launch> {
         .request(TAB_LOCK, options, () => {
           // Reloading lets go of the files and the lock together.
           channel.onmessage = () => window.location.reload();
+          createStorage();
           resolve(true);
           return new Promise(() => undefined);
         })
@@ -37,4 +36,4 @@ export async function launch(): Promise<Launch> {
       await held;
     },
   };
-}
+});

@@ -1,6 +1,7 @@
 // A web worker that holds the packs. op-sqlite's own worker can neither import a file nor delete one.
 import './worker-import-meta';
 import type { SqlValue } from '@skinscan/catalogue/sql';
+import { lazy } from '@skinscan/domain/ingredients/lazy';
 import initSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import wasmUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { expose } from 'comlink';
@@ -25,7 +26,7 @@ async function openPool(name: string) {
   }
 }
 
-const pool = openPool('packs');
+const pool = lazy(() => openPool('packs'));
 const opened = new Map<string, Database>();
 
 const packWorker = {
@@ -36,17 +37,17 @@ const packWorker = {
     userPool.pauseVfs();
   },
 
-  names: async () => (await pool).getFileNames().map((path) => path.slice(1)),
+  names: async () => (await pool()).getFileNames().map((path) => path.slice(1)),
 
   async download(url: string, name: string) {
     const response = await fetch(url);
     if (!response.ok) throw new Error(`The catalogue's download failed with status ${response.status}`);
-    await (await pool).importDb(`/${name}`, await response.arrayBuffer());
+    await (await pool()).importDb(`/${name}`, await response.arrayBuffer());
   },
 
-  remove: async (name: string) => void (await pool).unlink(`/${name}`),
+  remove: async (name: string) => void (await pool()).unlink(`/${name}`),
 
-  open: async (name: string) => void opened.set(name, new (await pool).OpfsSAHPoolDb(`/${name}`)),
+  open: async (name: string) => void opened.set(name, new (await pool()).OpfsSAHPoolDb(`/${name}`)),
 
   all(name: string, sql: string, params: readonly SqlValue[] = []): unknown[] {
     const db = opened.get(name);

@@ -13,6 +13,7 @@ export const createPorts = (): Ports => ({
   serverUrl: serverUrl(),
   fetch: (...request) => fetch(...request),
   now: () => new Date(),
+  afterPaint: (task) => void requestAnimationFrame(() => setTimeout(task)),
   newId: randomUUID,
   secrets,
   network: createNetwork(),

@@ -1,11 +1,18 @@
+import { lazy } from '@skinscan/domain/ingredients/lazy';
 import { wrap } from 'comlink';
 import type { Databases, Packs } from '@/client/ports';
 import { openOpSqlite } from './op-sqlite';
 import type { PackWorker } from './pack-worker';
 
-export function createStorage(): { databases: Databases; packs: Packs } {
-  const worker = wrap<PackWorker>(new Worker(new URL('./pack-worker', window.location.href)));
+/** It touches no file until it is asked to. */
+export const startWorker = lazy(() => wrap<PackWorker>(new Worker(new URL('./pack-worker', window.location.href))));
+
+/** One for the page, since one worker at a time can hold the files. */
+export const createStorage = lazy((): { databases: Databases; packs: Packs } => {
+  const worker = startWorker();
   const userFilesReady = worker.prepareUserFiles();
+  // op-sqlite starts its own worker with the first database, so one is opened before it is known whose.
+  userFilesReady.then(async () => (await openOpSqlite({ name: ':memory:' })).close()).catch(() => undefined);
 
   async function open(name: string) {
     await userFilesReady;
@@ -47,4 +54,4 @@ export function createStorage(): { databases: Databases; packs: Packs } {
       },
     },
   };
-}
+});

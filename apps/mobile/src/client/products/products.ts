@@ -1,5 +1,6 @@
 import type { Barcode } from '@skinscan/domain/barcodes/parse-barcode';
 import type { UserState } from '@skinscan/domain/commands/state';
+import { lazy } from '@skinscan/domain/ingredients/lazy';
 import { Product } from '@skinscan/domain/schemas/product';
 import { ApiError, hasStatus, type Api } from '../api.ts';
 import type { PhoneCatalogue } from '../catalogue/phone-catalogue.ts';
@@ -21,7 +22,7 @@ export type LookUp =
   /** The phone does not have it, and the server gave no answer. */
   | { outcome: 'offline' | 'timeout' | 'server trouble' };
 
-const RemoteProduct = Product.onUndeclaredKey('delete');
+const remoteProduct = lazy(() => Product.onUndeclaredKey('delete'));
 
 /** Samples stop answering once a real catalogue is in, since real in-store codes look like theirs. */
 export const isCurrent = (catalogue: PhoneCatalogue) => (product: Product) =>
@@ -42,7 +43,7 @@ export function createProducts({ api, network, records, catalogue, cache }: Prod
   async function askServer({ digits, keys }: Barcode): Promise<LookUp> {
     if (!network.isOnline()) return { outcome: 'offline' };
     try {
-      const product = await api.json('get', `products/barcode/${digits}`, RemoteProduct);
+      const product = await api.json('get', `products/barcode/${digits}`, remoteProduct());
       // One that the user added on another phone arrives by sync, and leaves by sync when they delete it.
       if (product.source === 'user') void records.sync();
       // A full phone can still show the answer.

@@ -1,10 +1,11 @@
+import { lazy } from '@skinscan/domain/ingredients/lazy';
 import { mergeResults } from '@skinscan/domain/products/merge-results';
 import { SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
 import { SearchPage, type Product } from '@skinscan/domain/schemas/product';
 import { ApiError } from '../api.ts';
 import { isCurrent, type ProductSources } from './products.ts';
 
-const RemotePage = SearchPage.onDeepUndeclaredKey('delete');
+const remotePage = lazy(() => SearchPage.onDeepUndeclaredKey('delete'));
 
 export interface SearchCursor {
   from: 'phone' | 'server';
@@ -41,7 +42,7 @@ export function createSearch({ api, network, records, catalogue, cache }: Produc
   async function fromServer(query: string, page: number, signal?: AbortSignal): Promise<SearchPage | null> {
     if (!network.isOnline()) return null;
     try {
-      const found = await api.json('get', 'products/search', RemotePage, {
+      const found = await api.json('get', 'products/search', remotePage(), {
         searchParams: { q: query, page },
         signal,
       });

@@ -21,7 +21,7 @@ export interface RecordsOptions {
   timers?: Timers;
 }
 
-/** Resolves once the disk is read. The first sync starts then, and is not waited for. */
+/** Resolves once the disk is read. The first sync starts with `syncIfOnline`, or an edit. */
 export async function openRecords({
   sql,
   api,
@@ -57,6 +57,7 @@ export async function openRecords({
     store,
     history: readHistory(sql, replica),
     sync: schedule.now,
+    syncIfOnline: schedule.ifOnline,
 
     async edit(edit) {
       if (closing.signal.aborted) throw new Error('You are signed out.');

@@ -38,7 +38,8 @@ function readCommand(json: string) {
 
 async function readState(sql: Sql): Promise<UserState> {
   const draft = new Draft(EMPTY_STATE);
-  for (const kind of STATE_KINDS) for (const row of await storage.readRows(sql, kind)) draft.put(kind, row);
+  const tables = await storage.readTables(sql, STATE_KINDS);
+  for (const kind of STATE_KINDS) for (const row of tables[kind] ?? []) draft.put(kind, row);
   return draft.state;
 }
 

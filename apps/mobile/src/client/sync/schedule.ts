@@ -57,13 +57,13 @@ export function scheduleSync({ attempt, onStatus, network, timers }: Options) {
   }
 
   function ifOnline() {
+    if (stopped) return;
     if (network.isOnline()) void now();
     else onStatus('offline');
   }
 
   const stopListening = network.onChange(ifOnline);
-  if (!network.isOnline()) cancelTimer = timers.after(POLL_MS, () => void now());
-  ifOnline();
+  cancelTimer = timers.after(POLL_MS, () => void now());
 
   return {
     now,

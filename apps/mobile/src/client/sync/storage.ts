@@ -72,6 +72,16 @@ export async function readRows<K extends Kind>(
   return JSON.parse(`[${result?.joined ?? ''}]`);
 }
 
+/** The live rows of several kinds, in one trip to the database. */
+export async function readTables<K extends Kind>(sql: Sql, kinds: readonly K[]) {
+  const tables = await sql.all<{ kind: K; joined: string | null }>(
+    'SELECT kind, group_concat(row) AS joined FROM records WHERE kind IN (SELECT value FROM json_each(?)) GROUP BY kind',
+    [JSON.stringify(kinds)],
+  );
+  const parsed = tables.map(({ kind, joined }) => [kind, JSON.parse(`[${joined ?? ''}]`)]);
+  return Object.fromEntries(parsed) as { [P in K]?: RowOf<P>[] };
+}
+
 /** Every record of a kind, deleted ones included. */
 export async function readRecords<K extends Kind>(sql: Sql, kind: K): Promise<StampedChange<K>[]> {
   const stored = await sql.all<StoredRecord>('SELECT * FROM records WHERE kind = ?', [kind]);

@@ -22,6 +22,7 @@ export function createNodePhone(serverUrl: string, overrides: Partial<Ports> = {
   const ports: Ports = {
     serverUrl,
     now: () => new Date(),
+    afterPaint: (task) => task(),
     newId: randomUUID,
     databases: {
       open: async (name) => openSqlite(join(folder, name)),

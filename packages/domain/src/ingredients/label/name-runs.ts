@@ -23,7 +23,7 @@ export interface Run {
 }
 
 const WORDS = new RegExp(
-  String.raw`([a-z]+(?![a-z\d'\u00c0-\uffff]))|${BRACKETS}|${AMOUNT}|\*|([a-z\d\u00c0-\u1fff\u3040-\ud7ff][a-z\d'’\u00c0-\u1fff\u3040-\ud7ff]*)`,
+  String.raw`([a-z]+(?![a-z\d'\u00c0-\uffff]))|${BRACKETS}|${AMOUNT}|\*|([a-z\d\u00c0-\u1fff\u3040-\ud7ff][a-z\d'\u2019\u00c0-\u1fff\u3040-\ud7ff]*)`,
   'gi',
 );
 export const MOST_WORDS_IN_NAME = 10;

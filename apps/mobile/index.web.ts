@@ -1,0 +1,8 @@
+import 'expo';
+import { launch } from '@/platform/launch';
+
+// The databases' workers start while the rest of the app loads. The app reports a failure when it asks again.
+launch().catch(() => undefined);
+
+// Also, V8 parses a whole script again if anything throws, even if caught, while that script's top level runs.
+void import('@/features/shell/web-entry');
