@@ -55,3 +55,16 @@ test("writers of one user's rows take turns", async () => {
   const { email } = await server.context.db.selectFrom('users').select('email').executeTakeFirstOrThrow();
   expect(email).toBe(`${'a'.repeat(21)}@example.com`);
 });
+
+test("the event loop turns between SQLite's queued transactions, so new connections get in", async () => {
+  await using storage = await createTestStorage({});
+  await using context = await openContext(readSettings(storage.env));
+  const order = [];
+  const transact = () =>
+    context.db.transaction().execute(async () => {
+      order.push('transaction');
+      setImmediate(() => order.push('turn'));
+    });
+  await Promise.all([transact(), transact()]);
+  expect(order).toEqual(['transaction', 'turn', 'transaction', 'turn']);
+});

@@ -1,4 +1,5 @@
 import { existsSync, writeFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -45,6 +46,15 @@ class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+
+  /**
+   * SQLite never waits for I/O, so queued transactions would all run in one turn of the event loop.
+   * Node accepts one connection a turn, so a new one would wait for as long as the load lasted.
+   */
+  override async commitTransaction(connection: DatabaseConnection) {
+    await super.commitTransaction(connection);
+    await setImmediate();
   }
 }
 
