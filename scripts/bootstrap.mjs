@@ -3,6 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { runOnNode24 } from '../bin/run-on-node-24.mjs';
+import '../bin/stop-with-npm.mjs';
 
 const STAMP = 'node_modules/.installed-from';
 
@@ -15,7 +16,3 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lockfile) {
 }
 
 runOnNode24(process.argv.slice(2));
-
-// npm passes a signal only to its shell, which dies without passing it on and would leave the server running.
-const shell = process.ppid;
-setInterval(() => process.ppid !== shell && process.emit('SIGTERM'), 500).unref();
