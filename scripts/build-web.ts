@@ -10,7 +10,7 @@ const SCRIPTS = '_expo/static/js/web';
 const INPUTS = [
   'package-lock.json',
   'scripts/build-web.ts',
-  'apps/mobile/{app.config.ts,babel.config.js,index.web.ts,metro.config.js}',
+  'apps/mobile/{app.config.ts,index.web.ts,metro.config.js}',
   'apps/mobile/{app,src,assets,public}/**',
   'packages/*/src/**',
 ];
@@ -40,7 +40,8 @@ export async function buildWeb() {
   writeFileSync(stamp, inputs);
 }
 
-const built = (pattern: string) => globSync(pattern, { cwd: WEB_BUILD }).map((file) => file.replaceAll('\\', '/'));
+const built = (pattern: string) =>
+  globSync(pattern, { cwd: WEB_BUILD }).map((file) => file.replaceAll('\\', '/'));
 
 /** The page's own script is small, so the app and its fonts are asked for before it runs. */
 function preloadForStart() {

@@ -1,6 +1,6 @@
 import { lazy } from '@skinscan/domain/ingredients/lazy';
 import type { Launch } from './launch';
-import { createStorage, startWorker } from './storage';
+import { createStorage } from './storage';
 
 const TAB_LOCK = 'skinscan-tab';
 
@@ -11,7 +11,7 @@ export const launch = lazy(async (): Promise<Launch> => {
       'Browsers allow the camera and offline storage only over HTTPS. Open this address with https://.',
     );
 
-  startWorker();
+  createStorage();
   const channel = new BroadcastChannel(TAB_LOCK);
   const hold = (options: LockOptions) =>
     new Promise<boolean>((resolve) => {
@@ -19,7 +19,6 @@ export const launch = lazy(async (): Promise<Launch> => {
         .request(TAB_LOCK, options, () => {
           // Reloading lets go of the files and the lock together.
           channel.onmessage = () => window.location.reload();
-          createStorage();
           resolve(true);
           return new Promise(() => undefined);
         })

@@ -4,18 +4,13 @@ import type { Databases, Packs } from '@/client/ports';
 import { openOpSqlite } from './op-sqlite';
 import type { PackWorker } from './pack-worker';
 
-/** It touches no file until it is asked to. */
-export const startWorker = lazy(() => wrap<PackWorker>(new Worker(new URL('./pack-worker', window.location.href))));
-
-/** One for the page, since one worker at a time can hold the files. */
+/** One for the page. Its worker starts at once, and touches no file until it is asked to. */
 export const createStorage = lazy((): { databases: Databases; packs: Packs } => {
-  const worker = startWorker();
-  const userFilesReady = worker.prepareUserFiles();
-  // op-sqlite starts its own worker with the first database, so one is opened before it is known whose.
-  userFilesReady.then(async () => (await openOpSqlite({ name: ':memory:' })).close()).catch(() => undefined);
+  const worker = wrap<PackWorker>(new Worker(new URL('./pack-worker', window.location.href)));
+  const userFilesReady = lazy(() => worker.prepareUserFiles());
 
   async function open(name: string) {
-    await userFilesReady;
+    await userFilesReady();
     // Unsent edits exist nowhere else, so ask the browser not to evict them.
     void navigator.storage.persist();
     return openOpSqlite({ name });

@@ -2,12 +2,14 @@ import { expect, test } from 'vitest';
 import { createReadConfirmer } from './read-confirmer.ts';
 
 test('a code counts when two reads agree, and only once', () => {
-  const confirm = createReadConfirmer();
+  const sighted = [];
+  const confirm = createReadConfirmer(({ digits }) => sighted.push(digits));
   expect(confirm('3337875597210', 'ean13', 0)).toBeNull();
   expect(confirm('4005800137662', 'ean13', 100)).toBeNull();
   expect(confirm('3337875597210', 'ean13', 200).digits).toBe('3337875597210');
   expect(confirm('3337875597210', 'ean13', 300)).toBeNull();
   expect(confirm('4005800137662', 'ean13', 400)).toBeNull();
+  expect(sighted).toEqual(['3337875597210', '4005800137662']);
 });
 
 test('two forms of one code agree', () => {

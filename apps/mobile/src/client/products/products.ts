@@ -60,6 +60,8 @@ export function createProducts({ api, network, records, catalogue, cache }: Prod
   }
 
   return {
+    findOnPhone,
+
     async lookUp(barcode: Barcode): Promise<LookUp> {
       const product = await findOnPhone(barcode.keys);
       return product ? { outcome: 'found', product } : askServer(barcode);

@@ -1,6 +1,6 @@
-import { parseBarcode } from '@skinscan/domain/barcodes/parse-barcode';
+import { parseBarcode, unambiguousDigits, type Barcode } from '@skinscan/domain/barcodes/parse-barcode';
 import { Uuid } from '@skinscan/domain/schemas/text';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { LookUp } from '@/client/products/products';
@@ -8,9 +8,28 @@ import { isAnswer } from '@/client/products/scan-queue';
 import { useAccount, useUserState } from '@/features/account/context';
 import { useCatalogueVersion } from './use-products';
 
+const AHEAD_KEPT_MS = 3000;
+const aheadKey = (code: string) => ['looked ahead', code];
+
+/** Finds a code on the phone while the camera is still confirming it, so that its page opens with the score. */
+export function useLookAhead() {
+  const { products } = useAccount();
+  const queries = useQueryClient();
+  return (barcode: Barcode) =>
+    void queries.prefetchQuery({
+      queryKey: aheadKey(unambiguousDigits(barcode)),
+      async queryFn(): Promise<LookUp | null> {
+        const product = await products.findOnPhone(barcode.keys);
+        return product ? { outcome: 'found', product } : null;
+      },
+      gcTime: AHEAD_KEPT_MS,
+    });
+}
+
 /** `code` is a barcode's digits or a product's id. The result follows the user's edits and the scan queue. */
 export function useLookUp(code: string, isScan: boolean) {
   const { scanQueue, scans } = useAccount();
+  const queries = useQueryClient();
   const barcode = useMemo(() => parseBarcode(code), [code]);
   const ownProducts = useUserState((state) => state.ownProducts);
   const own = (barcode?.keys ?? (Uuid.allows(code) ? [code] : []))
@@ -21,6 +40,7 @@ export function useLookUp(code: string, isScan: boolean) {
     queryKey: ['look-up', code, own !== undefined, useCatalogueVersion()],
     queryFn: async (): Promise<LookUp> =>
       barcode ? scanQueue.lookUp(barcode, isScan) : { outcome: 'not found' },
+    initialData: () => queries.getQueryData<LookUp | null>(aheadKey(code)) ?? undefined,
     placeholderData: (previous, query) =>
       query?.queryKey[1] === code && query.queryKey[2] === false ? previous : undefined,
     gcTime: 0,

@@ -6,6 +6,7 @@ import { CameraView, type BarcodeScanningResult } from 'expo-camera';
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useLookAhead } from '@/features/product/use-look-up';
 import { prepareBarcodeDecoder } from '@/platform/barcode-decoder';
 import { Icon } from '@/ui/icon';
 import { Press } from '@/ui/press';
@@ -25,7 +26,8 @@ const { signal, ink, ground, scrim } = palettes.dark;
 /** Reports one barcode for each time that it is mounted. */
 export function Viewfinder({ onBarcode, onUnavailable }: Props) {
   const [torch, setTorch] = useState(false);
-  const [confirm] = useState(createReadConfirmer);
+  const lookAhead = useLookAhead();
+  const [confirm] = useState(() => createReadConfirmer(lookAhead));
   const decoder = useQuery({
     queryKey: ['barcode decoder'],
     queryFn: () => prepareBarcodeDecoder().then(() => true),
