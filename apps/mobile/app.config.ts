@@ -76,7 +76,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/icon.png', imageWidth: 96, backgroundColor: CHALK, dark: { backgroundColor: INK } },
     ],
-    ['expo-build-properties', { android: { usesCleartextTraffic } }],
+    // R8 renames what some libraries reach by reflection, keyboard-controller among them, and only in a release.
+    ['expo-build-properties', { android: { usesCleartextTraffic, enableMinifyInReleaseBuilds: false } }],
   ],
 };
 

@@ -23,11 +23,12 @@ async function manifestsFor(serverUrl) {
   );
   const { android, ios } = JSON.parse(stdout)._internal.modResults;
   const { manifest } = android.manifest;
-  return { manifest, application: manifest.application[0], ...ios };
+  return { manifest, application: manifest.application[0], gradle: android.gradleProperties, ...ios };
 }
 
 test('a release asks for no more than it uses, keeps out of backups, and opens its links', async () => {
-  const { manifest, application, infoPlist, entitlements } = await manifestsFor('https://skin.example.com');
+  const { manifest, application, gradle, infoPlist, entitlements } =
+    await manifestsFor('https://skin.example.com');
 
   const permissions = (removed) =>
     manifest['uses-permission']
@@ -48,6 +49,7 @@ test('a release asks for no more than it uses, keeps out of backups, and opens i
     'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
   });
   expect(JSON.stringify(application.activity)).toContain('"android:scheme":"skinscan"');
+  expect(gradle.find(({ key }) => key === 'android.enableMinifyInReleaseBuilds').value).toBe('false');
 
   const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   expect(Object.fromEntries(reasons)).toEqual({
