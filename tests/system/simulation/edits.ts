@@ -10,7 +10,7 @@ const NAMES = ['Travel', 'Gym', 'Winter', 'Gifts'];
 const PERIODS = ['morning', 'evening'];
 
 /** For each type of edit, one that a user could make from what the phone shows; undefined if there is none. */
-export function possibleEdits(random, { state, photos, undoable }) {
+function possibleEdits(random, { state, photos, undoable }) {
   const { pick, chance, some } = random;
   const word = () => `text ${random.below(1000)}`;
   const anyOf = (table, build) => {

@@ -12,6 +12,7 @@ import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import type { Notifications, Ports } from './ports.ts';
 import type { Records } from './records.ts';
+import { takeTurns } from './take-turns.ts';
 
 /** Reminders belong to one phone, as its permission does, so they do not sync. */
 export const REMINDER_TABLES = [
@@ -42,13 +43,7 @@ export async function openReminders({ sql, records, notifications, ports }: Opti
   const settings = await readSettings(sql);
   const store = createStore<RemindersView>(() => ({ settings, trouble: null }));
   let scheduled: unknown;
-  let last: Promise<unknown> = Promise.resolve();
-
-  function inTurn(work: () => Promise<void>) {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = takeTurns();
 
   async function schedule() {
     const { settings } = store.getState();
@@ -103,7 +98,7 @@ export async function openReminders({ sql, records, notifications, ports }: Opti
 
     async close() {
       for (const stop of stops) stop();
-      await last;
+      await inTurn(async () => {});
     },
   };
 }

@@ -36,7 +36,7 @@ export class JsonText<Value> {
 
 type Parsed<Schema> = Schema extends { infer: infer Value } ? Value : undefined;
 
-export interface RouteInput<Spec extends RouteSpec> {
+interface RouteInput<Spec extends RouteSpec> {
   caller: Spec['auth'] extends string ? Caller | undefined : Caller;
   params: Parsed<Spec['params']>;
   query: Parsed<Spec['query']>;
@@ -50,14 +50,14 @@ type Output<Spec extends RouteSpec> =
   | Response
   | (Spec['response'] extends Type ? Parsed<Spec['response']> | JsonText<Parsed<Spec['response']>> : void);
 
-export type AddRoute = <const Spec extends RouteSpec>(
+type AddRoute = <const Spec extends RouteSpec>(
   path: string,
   spec: Spec,
   handler: (input: RouteInput<Spec>) => Output<Spec> | Promise<Output<Spec>>,
 ) => void;
 
 export const METHODS = ['get', 'post', 'put', 'patch', 'delete'] as const;
-export type Method = (typeof METHODS)[number];
+type Method = (typeof METHODS)[number];
 
 /** Adds routes under `/api`, each with its session check, validation, log line and OpenAPI entry. */
 export type Api = Record<Method, AddRoute>;

@@ -14,6 +14,5 @@ export const KINDS = [...STATE_KINDS, 'ticks', 'routineChanges', 'photos'] as co
 
 export type Kind = (typeof KINDS)[number];
 export type StateKind = (typeof STATE_KINDS)[number];
-export type HistoryKind = Exclude<Kind, StateKind>;
 
 export const isStateKind = (kind: string): kind is StateKind => STATE_KINDS.includes(kind as StateKind);

@@ -124,7 +124,7 @@ const broadByKey = lazy(
     new Map(broadTargets().flatMap(({ target, words }) => words.map((word) => [lookupKey(word), target]))),
 );
 
-export function ingredientTarget(named: IngredientRule): AvoidTarget {
+function ingredientTarget(named: IngredientRule): AvoidTarget {
   const plant = parsePlantName(normaliseName(named.key));
   const start = plant?.source.split(' ', 1).join('') ?? '';
   // Labels name a plant's parts loosely, so lavender oil is also lavender flower oil.

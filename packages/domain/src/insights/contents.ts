@@ -4,7 +4,7 @@ import { rulesOf, type LabelReading } from '../ingredients/reading.ts';
 import { ruleForKey } from '../ingredients/rule-for-key.ts';
 import type { IngredientRule } from '../ingredients/rule.ts';
 
-export interface Listed {
+interface Listed {
   /** It can be stored in an avoid list. */
   name: string;
   rule: IngredientRule | null;

@@ -2,7 +2,7 @@ import { resolveAvoidEntry } from '../ingredients/avoid.ts';
 import type { Reaction } from '../schemas/records.ts';
 import { groupShares, type Cause, type Causes, type Repute } from './causes.ts';
 
-export const MAX_SUSPECTS = 5;
+const MAX_SUSPECTS = 5;
 
 /** A marked product. */
 export interface Trial {

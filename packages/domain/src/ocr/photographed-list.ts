@@ -8,7 +8,7 @@ import { GUESS_MARK, isMarkedAsGuess } from './guess-mark.ts';
  * - `unsure`: it is as it was seen, but has a word that the table lacks, or another reading differs.
  * - `unread`: it names no ingredient that we know.
  */
-export type Doubt = 'guess' | 'unsure' | 'unread';
+type Doubt = 'guess' | 'unsure' | 'unread';
 
 export interface PhotographedEntry {
   /** What goes into the list that is scored. */

@@ -11,7 +11,7 @@ import { entryOf, type PhotographedEntry, type PhotographedList } from './photog
 import { exists, isProse, lettersOf, wordsIn, type Span } from './words.ts';
 
 /** More than any pack has. It leaves the repairs, and a second picture, room under the reader's limit. */
-export const MOST_RECOGNISED = MAX_LABEL_LENGTH / 2;
+const MOST_RECOGNISED = MAX_LABEL_LENGTH / 2;
 
 const MARKERS = new RegExp(`\\b(?:${HEADING})(?![a-z])|${MAY_CONTAIN}`, 'gi');
 const EDGES = /^[^\p{L}\p{N}]+|[^\p{L}\p{N})%]+$/gu;

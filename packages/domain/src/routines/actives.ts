@@ -8,7 +8,7 @@ const TAG_OF = {
   'vitamin C': 'vitamin_c',
 } as const satisfies Record<string, Tag>;
 
-export type ActiveKind = keyof typeof TAG_OF;
+type ActiveKind = keyof typeof TAG_OF;
 
 /** For each kind of active that a product holds, the name of the first such ingredient. */
 export type Actives = Partial<Record<ActiveKind, string>>;

@@ -9,7 +9,7 @@ export const Email = text(254).narrow(
     ctx.reject({ message: 'Enter an e-mail address like name@example.com' }),
 );
 
-export const NewPassword = text(200).atLeastLength({
+const NewPassword = text(200).atLeastLength({
   rule: MIN_PASSWORD_LENGTH,
   meta: { message: `Use at least ${MIN_PASSWORD_LENGTH} characters` },
 });

@@ -1,7 +1,7 @@
 import type { Network } from '../ports.ts';
 import type { RecordsView } from '../records.ts';
 
-export const POLL_MS = 60_000;
+const POLL_MS = 60_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 

@@ -2,7 +2,7 @@ import { HEADING, MAY_CONTAIN } from './vocabulary.ts';
 
 /** What stands between two parts, weakest first. Where several meet, the strongest counts. */
 const BREAKS = ['line', 'dash', 'stop', 'colon', 'comma', 'heading'] as const;
-export type Break = (typeof BREAKS)[number];
+type Break = (typeof BREAKS)[number];
 
 /** The text between two separators. Usually one ingredient, but it may be half of one, several, or prose. */
 export interface Part {
