@@ -57,12 +57,16 @@ export function openPhotos({ ports, userId, api, records, timers = realTimers }:
   const sending = schedule(() => current().then(uploads.sendAll));
   const fetching = schedule(() => current().then(downloads.fetchThumbnails));
 
-  function refresh() {
-    (photos = tidy()).catch(ignore);
+  function transfer() {
     sending.ifOnline();
     fetching.ifOnline();
   }
+  function refresh() {
+    (photos = tidy()).catch(ignore);
+    transfer();
+  }
   photos.catch(ignore);
+  ports.afterPaint(transfer);
   const stopListening = records.store.subscribe(({ historyVersion }, before) => {
     if (historyVersion !== before.historyVersion) refresh();
   });
