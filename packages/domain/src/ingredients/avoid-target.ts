@@ -1,12 +1,9 @@
-import { bareWords, otherForms } from './avoid-wording.ts';
 import { plantProducts, parsePlantName } from './families/plant-names.ts';
 import { lazy } from './lazy.ts';
 import { listedRule } from './match-name.ts';
-import { hasWords, joinWords, lookupKey, normaliseName } from './normalise-name.ts';
+import { hasWords, joinWords, normaliseName } from './normalise-name.ts';
 import { countsAs, type Group, type IngredientRule, type Tag } from './rule.ts';
-import { isRealWord, repairName } from './repair.ts';
-import { listSources, type Source, sourceFrom } from './sources.ts';
-import { indexSpellings, nearSpellings } from './spelling.ts';
+import { KIN, listSources, type Source, sourceFrom } from './sources.ts';
 import { type AvoidWords, GROUPS, ROLE_WORDS, SEVERAL_WORDS, TAG_WORDS } from './table/groups.ts';
 import { RULES } from './table/rules.ts';
 
@@ -101,7 +98,7 @@ export const broadTargets = lazy((): readonly { target: AvoidTarget; words: read
     const targets = known.means.flatMap((meaning) => {
       const rule = listedRule(meaning);
       const broad = single.find(({ target }) => target.name.toLowerCase() === meaning);
-      return broad?.target ?? (rule ? ingredientTarget(rule) : []);
+      return broad?.target ?? (rule ? ingredientTarget(rule) : (plantTarget(meaning, meaning) ?? []));
     });
     return { target: anyOf(groupTarget(known, never), targets), words: [known.name, ...known.words] };
   });
@@ -109,7 +106,7 @@ export const broadTargets = lazy((): readonly { target: AvoidTarget; words: read
 });
 
 /** A target that also finds what some others find. */
-function anyOf(whole: AvoidTarget, others: readonly AvoidTarget[]): AvoidTarget {
+export function anyOf(whole: AvoidTarget, others: readonly AvoidTarget[]): AvoidTarget {
   const all = [whole, ...others];
   return {
     ...whole,
@@ -119,12 +116,11 @@ function anyOf(whole: AvoidTarget, others: readonly AvoidTarget[]): AvoidTarget 
   };
 }
 
-const broadByKey = lazy(
-  () =>
-    new Map(broadTargets().flatMap(({ target, words }) => words.map((word) => [lookupKey(word), target]))),
-);
+const FOOD_GROUPS: readonly Group[] = ['tree nuts', 'soy', 'wheat'];
+const FOOD_PLANTS = /^(?:arachis|sesamum|lupinus) /;
+const DISTINCT_LENGTH = 8;
 
-function ingredientTarget(named: IngredientRule): AvoidTarget {
+export function ingredientTarget(named: IngredientRule): AvoidTarget {
   const plant = parsePlantName(normaliseName(named.key));
   const start = plant?.source.split(' ', 1).join('') ?? '';
   // Labels name a plant's parts loosely, so lavender oil is also lavender flower oil.
@@ -135,18 +131,25 @@ function ingredientTarget(named: IngredientRule): AvoidTarget {
   // Hydrogenated peanut oil is still peanut oil.
   const fats = /^(?:oil|butter)$/.test(plant?.form ?? '') ? named.aliases.map(normaliseName) : [];
   const isMadeOfIt = ({ key }: IngredientRule) => fats.some((fat) => hasWords(key, fat));
+  // What an allergy is to, the protein, is in a nut's or grain's other products too.
+  const isFood = named.groups.some((group) => FOOD_GROUPS.includes(group)) || FOOD_PLANTS.test(named.key);
+  const kin = [...(KIN[named.key] ?? []), ...(isFood && plant ? [plant.source] : [])];
+  const isKin = ({ key }: IngredientRule) => kin.some((words) => hasWords(normaliseName(key), words));
+  // A short name is too often part of another: the urea of `Imidazolidinyl Urea`.
+  const longNames = named.aliases.map(normaliseName).filter(({ length }) => length >= DISTINCT_LENGTH);
   return {
     kind: 'ingredient',
     id: `ingredient:${countsAs(named)}`,
     name: named.name,
     isScent: isScent(named),
-    matchesRule: (rule) => countsAs(rule) === countsAs(named) || isSameProduct(rule) || isMadeOfIt(rule),
-    matchesWords: never,
+    matchesRule: (rule) =>
+      countsAs(rule) === countsAs(named) || isSameProduct(rule) || isMadeOfIt(rule) || isKin(rule),
+    matchesWords: (printed, rule) => !rule && longNames.some((name) => hasWords(printed, name)),
   };
 }
 
 /** A plant that the table has products of, under any of its names. */
-function plantTarget(text: string, words: string): AvoidTarget | null {
+export function plantTarget(text: string, words: string): AvoidTarget | null {
   const species = new Set(
     plantProducts()
       .get(words)
@@ -155,7 +158,7 @@ function plantTarget(text: string, words: string): AvoidTarget | null {
   return species.size > 0 ? sourceTarget(sourceFrom([text], [...species])) : null;
 }
 
-function wordsTarget(text: string, phrase: string): AvoidTarget {
+export function wordsTarget(text: string, phrase: string): AvoidTarget {
   const key = joinWords(phrase);
   const singular = phrase.replace(/(?<=[a-z]{4})s$/, '');
   const matchesWords = (words: string) => {
@@ -171,55 +174,4 @@ function wordsTarget(text: string, phrase: string): AvoidTarget {
     matchesRule: (rule) => matchesWords(normaliseName(rule.key)),
     matchesWords,
   };
-}
-
-const LIST_MARK = /[,;]|[ (](?:and|or|&|\+) /i;
-
-/** Several things typed as one entry, such as "parabens, sulfates", match any of them. */
-function targetsAmong(text: string): AvoidTarget[] {
-  const names = text.split(/[ (](?:and|or|&|\+) |[;/()]|,(?!\d)/i).filter((name) => /\p{L}{3}/u.test(name));
-  const targets = names.length > 1 ? names.map(resolveAvoidEntry) : [];
-  // Slashes and brackets also stand inside one name.
-  const isList = LIST_MARK.test(text) || targets.every(({ kind }) => kind !== 'unknown');
-  return isList ? targets : [];
-}
-
-const broadSpellings = lazy(() => indexSpellings(broadByKey().keys()));
-
-/** What a misspelt entry was clearly meant to be. The entry stays unknown, so that the app offers the right spelling. */
-function targetsMeant(words: string): AvoidTarget[] {
-  if (words.length < 6 || words.split(' ').every(isRealWord)) return [];
-  const near = nearSpellings(joinWords(words), broadSpellings(), 1);
-  const broad = new Set(near.flatMap(({ spelling }) => broadByKey().get(spelling) ?? []));
-  const rule = repairName(words);
-  if (broad.size === 1) return [...broad];
-  return rule ? [ingredientTarget(rule)] : [];
-}
-
-function knownTarget(text: string, words: string): AvoidTarget | null {
-  const broad = broadByKey().get(joinWords(words));
-  if (broad) return broad;
-  const rule = listedRule(words);
-  return rule ? ingredientTarget(rule) : plantTarget(text, words);
-}
-
-export function resolveAvoidEntry(entry: string): AvoidTarget {
-  const text = entry.trim();
-  const words = normaliseName(text);
-  if (text.endsWith(CUT_SHORT) || words === '') return wordsTarget(text, words);
-  const exact = knownTarget(text, words);
-  if (exact) return exact;
-
-  const bare = bareWords(text) || words;
-  const forms = otherForms(bare).flatMap((form) => knownTarget(text, form) ?? []);
-  // A plural is wider than the one ingredient of that name: `glycols` are not only glycol.
-  const known = knownTarget(text, bare) ?? forms.find(({ kind }) => kind !== 'ingredient');
-  const among = targetsAmong(text);
-  if (known && !(among.length > 1 && LIST_MARK.test(text))) return known;
-  return anyOf(wordsTarget(text, words), [
-    wordsTarget(text, bare),
-    ...forms,
-    ...among,
-    ...targetsMeant(bare),
-  ]);
 }

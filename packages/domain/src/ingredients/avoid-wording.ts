@@ -2,9 +2,9 @@ import { printedName } from './label/printed-name.ts';
 import { normaliseName } from './normalise-name.ts';
 
 const BEFORE =
-  /^(?:(?:no|all|any|avoid|without|free (?:from|of)|anything(?: with| containing| from)?|allerg(?:ic|y) to|synthetic|artificial|added|oxidi[sz]ed|hydroperoxides? of) )+/;
+  /^(?:(?:no|all|any|avoid|without|free (?:from|of)|anything(?: with| containing| from)?|(?:i a?m |im )?(?:very )?(?:allerg(?:ic|y)|sensitive|intolerant) to|allergi[ec] (?:a|au|aux|al|gegen)|sans|sin|ohne|synthetic|artificial|added|oxidi[sz]ed|hydroperoxides? of) )+/;
 const AFTER =
-  /(?: (?:free|allergy|derived|based|derivatives?|ingredients|products|family|hydroperoxides?|i|ii|gel))+$/;
+  /(?: (?:free|allerg(?:y|ies|ie)|intolerance|severe|etc|mix|derived|based|derivatives?|ingredients|products|family|hydroperoxides?|i|ii|gel))+$/;
 
 /** The normalised name inside what people type around it: `no parabens`, `peanut allergy`, `Retinol 1%`. */
 export const bareWords = (text: string): string =>
@@ -21,3 +21,21 @@ export const otherForms = (words: string): string[] => [
   words.replace(/ies$/, 'y').replace(/oes$/, 'o'),
   words.replace(/ (?:nuts?|seeds?)$/, ''),
 ];
+
+const MOST_WORDS_IN_PHRASE = 4;
+
+/** What the phrases of an entry name, longest first, and the words that are left over. */
+export function phrasesIn<Found>(text: string, find: (phrase: string) => Found | null) {
+  const words = text.split(' ');
+  const found: Found[] = [];
+  const rest: string[] = [];
+  for (let at = 0; at < words.length;) {
+    let length = Math.min(MOST_WORDS_IN_PHRASE, words.length - at);
+    let named: Found | null = null;
+    while (length > 0 && !(named = find(words.slice(at, at + length).join(' ')))) length--;
+    if (named) found.push(named);
+    else rest.push(words[at] ?? '');
+    at += Math.max(1, length);
+  }
+  return { found, rest };
+}

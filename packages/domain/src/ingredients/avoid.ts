@@ -1,5 +1,6 @@
 import { MAX_AVOID_LENGTH } from '../limits.ts';
-import { type AvoidTarget, broadTargets, CUT_SHORT, resolveAvoidEntry } from './avoid-target.ts';
+import { resolveAvoidEntry } from './avoid-resolve.ts';
+import { type AvoidTarget, broadTargets, CUT_SHORT } from './avoid-target.ts';
 import { knownNames, ruleNamed } from './dictionary.ts';
 import { lazy } from './lazy.ts';
 import { joinWords, normaliseName } from './normalise-name.ts';

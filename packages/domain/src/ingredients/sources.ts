@@ -1,3 +1,4 @@
+import { lazy } from './lazy.ts';
 import { normaliseName } from './normalise-name.ts';
 
 /**
@@ -7,71 +8,79 @@ import { normaliseName } from './normalise-name.ts';
  * and the phrases after a `!` only sound like it.
  */
 const LINES = `
-Almond | almonds | amande | mandel: amygdalus, prunus dulcis, almond-, mandorle, almendra-
-Aloe | aloe vera: aloe
+Almond | almonds | amande | mandel: amygdal-, prunus dulcis, -almond-, amandes, -mandelol, amandel-, mandorl-, almendra-, amendoa-
+Aloe | aloe vera: aloe, aloes, barbadensis
 Argan: argania, argan-
 Arnica: arnica
 Avocado: persea, avocad-
 Balsam of Peru | peru balsam: myroxylon
-Bee products | bees | bee: beeswax, cera alba, cera flava, honey, mel, propolis, royal jelly, apis, bee venom ! synthetic beeswax, honey suckle
-Beeswax: cera alba, cera flava, cire d abeille ! synthetic beeswax, vegan beeswax, beeswax synthetic
+Bee products | bees | bee: -beeswax, cera alba, cera flava, honey, -honig, mel, miel, propolis, royal jelly, apis, abeille, abeilles, bee venom ! synthetic beeswax, honey suckle, honey bush, honey melon, bee balm
+Beeswax: cera alba, cera flava, cera bellina, cire d abeille ! synthetic beeswax, vegan beeswax, beeswax synthetic
 Calendula | marigold: calendula
+Cashew | cashews: anacardium
 Castor: ricinus, ricinole-
-Chamomile | camomile: chamomilla, matricaria, anthemis, chamaemelum
-Cinnamon: cinnamomum zeylanicum, cinnamomum cassia, cinnamomum verum
-Citrus: citrus, orange peel, lemon, lime, bergamot, grapefruit, mandarin, tangerine
+Chamomile | camomile: chamomil-, camomil-, kamille-, matricaria, anthemis, chamaemelum
+Cinnamon: cinnamomum zeylanicum, cinnamomum cassia, cinnamomum verum, cinnamomum burmannii, cinnamomum loureirii, cinnamal, cinnamyl alcohol ! hexyl cinnamal, amyl cinnamal
+Citrus: citrus-, orange peel, orange oil, lemon, lime, bergamot, grapefruit, mandarin, tangerine, citron, pamplemousse, fortunella ! lemon balm, lemon grass, lemon verbena, lemon myrtle, lemon tea tree, lemon eucalyptus, leaved lime, lime blossom, lime tree, bergamot mint, citron ell
 Clove | cloves: eugenia caryophyllus, syzygium aromaticum
 Cocoa | cacao: theobroma cacao
 Collagen: collagen, procollagen, atelocollagen
 Corn | maize: zea mays
-Daisy family | compositae | asteraceae | ragweed: chamomilla, matricaria, anthemis, calendula, arnica, achillea, echinacea, tanacetum, chrysanthemum, artemisia, taraxacum, bellis, centaurea, helichrysum, arctium, helianthus
-Egg | eggs: ovum, albumen
+Daisy family | compositae | asteraceae | ragweed: chamomil-, camomil-, kamille-, matricaria, anthemis, chamaemelum, ormenis, bisabolol, calendula, marigold, tagetes, arnica, achillea, yarrow, echinacea, tanacetum, feverfew, chrysanthemum, chrysanthellum, artemisia, mugwort, taraxacum, dandelion, bellis, centaurea, cornflower, helichrysum, arctium, burdock, helianthus, sunflower-, tournesol, carthamus, safflower-, cynara, artichoke, silybum, milk thistle, cichorium, chicory, lactuca, solidago, stevia, acmella, spilanthes, leontopodium, edelweiss, gnaphalium, inula, saussurea, tussilago, eclipta, bidens, ambrosia, aster, atractylodes, atractyloides, baccharis, cnicus, eremanthus, vanillosmopsis, erigeron, eupatorium, grindelia, onopordum, petasites, santolina, senecio, sigesbeckia, vernonia, xanthium
+Egg | eggs: ovum, ovi, albumen, ovalbumin, lysozyme, eggshell, oeuf, oeufs, huevo ! salmon egg, fish egg, egg plant
 Eucalyptus: eucalyptus
-Fish: piscum, salmon, salmo, cod liver, gadi, gadidae, gadus, caviar, roe, shark, squali, tuna, guanine
-Honey: mel, miel
+Fish: piscum, pisces, poisson, poissons, salmon, salmo, cod liver, gadi, gadidae, gadus, caviar, roe, shark, squali, tuna, menhaden, brevoortia, hoplostethus, marine collagen, guanine ! opuntia tuna
+Hazelnut | hazelnuts: corylus, hazelnut-, hazelseed-
+Honey: mel, miel, -honig ! honey suckle, honey bush, honey melon
 Jojoba: simmondsia
 Keratin: keratin
-Lavender: lavandula, lavandin
+Lavender: lavandula, lavendula, lavandin, lavande, lavanda, lavendel-
+Lemon | lemons: citrus limon, limonum, citron ! lemon balm, lemon grass, lemon verbena, lemon myrtle, lemon tea tree, lemon eucalyptus, citron ell
 Liquorice | licorice: glycyrrhiza
 Latex | rubber: hevea
-Milk | dairy: lac, lactis, whey, casein-, lactose, yogurt, colostrum, lactoferrin, lactoperoxidase, lactoglobulin, butyrum, ghee ! milk thistle, coconut milk, nucifera milk, almond milk, oat milk, rice milk, soy milk
+Lupin | lupins | lupine: lupinus
+Macadamia: macadami-, macademi-
+Milk | dairy: lac, lactis, whey, casein-, lactose, yogurt, yoghurt, colostrum, lactoferrin, lactoperoxidase, lactoglobulin, lactalbumin, milkamid-, buttermilk, butyrum, ghee, goat butter, cheese, kefir, proteines de lait ! milk thistle, coconut milk, nucifera milk, almond milk, oat milk, rice milk, soy milk, body milk, cleansing milk, lac tic
 Mint: mentha, peppermint, spearmint
 Mushrooms | fungi: mushroom, ganoderma, tremella, lentinus, inonotus, cordyceps, agaricus, poria, trametes, albatrellus, fomes, grifola
 Mustard: sinapis, brassica juncea, brassica nigra, brassica alba
-Oat | oats | oatmeal: avena
+Oat | oats | oatmeal: avena, avenanthramide-, avoine, hafer-
 Olive | olives: olea, olivate, olivoyl, olivamid-
 Palm: elaeis, palmate, kernelate
-Peanut | peanuts | groundnut: arachis
+Peanut | peanuts | groundnut: arachis, peanut-, arachide, arachides, cacahuete-, erdnuss-
+Pistachio | pistachios: pistacia vera
 PEGs | peg | polyethylene glycol | macrogols: peg, polysorbate, poloxamer, laureth, ceteareth, steareth, ceteth, oleth, trideceth, pareth, beheneth, glycereth, deceth, myreth, sorbeth, gluceth, laneth, coceth, isoceteth, undeceth, alketh
 Propolis: propolis
 Rice: oryza
 Rose | roses: rosa
 Rosemary: rosmarinus
 Seaweed | algae | kelp: laminaria, fucus, chondrus, macrocystis, undaria, ulva, porphyra, palmaria, ascophyllum, sargassum, ecklonia, gigartina, kappaphycus, corallina, hypnea, chlorella, spirulina, carrageenan, algin, alginate, agar
-Sesame: sesamum
-Shellfish | crustaceans: chitosan, chitin, ostrea, oyster, conchiolin, krill, euphausia, artemia, shrimp, crab
-Shea: butyrospermum, vitellaria, karite
+Sesame: sesam-
+Shellfish | crustaceans: -chitosan-, chitin, ostrea, oyster, conchiolin, pearl, nacre, mytilus, mussel, abalone, krill, euphausia, artemia, shrimp, crab, crustaces ! crab apple, oyster mushroom
+Shea: butyrosper-, vitellaria, karite, sheabutter-, sheamid-
 Silk: serica, sericin, fibroin
 Snail | snail mucin: snail
 Sunflower: helianthus, sunflower-
 Tea tree: melaleuca alternifolia
+Walnut | walnuts: juglans
 Witch hazel: hamamelis
 Yeast: faex, saccharomyces, galactomyces, pichia, candida
 Ylang ylang | ylang: cananga
-Acrylates | methacrylates: acrylate-, methacrylate-, polyacrylate-, hema
+Acrylates | methacrylates: -acrylate-, hema
 AHAs | aha | alpha hydroxy acids | fruit acids: glycolic acid, lactic acid, mandelic acid, malic acid, tartaric acid, ammonium glycolate
 Aluminium | aluminum: alum, alumina, -aluminum, aluminate
 Benzoates: benzoate, benzoic acid
 Benzophenones: benzophenone
 Ceramides | ceramide: ceramide
 Clay | clays: kaolin, bentonite, illite, montmorillonite
-Colophony | rosin | colophonium | pine resin: rosinate, -abietate, abietic, -abietyl, tall oil
-Dyes | colours | colors | colourants | colorants | coal tar dyes: ci 1-, ci 2-, ci 4-, ci 5-, ci 6-, ci 73-, ci 74-, lake, acid red, acid violet, acid blue, acid orange, basic red, basic blue, basic brown, basic yellow, basic violet, hc, -phenylenediamine, aminophenol
+Colophony | rosin | colophonium | pine resin: -rosinate, -abietate, abietic, -abietyl, tall oil, tallate ! tyrosinate
+Dyes | colours | colors | colourants | colorants | coal tar dyes: ci 1-, ci 2-, ci 4-, ci 5-, ci 6-, ci 73-, ci 74-, lake, acid red, acid violet, acid blue, acid orange, basic red, basic blue, basic brown, basic yellow, basic violet, hc, -phenylenediamine, aminophenol, toluene 2 5 diamine
 EDTA | edetic acid: edetate, hedta
 Ethanolamines: -ethanolamine, dea, mea, tea lauryl, tea laureth, tea stearate, tea dodecylbenzenesulfonate, tea cocoyl
 Fluoride: -fluoride, monofluorophosphate, olaflur
 Fatty alcohols: cetyl alcohol, cetearyl alcohol, stearyl alcohol, behenyl alcohol
 Glucosides | alkyl glucosides: glucoside
+Hair dyes | hair dye: -phenylenediamine, toluene 2 5 diamine, -aminophenol, hydroxytoluene, diaminophenoxyethanol, diamino pyrazole, naphthol, hc ! butylated hydroxytoluene
 Hyaluronic acid | hyaluronates | ha: hyaluron-
 Microplastics: polyethylene, polypropylene, nylon, polymethyl methacrylate, polystyrene, ptfe ! polyethylene glycol, polypropylene glycol
 PFAS: ptfe, perfluoro-, polyperfluoro-
@@ -80,11 +89,27 @@ Peptides: -peptide
 Petroleum | petrochemicals: petrolatum, -paraffin, paraffin-, mineral oil, microcristallina, microcrystalline wax, ozokerite, ceresin
 Phthalates: phthalate
 Quats | quaternary ammonium compounds: -quaternium, -monium chloride, -monium bromide, -monium methosulfate, benzalkonium, benzethonium ! ammonium chloride
-Salicylates | aspirin: salicyl-, salix, homosalate, octisalate, gaultheria
-Sulfites | sulphites: -sulfite, -sulphite, sulfur dioxide
-Vitamin E | tocopherols: tocopher-, tocotrienol-
+Salicylates | aspirin: -salicyl-, salicilato, salicin, salix, willow bark, spiraea ulmaria, filipendula ulmaria, betula lenta, homosalate, octisalate, gaultheria, wintergreen
+Sulfites | sulphites: -sulfite, -sulphite, -sulfit, -sulfito, sulfur dioxide
+Vitamin E | tocopherols: -tocopher-, tocofer-, tokofer-, tocotrienol-
 Zinc: zinc
 `;
+
+/** Salts, esters and near twins, which whoever avoids an ingredient is advised to avoid with it. By rule key. */
+export const KIN: Readonly<Record<string, readonly string[]>> = {
+  'benzoic acid': ['sodium benzoate', 'potassium benzoate'],
+  'sodium benzoate': ['benzoic acid', 'potassium benzoate'],
+  'sorbic acid': ['sorbate'],
+  'potassium sorbate': ['sorbic acid', 'sorbate'],
+  'salicylic acid': ['salicylic acid', 'betaine salicylate', 'sodium salicylate', 'tea salicylate'],
+  retinol: ['retinyl'],
+  paraffin: ['paraffinum'],
+  methylisothiazolinone: ['methylchloroisothiazolinone'],
+  methylchloroisothiazolinone: ['methylisothiazolinone'],
+  'p-phenylenediamine': ['p phenylenediamine', 'toluene 2 5 diamine'],
+  'toluene-2,5-diamine': ['p phenylenediamine', 'toluene 2 5 diamine'],
+  menthol: ['mentha piperita oil', 'mentha arvensis leaf oil'],
+};
 
 export interface Source {
   name: string;
@@ -100,10 +125,13 @@ export const sourceFrom = (
   lookAlikes = '',
 ): Source => {
   const typed = names.map(normaliseName);
-  const words = [...typed, ...labelWords].map((word) => word.replace(/^-|-$/, '\\w*'));
-  const pattern = new RegExp(`(?:^| )(?:${words.join('|')})(?: |$)`);
-  const others = lookAlikes && new RegExp(`\\b(?:${lookAlikes.replaceAll(', ', '|')})`, 'g');
-  const isIn = (name: string) => pattern.test(name) && (!others || pattern.test(name.replace(others, '')));
+  const pattern = lazy(() => {
+    const words = [...typed, ...labelWords].map((word) => word.replace(/^-|-$/g, '\\w*'));
+    return new RegExp(`(?:^| )(?:${words.join('|')})(?: |$)`);
+  });
+  const others = lazy(() => new RegExp(`\\b(?:${lookAlikes.replaceAll(', ', '|')})`, 'g'));
+  const isIn = (name: string) =>
+    pattern().test(name) && (lookAlikes === '' || pattern().test(name.replace(others(), '')));
   return { name: names[0] ?? '', typed, isIn };
 };
 

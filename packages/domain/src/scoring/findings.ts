@@ -30,7 +30,7 @@ function note<Key>(sightings: Map<Key, Sighting[]>, key: Key, sighting: Sighting
 /** Whether the printed words name an avoided thing, whatever the entry was read as. */
 function namesInPrint({ kind, matchesWords }: AvoidTarget, { name, text, rule }: LabelEntry): boolean {
   // A recognised entry has its identity and its groups already.
-  if (kind === 'ingredient' || (kind === 'group' && rule)) return false;
+  if (rule && (kind === 'ingredient' || kind === 'group')) return false;
   if (matchesWords(normaliseName(name), rule)) return true;
   // Claims outside brackets are gone already, but not the one in `Glycerin (coconut-free)`.
   return (

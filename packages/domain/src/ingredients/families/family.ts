@@ -4,6 +4,7 @@ import { originsOf } from '../table/origins.ts';
 import { chemicalFamily } from './chemicals.ts';
 import { fermentFamily } from './ferments.ts';
 import { bareScent, knownPlantFamily, treatedPlantFamily, unknownPlantFamily } from './plants.ts';
+import { isAromaChemical } from './scents.ts';
 
 /** What a family says of its members. */
 export type FamilyTraits = Pick<IngredientRule, 'role'> & Partial<IngredientRule>;
@@ -40,7 +41,8 @@ export function unknownPlantRule(name: string, words: string): IngredientRule | 
 
 /** What an unrecognised name still gives away, as an unheard-of paraben does. */
 export function originRule(name: string): IngredientRule | null {
-  const rule = ruleFrom(name, { role: 'formula aid' });
+  const isScent = isAromaChemical(normaliseName(name));
+  const rule = ruleFrom(name, isScent ? { role: 'fragrance', tags: ['fragrance'] } : { role: 'formula aid' });
   return rule.groups.length > 0 || rule.tags.some((tag) => tag !== 'maybe_animal') ? rule : null;
 }
 

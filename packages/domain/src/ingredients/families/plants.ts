@@ -58,7 +58,10 @@ function closest(name: PlantName, products: readonly PlantProduct[]): PlantProdu
   if (name.essential) return alike.find(isEssential);
   if (name.parts.length === 0) return alike.find(isEssential) ?? alike[0];
   const samePart = alike.filter(({ parts }) => parts.some((part) => name.parts.includes(part)));
-  if (name.form !== 'oil') return samePart[0];
+  // An extract of lavender's herb is as scented as one of its flowers.
+  const isScented = ({ rule }: PlantProduct) => rule.tags.includes('fragrance');
+  if (name.form !== 'oil')
+    return samePart[0] ?? (name.parts.includes('herb') ? alike.find(isScented) : undefined);
   if (!name.parts.every(isSeedPart)) return alike.find(isEssential) ?? samePart[0];
   // Citrus fruit is pressed for its scent and olives for their fat, so the relatives vote.
   const voters = samePart.length === 0 && name.parts.includes('fruit') ? alike : samePart;

@@ -17,7 +17,7 @@ const citrus: Effect = {
 };
 
 const oil = { role: 'fragrance', tags: ['fragrance', 'essential_oil'], effect: scented } satisfies Traits;
-/** Those that EU labels must declare as allergens. */
+/** Those that EU labels must declare as allergens, some under one name for a plant’s oils and extracts. */
 const declared = {
   ...oil,
   tags: [...oil.tags, 'known_allergen'],
@@ -49,22 +49,22 @@ Melaleuca Alternifolia Leaf Oil | Melaleuca Alternifolia Oil | Melaleuca Alterni
   ...define(
     declared,
     `
-Lavandula Angustifolia Oil | Lavandula Angustifolia Flower Oil | Lavandula Angustifolia Herb Oil | Lavandula Angustifolia Flower/Leaf/Stem Oil | Lavandula Officinalis Flower Oil | Lavandula Officinalis Oil | Lavandula Oil | Lavender Oil | Lavender Flower Oil | Lavender Essential Oil | Huile Essentielle de Lavande | Lavendelöl | Aceite de Lavanda
+Lavandula Angustifolia Oil | Lavandula Angustifolia Flower Oil | Lavandula Angustifolia Herb Oil | Lavandula Angustifolia Flower/Leaf/Stem Oil | Lavandula Officinalis Flower Oil | Lavandula Officinalis Oil | Lavandula Oil | Lavandula Oil/Extract | Lavender Oil | Lavender Flower Oil | Lavender Essential Oil | Huile Essentielle de Lavande | Lavendelöl | Aceite de Lavanda
 Lavandula Hybrida Oil | Lavandula Hybrida Herb Oil | Lavandula Hybrida Grosso Herb Oil | Lavandula Hybrida Abrial Herb Oil | Lavandula Intermedia Oil | Lavandula Intermedia Flower/Leaf/Stem Oil | Lavandin Oil | Huile Essentielle de Lavandin
-Cananga Odorata Flower Oil | Cananga Odorata Oil | Cananga Odorata Leaf Oil | Ylang Ylang Oil | Ylang Ylang Flower Oil | Huile Essentielle d'Ylang-Ylang
-Cedrus Atlantica Bark Oil | Cedrus Atlantica Wood Oil | Cedrus Atlantica Oil | Atlas Cedarwood Oil | Cedarwood Oil | Atlas Cedar Oil
+Cananga Odorata Flower Oil | Cananga Odorata Oil | Cananga Odorata Oil/Extract | Cananga Odorata Leaf Oil | Ylang Ylang Oil | Ylang Ylang Flower Oil | Huile Essentielle d'Ylang-Ylang
+Cedrus Atlantica Bark Oil | Cedrus Atlantica Wood Oil | Cedrus Atlantica Oil | Cedrus Atlantica Oil/Extract | Atlas Cedarwood Oil | Cedarwood Oil | Atlas Cedar Oil
 Citrus Aurantium Amara Flower Oil | Citrus Aurantium Flower Oil | Citrus Aurantium Dulcis Flower Oil | Neroli Oil | Orange Flower Oil | Bitter Orange Flower Oil
 Citrus Aurantium Dulcis Peel Oil | Citrus Aurantium Dulcis Oil | Citrus Sinensis Peel Oil | Citrus Sinensis Oil | Citrus Sinensis Peel Oil Expressed | Citrus Aurantium Dulcis Peel Oil Expressed | Orange Oil | Orange Peel Oil | Sweet Orange Oil | Huile Essentielle d'Orange Douce | Orangenöl
 Cymbopogon Schoenanthus Oil | Cymbopogon Flexuosus Oil | Cymbopogon Flexuosus Herb Oil | Cymbopogon Flexuosus Leaf Oil | Cymbopogon Citratus Leaf Oil | Cymbopogon Citratus Oil | Lemongrass Oil
-Jasminum Officinale Oil | Jasminum Officinale Flower Oil | Jasminum Grandiflorum Flower Oil | Jasmine Oil
+Jasminum Officinale Oil | Jasminum Officinale Flower Oil | Jasminum Grandiflorum Flower Oil | Jasmine Oil | Jasmine Oil/Extract
 Juniperus Virginiana Oil | Juniperus Virginiana Wood Oil | Virginia Cedarwood Oil
 Laurus Nobilis Leaf Oil | Laurus Nobilis Oil | Bay Laurel Oil | Laurel Leaf Oil
-Myroxylon Pereirae Oil | Myroxylon Balsamum Pereirae Balsam Oil | Balsam of Peru Oil | Peru Balsam Oil
+Myroxylon Pereirae Oil | Myroxylon Pereirae Oil/Extract | Myroxylon Balsamum Pereirae Balsam Oil | Balsam of Peru Oil | Peru Balsam Oil
 Pelargonium Graveolens Flower Oil | Pelargonium Graveolens Oil | Pelargonium Graveolens Leaf Oil | Pelargonium Graveolens Stem Leaf Oil | Pelargonium Roseum Leaf Oil | Pelargonium Asperum Oil | Geranium Oil | Rose Geranium Oil | Huile Essentielle de Géranium
-Pinus Mugo Leaf Oil | Pinus Mugo Twig Oil | Pinus Mugo Pumilio Twig Leaf Oil | Pinus Pumilio Branch/Leaf Oil | Dwarf Pine Oil
-Pinus Pumila Twig Leaf Oil
+Pinus Mugo Leaf Oil | Pinus Mugo Twig Oil | Pinus Mugo Pumilio Twig Leaf Oil | Pinus Pumilio Branch/Leaf Oil | Pinus Mugo | Dwarf Pine Oil
+Pinus Pumila Twig Leaf Oil | Pinus Pumila
 Pogostemon Cablin Oil | Pogostemon Cablin Leaf Oil | Patchouli Oil
-Rosa Damascena Flower Oil | Rosa Damascena Oil | Rose Flower Oil | Rose Oil | Rose Otto | Rose Essential Oil | Rosenöl
+Rosa Damascena Flower Oil | Rosa Damascena Oil | Rose Flower Oil | Rose Flower Oil/Extract | Rose Oil | Rose Otto | Rose Essential Oil | Rosenöl
 Rosa Centifolia Flower Oil | Cabbage Rose Oil
 Rosa Alba Flower Oil
 Rosa Canina Flower Oil

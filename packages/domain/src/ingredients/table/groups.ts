@@ -61,10 +61,13 @@ export const TAG_WORDS: Partial<Record<Tag, AvoidWords>> = {
 /** Words that people use for more than one thing. They find each of them, and win over any one. */
 export const SEVERAL_WORDS: readonly (AvoidWords & { means: readonly string[] })[] = [
   { ...known('Nuts', 'nut, nut oils, nut oil'), means: ['tree nuts', 'peanut'] },
+  { ...known('Seafood', 'sea food'), means: ['fish', 'shellfish'] },
+  { ...known('Legumes', 'legume, pulses'), means: ['peanut', 'soy', 'lupin', 'pea', 'lentil'] },
   { ...known('BHA', 'bhas'), means: ['salicylic acid', 'butylated hydroxyanisole'] },
 ];
 
 /** Words that stand for everything with a role. */
 export const ROLE_WORDS: Partial<Record<Role, AvoidWords>> = {
   preservative: known('Preservatives', 'preservative'),
+  'UV filter': known('UV filters', 'uv filter'),
 };

@@ -89,8 +89,8 @@ Magnesium Aluminum Silicate | Magnesium Aluminium Silicate
 Sodium Magnesium Silicate
 Lithium Magnesium Sodium Silicate
 Hectorite
-Disteardimonium Hectorite
-Stearalkonium Hectorite
+Disteardimonium Hectorite @maybe-animal
+Stearalkonium Hectorite @maybe-animal
 Stearalkonium Bentonite
 Quaternium-18 Bentonite @maybe-animal
 Quaternium-18 Hectorite @maybe-animal

@@ -1,0 +1,116 @@
+import { describe, expect, test } from 'vitest';
+import { scoreLabel } from '../scoring/score-reading.ts';
+import { hasSharedData } from '../testing/shared-data.ts';
+import { resolveAvoidEntry } from './avoid.ts';
+import { ruleNamed } from './dictionary.ts';
+import { readLabel } from './read-label.ts';
+import { rulesOf } from './reading.ts';
+import { KIN } from './sources.ts';
+import { OTHER_WORDS } from './table/other-words.ts';
+import { cosing } from './table/testing/cosing.ts';
+import { profileWith } from './testing/profiles.ts';
+
+const labelWith = (name) => `Aqua, Glycerin, ${name}, Xanthan Gum`;
+const avoids = (entry, name) =>
+  scoreLabel(labelWith(name), profileWith({ avoidList: [entry] })).flags.some(({ kind }) => kind === 'avoid');
+const isTagged = (name, tag) =>
+  readLabel(labelWith(name))
+    .entries.flatMap(rulesOf)
+    .some(({ tags }) => tags.includes(tag));
+
+test.each([
+  [
+    'Prunus Amygdalus Dulcis Oil',
+    "Nüsse; frutos secos; I'm allergic to nuts; nuts - severe; soy nuts gluten",
+  ],
+  ['Prunus Amygdalus Dulcis Seed Extract', 'almond oil'],
+  ['Arachis Hypogaea Oil', 'cacahuète; Erdnüsse; legumes; peanut (anaphylaxis!)'],
+  ['Ethyl Macadamiate', 'macadamia'],
+  ['Sodium Arganamphoacetate', 'tree nuts'],
+  ['Manteiga de Karité', 'tree nuts; shea'],
+  ['Hydrolyzed Lupine Protein', 'lupin'],
+  ['Hydrolyzed Wheat Protein', 'blé; Weizen; coeliac'],
+  ['Sodium Sesameseedate', 'sesame'],
+  ['Avenanthramides', 'oats'],
+  ['Sodium Caseinate', "cow's milk; milk protein; Milch; lait"],
+  ['Lysozyme', 'egg; œufs'],
+  ['Hydroxypropyltrimonium Honey', 'miel; Honig'],
+  ['Chitosan', 'seafood; shrimp'],
+  ['Lanolin Alcohol', 'Wollwachs; sheep wool'],
+  ['Methylisothiazolinone', 'methylchloroisothiazolinone; CMIT/MIT'],
+  ['Hidantoina DMDM', 'formaldehyde; formaldehyde-releasing'],
+  ['2-Bromo-2-Nitropropane', 'formaldehyde releasers'],
+  ['Capryloyl Salicylic Acid', 'salicylic acid; BHA; acetylsalicylic acid'],
+  ['Toluene-2,5-Diamine Sulfate', 'PPD; PTD; hair dye'],
+  ['Myroxylon Pereirae Oil', 'balsam peru; baume du Pérou'],
+  ['Carthamus Tinctorius Seed Oil', 'ragweed; Compositae mix'],
+  ['Bisabolol', 'compositae'],
+  ['Tocopheryl Acetate', 'tocopherol; vitamine E'],
+  ['Retinyl Palmitate', 'retinol'],
+  ['Potassium Sorbate', 'sorbic acid'],
+  ['Glyceryl Polymethacrylate', 'acrylates; acrylics'],
+  ['Propylene Glycol', 'PG'],
+  ['Linalool', 'Duftstoffe; profumo; EU 26 allergens'],
+  ['Lavandula Angustifolia Oil', 'huiles essentielles; EOs; lavande'],
+  ['Xyzzy Phenoxyethanol', 'phenoxyethanol'],
+])('%s is found by each of: %s', (name, entries) =>
+  expect(entries.split('; ').filter((entry) => !avoids(entry, name))).toEqual([]),
+);
+
+test.each([
+  ['shellfish', 'Malus Pumila (Crab Apple) Flower Extract'],
+  ['fish', 'Opuntia Tuna Extract'],
+  ['citrus', 'Melissa Officinalis (Lemon Balm) Leaf Extract'],
+  ['colophony', 'Methyl Tyrosinate HCl'],
+  ['cinnamon', 'Hexyl Cinnamal'],
+  ['ethanol', 'Isopropyl Alcohol'],
+  ['fresh oat milk', 'Whey Protein'],
+  ['xyzzy alcohol', 'Alcohol Denat.'],
+  ['Sodium Xyzzy Sulfate', 'Sodium Lauryl Sulfate'],
+  ['Cocos Nucifera Root Extract', 'Coco-Glucoside'],
+])('%j does not find %j', (entry, name) => expect(avoids(entry, name)).toBe(false));
+
+test('every other word, and every ingredient with kin, stands for something known', () => {
+  const words = OTHER_WORDS.trim().split(/\n|: |, /);
+  expect(words.filter((word) => resolveAvoidEntry(word).kind === 'unknown')).toEqual([]);
+  expect(Object.keys(KIN).filter((key) => ruleNamed(key)?.key !== key)).toEqual([]);
+});
+
+test.each([
+  'Lavandula Oil/Extract',
+  'Lavandula Oil/ Extract',
+  'Rose Flower Oil/Extract',
+  'Jasmine Oil/Extract',
+  'Cananga Odorata Oil/Extract',
+  'Cedrus Atlantica Oil/Extract',
+  'Myroxylon Pereirae Oil/Extract',
+  'Pinus Mugo',
+  'Pinus Pumila',
+])('the EU’s label name %s is an essential oil', (name) =>
+  expect(isTagged(name, 'essential_oil')).toBe(true),
+);
+
+describe('an unlisted aroma chemical', () => {
+  test.each(['Geranyl Butyrate', 'Hexanal', 'Allyl Heptanoate', 'Gamma-Octalactone', 'Isoamyl Salicylate'])(
+    '%s is fragrance',
+    (name) => expect(isTagged(name, 'fragrance')).toBe(true),
+  );
+
+  test.each(['0-Cymen-5-ol', 'Hydroxyacetophenone 4', 'Isobutyl Acetate', 'Polycaprolactone'])(
+    '%s is not one',
+    (name) => expect(isTagged(name, 'fragrance')).toBe(false),
+  );
+
+  test.skipIf(!hasSharedData)('is mostly caught, going by the functions that CosIng gives', () => {
+    const perfuming = cosing('inventory')
+      .filter((row) => row.functions === 'PERFUMING' && !/EXTRACT|WATER/.test(row.inci_name))
+      .map((row) => row.inci_name);
+    expect(perfuming.length).toBeGreaterThan(1500);
+    expect(perfuming.filter((name) => isTagged(name, 'fragrance')).length / perfuming.length).toBeGreaterThan(
+      0.75,
+    );
+  });
+});
+
+test('prickly pear is no fish', () =>
+  expect(isTagged('Opuntia Tuna Stem Water', 'animal_derived')).toBe(false));
