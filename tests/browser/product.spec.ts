@@ -132,9 +132,11 @@ test('the score opens into its arithmetic, and an ingredient into its sheet', as
 });
 
 test('a look-up that takes over 8 seconds offers a retry', async ({ page, signIn }) => {
-  await page.route('**/api/products/barcode/*', () => undefined, { times: 1 });
+  let isAnswering = false;
+  await page.route('**/api/products/barcode/*', (route) => isAnswering && route.continue());
   await signIn({}, `/product/${sampleBarcode('Mystery Day Cream')}`);
   await expect(heading(page, 'The look-up took too long')).toBeVisible();
+  isAnswering = true;
   await button(page, 'Retry').click();
   await expect(heading(page, 'Mystery Day Cream')).toBeVisible();
 });

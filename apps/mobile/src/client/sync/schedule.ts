@@ -28,7 +28,10 @@ interface Options {
   timers: Timers;
 }
 
-/** Decides when to sync: one attempt at a time, and after a failure again for ever, less and less often. */
+/**
+ * Decides when to sync: one attempt at a time, and after a failure again for ever, less and less often.
+ * The first attempt is the caller's to start.
+ */
 export function scheduleSync({ attempt, onStatus, network, timers }: Options) {
   let failures = 0;
   let stopped = false;
