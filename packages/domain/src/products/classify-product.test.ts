@@ -10,7 +10,20 @@ test.each([
   ['Gel douche parfum vanille', 'cleanser'],
   ['Flüssigseife', 'cleanser'],
   ['Tónico facial', 'toner'],
+  ['The Ordinary Glycolic Acid 7% Toning Solution', 'toner'],
+  ['Glycolic Acid 7% Exfoliating Toner', 'toner'],
+  ['Skin Perfecting 2% BHA Liquid Exfoliant', 'toner'],
+  ['Advanced Snail 96 Mucin Power Essence', 'toner'],
+  ['Gel exfoliant visage', 'cleanser'],
   ['Sérum Vitamine C', 'serum'],
+  ['Niacinamide 10% + Zinc 1%', 'serum'],
+  ['Retinol 0.5% in Squalane', 'serum'],
+  ['AHA 30% + BHA 2% Peeling Solution', 'serum'],
+  ['Azelaic Acid 10% Cream', 'moisturiser'],
+  ['Crème de jour parfum fleur de cerisier', 'moisturiser'],
+  ['Body Tonic Lait hydratant', 'body'],
+  ['Lait hydratant noix de coco', 'body'],
+  ['Tolnaftate Cream USP, 1%', 'not skincare'],
   ['Crème visage sans parfum', 'moisturiser'],
   ['Crème hydratante visage et corps', 'moisturiser'],
   ['Tagescreme LSF 15', 'moisturiser'],
@@ -53,6 +66,7 @@ test('categories and brand decide where the name does not', () => {
   expect(classifyProduct({ name: 'Lipikar', categories: 'Non food products, Laits pour le corps' })).toBe(
     'body',
   );
+  expect(classifyProduct({ name: 'Hydro care', brand: 'Labello' })).toBe('lip');
   expect(classifyProduct({ name: 'Masque nutrition', brand: 'Garnier, Fructis' })).toBe('not skincare');
 });
 

@@ -21,9 +21,10 @@ function statedKind(text: string): ProductKind | undefined {
   if (words.NOT_SKINCARE.test(text)) return 'not skincare';
   if (words.SHOWER.test(text) || words.SOAP.test(text)) return 'cleanser';
   const kind = firstMatch(words.KIND_WORDS, text);
-  if (kind) return kind;
+  const isForBody = words.BODY.test(text) && !words.FACE.test(text);
+  if (kind) return isForBody && (kind === 'toner' || kind === 'serum') ? 'body' : kind;
   if (words.SUN_FACTOR.test(text) && !words.DAY_CREAM.test(text)) return 'sunscreen';
-  return words.BODY.test(text) && !words.FACE.test(text) ? 'body' : undefined;
+  return isForBody ? 'body' : undefined;
 }
 
 /**
@@ -50,16 +51,22 @@ export function classifyProduct({
   const couldBeHairCare = !byName || ['mask', 'serum', 'toner'].includes(byName);
   if (soundsOtherwise && couldBeHairCare && !namesSkin) return 'not skincare';
 
+  const byBrand = firstMatch(words.KIND_BRANDS, maker);
+  if (byBrand) return byBrand;
+
   const stated = byName ?? (byShelf === 'not skincare' ? undefined : byShelf);
-  if (!stated && words.PROBABLY_NOT_SKINCARE.test(title + shelf)) return 'not skincare';
+  if (!stated && !words.FACE_CARE.test(title) && words.PROBABLY_NOT_SKINCARE.test(title + shelf))
+    return 'not skincare';
   // A foaming product that does not say what it washes is as likely to be a shampoo.
   if (composition.foams && !stated && !namesSkin) return 'not skincare';
   if (composition.foams && (!stated || stated === 'body')) return 'cleanser';
   if (stated) return stated;
 
   if (words.DAY_CREAM.test(title) && words.SUN_FACTOR.test(title)) return 'moisturiser';
-  if (composition.likelyKind === 'sunscreen' && !words.DAY_CREAM.test(title)) return 'sunscreen';
   const byTexture = firstMatch(words.TEXTURES, title) ?? firstMatch(words.TEXTURES, shelf);
+  // UV filters do not make a face cream a sunscreen, when it claims no protection.
   if (byTexture && words.FACE.test(title + shelf)) return 'moisturiser';
+  if (composition.likelyKind === 'sunscreen' && !words.DAY_CREAM.test(title)) return 'sunscreen';
+  if (!byTexture && words.ACTIVE_AND_STRENGTH.test(name)) return 'serum';
   return byTexture ?? composition.likelyKind;
 }

@@ -37,6 +37,7 @@ export const SHOWER = terms(`
 
 export const SOAP = terms(`
   soap* savon* jabon* sabonete* sabao sapone *seife *zeep *sape *tval mydlo sabun* мыло handwash hand_wash
+  (beauty|cream|cleansing)_bar pain_(surgras|dermatologique)
 `);
 
 const SHAMPOOS = 'shamp* *shampoo champu* champo* sampuan* sampon* szampon* schampo* sjampo* xampu шампун*';
@@ -50,6 +51,7 @@ export const NOT_SKINCARE = terms(`
   fructis elvive elseve elvital elnett dercos gliss pantene tresemme sunsilk syoss ultra_doux olia nutrisse
   kerastase wahre_schatze whole_blends hair_food botanic_therapy beard barbe barba bart(ol|serum)
   got_2_b ogx herbal_essences cire_wax (styling|spiking|matt)_wax hold fijaci* alisador* kopfhaut
+  herbal_essence forming_cream twist_(and_)?define blow_dry
 
   tooth* teeth dent* *zahn* tand* tann(k|b)* *hammas* mouth* *bucal bouche *mundspul* mundwasser oral floss зуб*
   colgate sensodyne listerine parodontax elmex aquafresh
@@ -59,17 +61,18 @@ export const NOT_SKINCARE = terms(`
   mascara foundation* fond_de_teint concealer anti_cernes? lipstick* rouge_a_levres? lippenstift rossetto
   pintalabios labial_mate batom *gloss lipliner liner *eyeliner kajal khol kohl crayon pencil *shadows? fard
   sombras? palett?[ae] blush* bronzer highlighter primer *brows? sourcils lash* cils powder* poudre *puder
-  make_up makeup maquill* lip_(colou?r|stain|tint|ink) maybelline gemey rimmel nyx bb cc
+  make_up makeup maquill* lip_(colou?r|stain|tint|ink) maybelline gemey rimm?el nyx bb cc
   nail_(polish|varnish|colou?r) vernis_a_ongles paznokci vernis *nagellack neglelakk esmalte dissolvant
 
   eau_de_(toilette|parfum|cologne|senteur) edt edp cologne colonia body_(spray|mist) bodyspray brume_parfumee
   shav* *shave rasage raser *rasier* afeita* barber* razor* rasoir* *depila* epila* gillette
 
-  sanitis* sanitiz* hydro_?alcool* hidro_?alcohol* desinfe* disinfe* antisepti* repellent moustiques? mosquito*
+  sanitis* sanitiz* igienizzante higienizante hydro_?alcool* hidro_?alcohol* desinfe* disinfe* antisepti* repellent moustiques? mosquito*
   laundry lessive *waschmittel detergent dish* vaisselle *spulmittel toilet_(paper|cleaner) papier kleenex mouchoirs
   diapers? couches panales *windeln pants tampons? serviettes condoms? preservati[fv]o?s? lubrica* lubrifi* durex
   tablets? tabletten comprim* gelules antacid ibuprofen* paracetamol syrup sirop supplements? complements?
   textiles? disques coton_tiges medical_mask led brush device tool headbands? cloths
+  usp tolnaftate clotrimazole hydrocortisone anti_?fungal antibiotic diclofenac pain_relie*
   medicine nasal eye_(drops|relief) ocular augentropfen intim* essential_oils? huiles?_essentielles? aceite_esencial
 `);
 
@@ -85,13 +88,13 @@ export const FACE = terms(`
 
 export const BODY = terms(`
   body* corps corporal* corporel* corpo *korper* cuerpo kropp* ciala тела vucut
-  hands? mains? manos maos mani hand(creme|cream|krem|kram|balsam|lotion|pflege)* rak рук el_kremi
+  hands? mains? manos maos mani hand(creme|cream|krem|kram|balsam|lotion|pflege)* rak ruce рук el_kremi
   foot feet pieds? pies pes piedi fuss* fot* voet* ног legs jambes vergetures estrias bust[eo]? change nappy stretch_marks? cellulite massage
 `);
 
 const WASH = terms(`
   *cleans* cleaner *wash nettoy* lavant* limpia* limpieza limpeza deterg* *reinig* *wasch* rens* moussant*
-  foam* scrub* gommage gommant* exfolia* *peeling esfolia* syndet wipes? lingettes? toallitas toilette
+  foam* scrub* gommage gommant* syndet wipes? lingettes? toallitas toilette
   *tucher temizle* умыван* myc* liniment
 `);
 
@@ -113,7 +116,7 @@ export const KIND_WORDS: readonly (readonly [ProductKind, RegExp])[] = [
   [
     'sunscreen',
     terms(
-      'sunscreens? sunblock suncream suncare sun_(cream|lotion|spray|milk) sun_protect* solaires? solar* *sonnen(creme|milch|spray|schutz|fluid|lotion|ol)* zonne* solkrem gunes солнц*',
+      'sunscreens? sunblock suncream suncare sun_(cream|lotion|spray|milk) sun_?protect* solaires? solar* *sonnen(creme|milch|spray|schutz|fluid|lotion|ol)* zonne* solkrem gunes солнц*',
     ),
   ],
   ['mask', terms('mask[as]? masque* *maske* mascarilla* maschera masker maseczka маска')],
@@ -122,23 +125,48 @@ export const KIND_WORDS: readonly (readonly [ProductKind, RegExp])[] = [
   [
     'toner',
     terms(
-      'toners? tonique tonic* tonik тоник gesichtswasser astringent lotion_(purifiante|clarifiante) peel_pads daily_peel facial_spray (face|facial)_mist eau_florale thermal_(spring_)?water rose_?water eau_de_(rose|bleuet) hydrolat',
+      `toners? tonique tonic* tonik тоник gesichtswasser astringent (toning|clarifying)_(solution|lotion|water|mist|pads?)
+      lotion_(purifiante|clarifiante|astringente|tonifiante|exfoliante) peel_pads daily_peel liquid_exfoliant exfoliating_(solution|pads?)
+      (facial|treatment|power|hydrating|first)_essence facial_spray (face|facial)_mist eau_florale thermal_(spring_)?water
+      rose_?water eau_de_(rose|bleuet) hydrolat`,
     ),
   ],
-  ['serum', terms('*serums? siero сыворотка ampoules? ampullen? (face|facial)_oil huile_visage')],
+  [
+    'serum',
+    terms(`
+      *serums? siero сыворотка ampoules? ampullen? (face|facial)_oil huile_visage gesichtsol aceite_facial
+      rose_?hip_(seed_)?oil peeling_solution
+    `),
+  ],
+  // An exfoliating toner or serum is left on; any other exfoliant is washed off.
+  ['cleanser', terms('exfolia* *peeling esfolia*')],
 ];
+
+/** Brands that make one kind of product. */
+export const KIND_BRANDS: typeof KIND_WORDS = [
+  ['lip', terms('chapstick labello carmex blistex')],
+  ['body', terms('scholl footlogix akileine')],
+];
+
+/** `Niacinamide 10% + Zinc 1%`: a name that is only an active and its strength is a serum's. */
+export const ACTIVE_AND_STRENGTH =
+  /(?:niacinamide|retin(?:ol|al|oid)|acid|arbutin|vitamin c|peptides?|caffeine solution|matrixyl|ascorbyl \w+)[a-z ]{0,12} \d{1,2}(?:[.,]\d)? ?%/i;
 
 /** A day cream can have a sun protection factor too, so this comes after DAY_CREAM. */
 export const SUN_FACTOR = terms('spf fps lsf sun soleil anthelios photoderm delial fotoprotector');
+export const FACE_CARE = terms('(creme|soin)_de_(jour|nuit) (day|night)_cream tagescreme nachtcreme');
 export const DAY_CREAM = terms('day jour *tages* dia giorno dag* moisturi[sz]er');
 
 /** These say what the texture is, but not where it goes. */
 export const TEXTURES: readonly (readonly [ProductKind, RegExp])[] = [
+  // In French a lait is a body lotion, however moisturising.
+  ['body', terms('lait')],
   ['moisturiser', CREAM],
+  ['moisturiser', terms('aloe_(vera_)?gel gel_(d_)?aloe (night|nuit)_(gel|balm|baume)')],
   [
     'body',
     terms(
-      '*lotion locion locao lait milk leche *milch butter beurre balm baume ointment salve jelly vaselin[ae]',
+      '*lotion locion locao lait milk leche *milch butter beurre balm baume ointment salve jelly vaselin[ae] monoi huile_(seche|de_beaute) (dry|baby)_oil',
     ),
   ],
 ];
