@@ -1,9 +1,9 @@
+import { isFitToSuggest } from '@skinscan/domain/collection/recommend';
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { rulesOf, type LabelReading } from '@skinscan/domain/ingredients/reading';
 import type { IngredientRule } from '@skinscan/domain/ingredients/rule';
 import { titleKeys } from '@skinscan/domain/products/match-product';
 import { searchableWords } from '@skinscan/domain/products/words';
-import { isMostlyUnread } from '@skinscan/domain/scoring/score-reading';
 import { hashTitle } from '../format.ts';
 import { UNNAMED, type CleanRow } from './clean-row.ts';
 
@@ -22,18 +22,16 @@ export function toIndexEntry(row: CleanRow): IndexEntry {
   const [name, brand] = [row.name === UNNAMED ? '' : row.name, row.brand ?? ''];
   const titleHashes = titleKeys({ name, brand }).map(hashTitle);
   const reading = row.ingredientsText === '' ? null : readLabel(row.ingredientsText);
-  const { entries = [], recognised = 0 } = reading ?? {};
 
   const held: IndexEntry['held'] = new Map();
-  for (const entry of entries) {
+  for (const entry of reading?.entries ?? []) {
     for (const rule of rulesOf(entry)) {
       if (!entry.mayContain || !held.has(rule.key))
         held.set(rule.key, { rule, mayContain: entry.mayContain });
     }
   }
   // With no title it is "Cream", or only a brand, and nobody could find it in a shop.
-  const canBeSuggested =
-    titleHashes.length > 0 && recognised > 0 && !isMostlyUnread(recognised, entries.length);
+  const canBeSuggested = titleHashes.length > 0 && reading !== null && isFitToSuggest(brand, reading);
   return {
     row,
     words: searchableWords(`${brand} ${row.brands} ${name}`),

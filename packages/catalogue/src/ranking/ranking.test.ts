@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { isFitToSuggest } from '@skinscan/domain/collection/recommend';
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { productSet } from '@skinscan/domain/products/identities';
 import { titleKeys } from '@skinscan/domain/products/match-product';
@@ -46,14 +47,18 @@ const readings = new Map();
 const readOnce = (product) =>
   readings.get(product) ?? readings.set(product, readLabel(product.ingredientsText)).get(product);
 
-const isNamed = (product) => product.name !== UNNAMED && titleKeys(product).length > 0;
+const canBeSuggested = (product) =>
+  product.name !== UNNAMED &&
+  titleKeys(product).length > 0 &&
+  isFitToSuggest(product.brand ?? '', readOnce(product));
 
 /** Scores every label, as `best` must not. */
 function bestByBruteForce(products, { profile, limit, minScore, kind }) {
   const [taken, prepared] = [productSet(), prepareProfile(profile)];
   return products
     .filter(
-      (product) => product.kind !== 'not skincare' && isNamed(product) && (!kind || product.kind === kind),
+      (product) =>
+        product.kind !== 'not skincare' && canBeSuggested(product) && (!kind || product.kind === kind),
     )
     .map((product) => ({ product, name: product.name, score: scoreReading(readOnce(product), prepared) }))
     .filter(({ score }) => score.value !== null && score.value >= minScore && score.banners.length === 0)

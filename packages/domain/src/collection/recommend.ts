@@ -1,5 +1,6 @@
 import type { UserState } from '../commands/state.ts';
 import { readLabel } from '../ingredients/read-label.ts';
+import type { LabelReading } from '../ingredients/reading.ts';
 import { productSet } from '../products/identities.ts';
 import type { Product } from '../schemas/product.ts';
 import type { Concern, SkinType } from '../schemas/profile.ts';
@@ -12,6 +13,7 @@ import { savedProductIds } from './entries.ts';
 
 export const MAX_RECOMMENDED = 10;
 export const MIN_RECOMMENDED_SCORE = 75;
+const MIN_RECOGNISED_SHARE = 0.8;
 // A reason must be read at a glance, so it passes over long names where it can.
 const LONGEST_NAME = 26;
 const LONGEST_PAIR = 36;
@@ -27,6 +29,13 @@ export const knownProductIds = ({ saved, notes }: Pick<UserState, 'saved' | 'not
     ...savedProductIds(Object.values(saved)),
     ...Object.values(notes).flatMap(({ id, reaction }) => (reaction === 'reacted' ? [id] : [])),
   ]);
+
+/**
+ * Whether a catalogue's record is fit to put forward unasked. A shopper cannot find a "Hydrating Toner" of no
+ * brand, and a list that is partly garbled may hide what they avoid.
+ */
+export const isFitToSuggest = (brand: string, { entries, recognised }: LabelReading): boolean =>
+  brand !== '' && recognised > 0 && recognised >= entries.length * MIN_RECOGNISED_SHARE;
 
 export const isRecommendable = ({ product, score }: Scored) =>
   product.kind !== 'not skincare' &&

@@ -1,0 +1,12 @@
+import { expect, test } from 'vitest';
+import { readLabel } from '../ingredients/read-label.ts';
+import { isFitToSuggest } from './recommend.ts';
+
+test.each([
+  ['Acme', 'Aqua, Glycerin, Urea, Panthenol, Xyzzy', true],
+  ['', 'Aqua, Glycerin, Urea, Panthenol', false],
+  ['Acme', 'Aqua, Glycerin, Urea, Xyzzy, Plugh', false],
+  ['Acme', '', false],
+])('a product by %j with %j is fit to suggest: %s', (brand, text, isFit) =>
+  expect(isFitToSuggest(brand, readLabel(text))).toBe(isFit),
+);
