@@ -39,6 +39,9 @@ const plainAlcohol = (words: string) =>
     .replace(/^s ?d ?(?:a|alcohol) ?\d\d? ?[a-h\d]?$/, 'alcohol denat')
     .replace(/^(alcohol(?: denat)?|ethanol) \d{2,3} ?(?:[a-h]|vol|proof)?$/, '$1');
 
+/** A raised footnote number comes down when a list is copied: `Linalool2`. */
+const withoutFootnote = (words: string) => words.replace(/(?<=[a-z]{3})\d$/, '');
+
 const VARIANTS: Record<string, string> = {
   aluminium: 'aluminum',
   sulph: 'sulf',
@@ -69,7 +72,7 @@ export function listedRule(words: string): IngredientRule | null {
   const plain = plainWords(words);
   return (
     (plain === words ? null : ruleWithWords(plain)) ??
-    (/\d/.test(plain) ? ruleWithWords(plainAlcohol(plainColour(plain))) : null) ??
+    (/\d/.test(plain) ? ruleWithWords(withoutFootnote(plainAlcohol(plainColour(plain)))) : null) ??
     listedPlant(plain)
   );
 }

@@ -32,6 +32,9 @@ test.each([
   ['Hydrolyzed Wheat Protein', 'blé; Weizen; coeliac'],
   ['Sodium Sesameseedate', 'sesame'],
   ['Avenanthramides', 'oats'],
+  ['Oatamidopropyl Betaine', 'oats'],
+  ['Quaternium-86', 'gluten'],
+  ['Quaternium-92', 'lanolin'],
   ['Sodium Caseinate', "cow's milk; milk protein; Milch; lait"],
   ['Lysozyme', 'egg; œufs'],
   ['Hydroxypropyltrimonium Honey', 'miel; Honig'],
@@ -114,3 +117,15 @@ describe('an unlisted aroma chemical', () => {
 
 test('prickly pear is no fish', () =>
   expect(isTagged('Opuntia Tuna Stem Water', 'animal_derived')).toBe(false));
+
+test.each([
+  ['gluten', 'Urea. Allergy advice: this product contains nut oils and wheat'],
+  ['sulfites', 'Urea. Contient des sulfites'],
+  ['linalool', 'Linalool2'],
+  ['essential oils', 'Lavandula Angustifolia Oil1'],
+  ['essential oils', 'Parfum*, Limonene*. *da oli essenziali naturali'],
+  ['essential oils', 'Parfum, Urea, Farnesol. from natural essential oils'],
+])('%j finds the note in %j', (entry, ending) => {
+  const { banners } = scoreLabel(`Aqua, Glycerin, ${ending}`, profileWith({ avoidList: [entry] }));
+  expect(banners.map(({ kind }) => kind)).toContain('avoid');
+});

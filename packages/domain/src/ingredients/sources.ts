@@ -26,7 +26,7 @@ Clove | cloves: eugenia caryophyllus, syzygium aromaticum
 Cocoa | cacao: theobroma cacao
 Collagen: collagen, procollagen, atelocollagen
 Corn | maize: zea mays
-Daisy family | compositae | asteraceae | ragweed: chamomil-, camomil-, kamille-, matricaria, anthemis, chamaemelum, ormenis, bisabolol, calendula, marigold, tagetes, arnica, achillea, yarrow, echinacea, tanacetum, feverfew, chrysanthemum, chrysanthellum, artemisia, mugwort, taraxacum, dandelion, bellis, centaurea, cornflower, helichrysum, arctium, burdock, helianthus, sunflower-, tournesol, carthamus, safflower-, cynara, artichoke, silybum, milk thistle, cichorium, chicory, lactuca, solidago, stevia, acmella, spilanthes, leontopodium, edelweiss, gnaphalium, inula, saussurea, tussilago, eclipta, bidens, ambrosia, aster, atractylodes, atractyloides, baccharis, cnicus, eremanthus, vanillosmopsis, erigeron, eupatorium, grindelia, onopordum, petasites, santolina, senecio, sigesbeckia, vernonia, xanthium
+Daisy family | compositae | asteraceae | ragweed: chamomil-, camomil-, kamille-, matricaria, anthemis, chamaemelum, ormenis, bisabolol, calendula, marigold, tagetes, arnica, achillea, yarrow, echinacea, tanacetum, feverfew, chrysanthemum, chrysanthellum, artemisia, mugwort, taraxacum, dandelion, bellis, centaurea, cornflower, helichrysum, arctium, burdock, helianthus, sunflower-, tournesol, carthamus, safflower-, cynara, artichoke, silybum, milk thistle, cichorium, chicory, lactuca, solidago, stevia, acmella, spilanthes, leontopodium, edelweiss, gnaphalium, inula, saussurea, tussilago, eclipta, bidens, ambrosia, aster, atractylodes, atractyloides, baccharis, cnicus, eremanthus, vanillosmopsis, erigeron, eupatorium, grindelia, onopordum, petasites, santolina, senecio, sigesbeckia, vernonia, xanthium, achyrocline, ageratum, anacyclus, antennaria, atractylis, carlina, centipeda, chromolaena, cirsium, coreopsis, cosmos bipinnatus, crepidiastrum, dahlia, echinops, elephantopus, eriocephalus, farfugium, guizotia, gynura, hieracium, leucanthemum, liatris, ligularia, pluchea, polymnia, rhaponticum, rudbeckia, smallanthus, sonchus, tithonia, tripleurospermum, wedelia, zinnia
 Egg | eggs: ovum, ovi, albumen, ovalbumin, lysozyme, eggshell, oeuf, oeufs, huevo ! salmon egg, fish egg, egg plant
 Eucalyptus: eucalyptus
 Fish: piscum, pisces, poisson, poissons, salmon, salmo, cod liver, gadi, gadidae, gadus, caviar, roe, shark, squali, tuna, menhaden, brevoortia, hoplostethus, marine collagen, guanine ! opuntia tuna
@@ -40,11 +40,11 @@ Liquorice | licorice: glycyrrhiza
 Latex | rubber: hevea
 Lupin | lupins | lupine: lupinus
 Macadamia: macadami-, macademi-
-Milk | dairy: lac, lactis, whey, casein-, lactose, yogurt, yoghurt, colostrum, lactoferrin, lactoperoxidase, lactoglobulin, lactalbumin, milkamid-, buttermilk, butyrum, ghee, goat butter, cheese, kefir, proteines de lait ! milk thistle, coconut milk, nucifera milk, almond milk, oat milk, rice milk, soy milk, body milk, cleansing milk, lac tic
+Milk | dairy: lac, lactis, whey, -casein-, lactose, yogurt, yoghurt, colostrum, lactoferrin, lactoperoxidase, lactoglobulin, lactalbumin, milkamid-, buttermilk, butyrum, ghee, goat butter, cheese, kefir, proteines de lait ! milk thistle, coconut milk, nucifera milk, almond milk, oat milk, rice milk, soy milk, body milk, cleansing milk, lac tic
 Mint: mentha, peppermint, spearmint
 Mushrooms | fungi: mushroom, ganoderma, tremella, lentinus, inonotus, cordyceps, agaricus, poria, trametes, albatrellus, fomes, grifola
 Mustard: sinapis, brassica juncea, brassica nigra, brassica alba
-Oat | oats | oatmeal: avena, avenanthramide-, avoine, hafer-
+Oat | oats | oatmeal: avena, avenanthramide-, avenacoside-, oatamid-, avoine, hafer-
 Olive | olives: olea, olivate, olivoyl, olivamid-
 Palm: elaeis, palmate, kernelate
 Peanut | peanuts | groundnut: arachis, peanut-, arachide, arachides, cacahuete-, erdnuss-
@@ -56,7 +56,7 @@ Rose | roses: rosa
 Rosemary: rosmarinus
 Seaweed | algae | kelp: laminaria, fucus, chondrus, macrocystis, undaria, ulva, porphyra, palmaria, ascophyllum, sargassum, ecklonia, gigartina, kappaphycus, corallina, hypnea, chlorella, spirulina, carrageenan, algin, alginate, agar
 Sesame: sesam-
-Shellfish | crustaceans: -chitosan-, chitin, ostrea, oyster, conchiolin, pearl, nacre, mytilus, mussel, abalone, krill, euphausia, artemia, shrimp, crab, crustaces ! crab apple, oyster mushroom
+Shellfish | crustaceans: -chitosan-, polyquaternium 29, chitin, ostrea, oyster, conchiolin, pearl, nacre, mytilus, mussel, abalone, krill, euphausia, artemia, shrimp, crab, crustaces ! crab apple, oyster mushroom
 Shea: butyrosper-, vitellaria, karite, sheabutter-, sheamid-
 Silk: serica, sericin, fibroin
 Snail | snail mucin: snail
@@ -73,7 +73,7 @@ Benzoates: benzoate, benzoic acid
 Benzophenones: benzophenone
 Ceramides | ceramide: ceramide
 Clay | clays: kaolin, bentonite, illite, montmorillonite
-Colophony | rosin | colophonium | pine resin: -rosinate, -abietate, abietic, -abietyl, tall oil, tallate ! tyrosinate
+Colophony | rosin | colophonium | pine resin: -rosinate-, tallol, -abietate, abietic, -abietyl, tall oil, tallate ! tyrosinate
 Dyes | colours | colors | colourants | colorants | coal tar dyes: ci 1-, ci 2-, ci 4-, ci 5-, ci 6-, ci 73-, ci 74-, lake, acid red, acid violet, acid blue, acid orange, basic red, basic blue, basic brown, basic yellow, basic violet, hc, -phenylenediamine, aminophenol, toluene 2 5 diamine
 EDTA | edetic acid: edetate, hedta
 Ethanolamines: -ethanolamine, dea, mea, tea lauryl, tea laureth, tea stearate, tea dodecylbenzenesulfonate, tea cocoyl

@@ -45,11 +45,12 @@ const declaredInBrackets = (piece: Piece): Piece[] =>
 /** The names among prose, but for those that a sentence only mentions: "rinse with water". */
 function listedInProse(pieces: readonly Piece[], opensSentence: boolean, beforeList: boolean): Piece[] {
   let mentioned = opensSentence;
+  let announced = false;
   return pieces.flatMap((piece, at) => {
-    const announced = piece.gap === 'contains';
+    announced = piece.gap === 'contains' || (announced && piece.gap === 'link');
     if (announced) mentioned = false;
     if (!piece.match) {
-      mentioned = isSentence(piece);
+      mentioned = isSentence(piece) && !(announced && /^(?:des|du) \w+$/.test(piece.words));
       return announced && !mentioned ? piece : declaredInBrackets(piece);
     }
     const next = pieces[at + 1];
