@@ -8,16 +8,16 @@ import { Wrap } from './layout';
 import { Text } from './text';
 import { FONTS, GUTTER, useColours, useFills, washOf } from './theme';
 
-export const BANDS = {
+const BANDS = {
   good: { word: 'Good', tone: 'good', colour: 'good', icon: 'check-circle' },
   fair: { word: 'Fair', tone: 'fair', colour: 'fair', icon: 'minus-box' },
   poor: { word: 'Poor', tone: 'poor', colour: 'poor', icon: 'close-octagon' },
   unknown: { word: 'Unknown', tone: 'neutral', colour: 'muted', icon: 'help-rhombus' },
 } as const satisfies Record<Band, unknown>;
 
-export type ScoreSummary = Pick<Score, 'value' | 'band' | 'banners'>;
+type ScoreSummary = Pick<Score, 'value' | 'band' | 'banners'>;
 
-export const describeScore = ({ value, band }: ScoreSummary) =>
+const describeScore = ({ value, band }: ScoreSummary) =>
   value === null ? 'Score unknown' : `Score ${value} out of 100, ${band}`;
 
 export const signed = (points: number) => (points > 0 ? `+${points}` : points < 0 ? `−${-points}` : '0');
