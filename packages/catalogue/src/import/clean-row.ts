@@ -22,7 +22,7 @@ const MAX_URL_LENGTH = 500;
 const cleanText = (text = '') =>
   decodeHTMLStrict(decodeHTMLStrict(text))
     .replace(/\r\n?/g, '\n')
-    .replace(/(?!\n)[\p{Cc}\p{Zs}\ufffc]/gu, ' ')
+    .replace(/(?![\n ])[\p{Cc}\p{Zs}\ufffc]/gu, ' ')
     .replace(/ {2,}/g, ' ')
     .toWellFormed()
     .normalize()

@@ -9,11 +9,9 @@ import { openReadingsWriter } from './readings-writer.ts';
 export function openFileWriter(path: string, { withIngredientNames = false } = {}) {
   const db = openForBulkWrite(path);
   db.exec(SCHEMA);
-  // The index is merged once, at the end.
-  db.exec("INSERT INTO search (search, rank) VALUES ('automerge', 0)");
-  const addProduct = db.prepare(
-    'INSERT INTO products VALUES (?, :id, :barcode, :name, :brand, :quantity, :kind, :imageUrl, :ingredientsText)',
-  );
+  // The index is written in parts of 16 MB rather than 1 MB, and merged once, at the end.
+  db.exec("INSERT INTO search (search, rank) VALUES ('automerge', 0), ('hashsize', 16000000)");
+  const addProduct = db.prepare('INSERT INTO products VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const addKey = db.prepare('REPLACE INTO barcodes VALUES (?, ?)');
   const addOtherKey = db.prepare('INSERT OR IGNORE INTO barcodes VALUES (?, ?)');
   const addTitle = db.prepare('INSERT OR IGNORE INTO titles VALUES (?, ?)');
@@ -28,8 +26,9 @@ export function openFileWriter(path: string, { withIngredientNames = false } = {
     add(entry: IndexEntry) {
       const { row, words, titleHashes, reading } = entry;
       const rank = ++products;
-      addProduct.run(rank, row);
-      addKey.run(Number(row.id), rank);
+      const { id, barcode, name, brand, quantity, kind, imageUrl, ingredientsText } = row;
+      addProduct.run(rank, id, barcode, name, brand, quantity, kind, imageUrl, ingredientsText);
+      addKey.run(Number(id), rank);
       if (reading) readings.add(entry);
       if (reading && withIngredientNames) addNames.run(rank, JSON.stringify(ingredientNames(reading)));
       if (row.otherKey) addOtherKey.run(Number(row.otherKey), rank);

@@ -1,6 +1,6 @@
-import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { ImportError } from './import-error.ts';
+import { readLines } from './read-lines.ts';
 import { FIELD_NAMES, type Field, type SkippedRow, type SourceRow } from './source-row.ts';
 
 type Document = Record<string, unknown>;
@@ -46,7 +46,7 @@ function parseDocument(text: string): Document | null {
 export async function* readJsonl(bytes: Readable): AsyncGenerator<SourceRow | SkippedRow> {
   let line = 0;
   let endsBroken = false;
-  for await (const raw of createInterface({ input: bytes, crlfDelay: Infinity })) {
+  for await (const raw of readLines(bytes)) {
     line++;
     const text = raw.trim();
     if (text === '') continue;

@@ -2,6 +2,7 @@ import { pipeline, type Readable } from 'node:stream';
 import { parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { ImportError } from './import-error.ts';
+import { readLines } from './read-lines.ts';
 import { FIELD_NAMES, type Field, type SkippedRow, type SourceRow } from './source-row.ts';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
@@ -48,27 +49,36 @@ function findHeader(head: string) {
 const unquote = (cell: string) =>
   /^"([^"]|"")*"$/.test(cell) ? cell.slice(1, -1).replaceAll('""', '"') : cell;
 
-export async function* readTable(head: string, bytes: Readable): AsyncGenerator<SourceRow | SkippedRow> {
-  const { line: headerLine, delimiter, headings } = findHeader(head);
-  // Open Beauty Facts writes a product to a line, and a cell of it may open a quote that never closes.
-  const isExport = delimiter === '\t' && headings.includes('code') && headings.includes('product_name');
+/** Open Beauty Facts writes a product to a line, and a cell of it may open a quote that never closes. */
+async function* exportRecords(bytes: Readable, headerLine: number): AsyncIterable<string[]> {
+  let line = 0;
+  for await (const text of readLines(bytes)) if (++line > headerLine) yield text.split('\t');
+}
+
+function csvRecords(bytes: Readable, headerLine: number, delimiter: string): AsyncIterable<string[]> {
   const parser = parse({
     delimiter,
     record_delimiter: LINE_ENDS,
-    quote: isExport ? false : '"',
     relax_quotes: true,
-    ltrim: !isExport,
+    ltrim: true,
     relax_column_count: true,
     max_record_size: MAX_ROW_BYTES,
     from_line: headerLine + 1,
   });
+  return pipeline(bytes, parser, () => {});
+}
+
+export async function* readTable(head: string, bytes: Readable): AsyncGenerator<SourceRow | SkippedRow> {
+  const { line: headerLine, delimiter, headings } = findHeader(head);
+  const isExport = delimiter === '\t' && headings.includes('code') && headings.includes('product_name');
+  const records = isExport ? exportRecords(bytes, headerLine) : csvRecords(bytes, headerLine, delimiter);
   const columns = new Map(
     (Object.keys(FIELD_NAMES) as Field[]).map((field) => [field, columnOf(headings, field)]),
   );
 
   let line = headerLine;
   let endsShort = false;
-  for await (const cells of pipeline(bytes, parser, () => {}) as AsyncIterable<string[]>) {
+  for await (const cells of records) {
     line++;
     if (cells.every((cell) => cell.trim() === '')) continue;
     endsShort = cells.length < headings.length;

@@ -14,13 +14,13 @@ const COLUMNS = [
   'kind',
   'imageUrl',
   'ingredientsText',
-];
+] as const;
 
 /** Holds rows on disk until all are read, so that memory does not grow with the source. */
 export function openStaging(path: string) {
   const db = openForBulkWrite(path);
   db.exec(`CREATE TABLE staged (${COLUMNS.join()}, standing, UNIQUE (id))`);
-  const values = `(${COLUMNS.map((column) => `:${column}`).join()}, :standing)`;
+  const values = `(${COLUMNS.map(() => '?').join()}, ?)`;
   const insert = db.prepare(`INSERT OR IGNORE INTO staged VALUES ${values}`);
   const replace = db.prepare(`REPLACE INTO staged VALUES ${values}`);
   const hasIngredients = db.prepare("SELECT 1 FROM staged WHERE id = ? AND ingredientsText != ''");
@@ -29,7 +29,8 @@ export function openStaging(path: string) {
     /** False if the barcode was there already. The later row wins, unless only the earlier has ingredients. */
     add(row: CleanRow): boolean {
       const name = row.name === UNNAMED ? '' : row.name;
-      const staged = { ...row, standing: standing({ ...row, name, brand: row.brand ?? '' }) };
+      const place = standing({ name, brand: row.brand ?? '', ingredientsText: row.ingredientsText });
+      const staged = [...COLUMNS.map((column) => row[column]), place];
       if (insert.run(staged).changes > 0) return true;
       if (row.ingredientsText !== '' || !hasIngredients.get(row.id)) replace.run(staged);
       return false;
@@ -48,7 +49,10 @@ export function openStaging(path: string) {
       const rows = db.prepare<[], CleanRow>(
         `SELECT ${COLUMNS.join()} FROM staged ORDER BY standing, imageUrl IS NULL, id`,
       );
-      for (const row of rows.iterate()) yield { ...row, brand: row.brand && spell(row.brand) };
+      for (const row of rows.iterate()) {
+        row.brand &&= spell(row.brand);
+        yield row;
+      }
     },
 
     close: () => void db.close(),
