@@ -4,7 +4,7 @@ import { listedPlant } from './families/plants.ts';
 import { QUALIFIERS } from './label/vocabulary.ts';
 import { normaliseName } from './normalise-name.ts';
 import type { MatchKind } from './reading.ts';
-import { repairName, repairWords } from './repair.ts';
+import { doubtfulWords, repairName, repairWords } from './repair.ts';
 import type { IngredientRule } from './rule.ts';
 
 export interface Match {
@@ -55,15 +55,16 @@ const VARIANTS: Record<string, string> = {
   eo: 'essential oil',
 };
 
+const VARIANT = /aluminium|sulph|[yi]sed\b|oxyde|cristal(?=line)|(?<= )(?:extr?|eo)$|^sod(?= )/g;
+
 /** British and French spellings, and the usual abbreviations, as INCI writes them. */
 const inInciSpelling = (words: string) =>
-  words.replace(
-    /aluminium|sulph|[yi]sed\b|oxyde|cristal(?=line)|(?<= )(?:extr?|eo)$|^sod(?= )/g,
-    (variant) => VARIANTS[variant] ?? variant,
-  );
+  words.search(VARIANT) < 0 ? words : words.replace(VARIANT, (variant) => VARIANTS[variant] ?? variant);
 
-const plainWords = (words: string) =>
-  inInciSpelling(withoutQualifiers(words)).replace(/^(oil|extract) of (\w+(?: \w+)?)$/, '$2 $1');
+function plainWords(words: string): string {
+  const plain = inInciSpelling(withoutQualifiers(words));
+  return plain.includes(' of ') ? plain.replace(/^(oil|extract) of (\w+(?: \w+)?)$/, '$2 $1') : plain;
+}
 
 /** The listed ingredient that normalised words name, allowing for other ways to write it. */
 export function listedRule(words: string): IngredientRule | null {
@@ -77,23 +78,37 @@ export function listedRule(words: string): IngredientRule | null {
   );
 }
 
-/** A family's rule for a printed name. */
-export function matchFamily(name: string, words: string): Match | null {
-  if (words.length > LONGEST_NAME) return null;
-  return matchOf('family', familyRule(name, plainWords(words)));
+/** A name as printed, and normalised. */
+export interface Name {
+  name: string;
+  words: string;
 }
 
 /** The last resort: a misprint, or a plant that we know only by the shape of its name. */
-export function matchLoosely(name: string, words: string): Match | null {
-  if (words.length > LONGEST_NAME) return null;
-  const plain = plainWords(words);
-  const repaired = repairName(plain);
+function matchLoosely(name: string, plain: string): Match | null {
+  const doubtful = doubtfulWords(plain);
+  const repaired = repairName(plain, doubtful);
   if (repaired) return { kind: 'repaired', rule: repaired };
-  const respelt = repairWords(plain);
+  const respelt = repairWords(plain, doubtful);
   return (
     (respelt ? matchOf('repaired', listedRule(respelt) ?? familyRule(respelt, respelt)) : null) ??
     matchOf('family', unknownPlantRule(name, plain))
   );
+}
+
+/** The surest match for any of an entry's names, which the table does not list: a family's, then a loose one. */
+export function matchUnlistedNames(names: readonly Name[]): Match | null {
+  const tried: Name[] = [];
+  for (const { name, words } of names) {
+    if (words.length > LONGEST_NAME) continue;
+    const plain = plainWords(words);
+    const rule = familyRule(name, plain);
+    if (rule) return { kind: 'family', rule };
+    tried.push({ name, words: plain });
+  }
+  let match: Match | null = null;
+  for (const { name, words } of tried) match ??= matchLoosely(name, words);
+  return match;
 }
 
 /** What an entry that is only a scented plant's name is taken for, though it counts as unrecognised. */
@@ -104,5 +119,5 @@ export const matchBareScent = (name: string): IngredientRule | null =>
 export function matchName(name: string): Match | null {
   const words = normaliseName(name);
   if (words === '') return null;
-  return matchOf('name', listedRule(words)) ?? matchFamily(name, words) ?? matchLoosely(name, words);
+  return matchOf('name', listedRule(words)) ?? matchUnlistedNames([{ name, words }]);
 }

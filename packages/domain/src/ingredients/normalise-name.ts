@@ -1,8 +1,10 @@
 const NON_ASCII = /[^\0-\x7f]/;
+const PLAIN_WORDS = /^[a-zA-Z\d]+(?: [a-zA-Z\d]+)*$/;
 const LIGATURES: Record<string, string> = { æ: 'ae', œ: 'oe', ß: 'ss', ø: 'o', ł: 'l', ı: 'i' };
 
 /** Lower-case words without accents or punctuation: `Rosa Damascena (Rose) Oil` is `rosa damascena rose oil`. */
 export function normaliseName(name: string): string {
+  if (PLAIN_WORDS.test(name)) return name.toLowerCase();
   if (!NON_ASCII.test(name))
     return name
       .toLowerCase()
@@ -21,7 +23,8 @@ export function normaliseName(name: string): string {
  * Joins normalised words, so that `Fra- Grance` and `PEG100 Stearate` find their names.
  * Only the gap between two numbers stays, since `PEG/PPG-1/25` is not `PEG/PPG-12/5`.
  */
-export const joinWords = (words: string): string => words.replace(/ (?!\d)|(?<!\d) /g, '');
+export const joinWords = (words: string): string =>
+  words.replace(/\d \d/.test(words) ? / (?!\d)|(?<!\d) /g : / /g, '');
 
 /** Two names are the same name when their look-up keys are equal. */
 export const lookupKey = (name: string): string => joinWords(normaliseName(name));

@@ -56,6 +56,9 @@ function misreadingsOf(typed: string, doubtful: readonly string[]): NearSpelling
 export const isRealWord = (word: string) =>
   knownWords().has(word) || LOOK_ALIKES.has(word) || isPlantWord(word) || isModifier(word) || isHead(word);
 
+export const doubtfulWords = (words: string): string[] =>
+  words.split(' ').filter((word) => !isRealWord(word));
+
 /** The more letters are in doubt, the more of them may be wrong. */
 function editsAllowed(name: string, doubtful: string): number {
   if (name.length < SHORTEST_NAME - 1) return 0;
@@ -79,21 +82,22 @@ const numbersIn = (name: string) => name.replace(/[015](?=[a-z]{2})|(?<=[a-z]{3}
  * The listed ingredient that normalised words are a misprint of. Only words that do not exist are changed,
  * and never a number, so one real ingredient does not turn into another.
  */
-export function repairName(words: string): IngredientRule | null {
+export function repairName(words: string, doubtful = doubtfulWords(words)): IngredientRule | null {
+  if (doubtful.length === 0 || doubtful.length > MOST_DOUBTFUL) return null;
   const typed = joinWords(words);
-  const all = words.split(' ');
-  const doubtful = all.filter((word) => !isRealWord(word));
   const mostEdits = editsAllowed(typed, doubtful.join(''));
-  if (doubtful.length === 0 || doubtful.length > MOST_DOUBTFUL || mostEdits === 0) return null;
-  const kept = all.filter((word) => word.length >= SHORTEST_WORD && !doubtful.includes(word));
+  if (mostEdits === 0) return null;
+  const near = [...misreadingsOf(typed, doubtful), ...nearSpellings(typed, nameIndex(), mostEdits)];
+  if (near.length === 0) return null;
+  const kept = words.split(' ').filter((word) => word.length >= SHORTEST_WORD && !doubtful.includes(word));
   const numbers = numbersIn(words);
-  const near = [...misreadingsOf(typed, doubtful), ...nearSpellings(typed, nameIndex(), mostEdits)].filter(
+  const fitting = near.filter(
     ({ spelling }) =>
       spelling.length >= SHORTEST_NAME &&
       spelling.replace(/\D/g, '') === numbers &&
       kept.every((word) => spelling.includes(word)),
   );
-  return clearlyNearest(near, (spelling) => dictionary().get(spelling) ?? null);
+  return clearlyNearest(fitting, (spelling) => dictionary().get(spelling) ?? null);
 }
 
 /** Whether one word is a misprint of an allergen's name. Parfum is left out, since prose has many words like it. */
@@ -115,8 +119,9 @@ export const respace = (text: string): string =>
     if (knownWords().has(word) || PROSE.has(word)) return printed;
     for (let cut = SHORTEST_WORD; cut <= word.length - SHORTEST_WORD; cut++) {
       const first = word.slice(0, cut);
+      if (!knownWords().has(first)) continue;
       const second = word.slice(cut);
-      if (!knownWords().has(first) || !knownWords().has(second)) continue;
+      if (!knownWords().has(second)) continue;
       if (isModifier(first) || isRealWord(word)) continue;
       if (dictionary().has(first) || dictionary().has(second))
         return `${printed.slice(0, cut)} ${printed.slice(cut)}`;
@@ -125,11 +130,16 @@ export const respace = (text: string): string =>
   });
 
 /** The words with each misprinted one put right, for a name that only a family rule knows; null if none is. */
-export function repairWords(words: string): string | null {
-  const all = words.split(' ');
-  const isWrong = (word: string) => !/\d/.test(word) && !isRealWord(word);
-  const word = all.length > 1 ? all.find(isWrong) : undefined;
-  if (!word || word.length < SHORTEST_NAME || all.findLast(isWrong) !== word) return null;
+export function repairWords(words: string, doubtful: readonly string[]): string | null {
+  const wrong = doubtful.filter((word) => !/\d/.test(word));
+  const [word] = wrong;
+  if (!word || word === words || word.length < SHORTEST_NAME || wrong.at(-1) !== word) return null;
   const right = clearlyNearest(nearSpellings(word, wordIndex(), 1), (spelling) => spelling);
-  return right && all.map((each) => (each === word ? right : each)).join(' ');
+  return (
+    right &&
+    words
+      .split(' ')
+      .map((each) => (each === word ? right : each))
+      .join(' ')
+  );
 }

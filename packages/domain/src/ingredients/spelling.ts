@@ -1,20 +1,18 @@
 import { distance } from 'fastest-levenshtein';
 
-interface Known {
-  spelling: string;
-  /** A bit for every letter that it has. */
-  letters: number;
+interface Alike {
+  spellings: string[];
+  /** For each spelling, a bit for every letter that it has. Kept apart, since a search mostly reads only these. */
+  letters: number[];
 }
 
 /** Spellings by their length and either end. A misprint seldom spoils both ends of a name. */
-export type SpellingIndex = ReadonlyMap<number, readonly Known[]>;
+export type SpellingIndex = ReadonlyMap<number, Alike>;
 
 export interface NearSpelling {
   spelling: string;
   edits: number;
 }
-
-const NONE: readonly Known[] = [];
 
 function lettersOf(spelling: string): number {
   let letters = 0;
@@ -35,13 +33,14 @@ function endsOf(spelling: string): [number, number] {
 }
 
 export function indexSpellings(spellings: Iterable<string>): SpellingIndex {
-  const index = new Map<number, Known[]>();
+  const index = new Map<number, Alike>();
   for (const spelling of spellings) {
-    const known = { spelling, letters: lettersOf(spelling) };
+    const letters = lettersOf(spelling);
     for (const end of endsOf(spelling)) {
-      const others = index.get(end + spelling.length);
-      if (others) others.push(known);
-      else index.set(end + spelling.length, [known]);
+      let alike = index.get(end + spelling.length);
+      if (!alike) index.set(end + spelling.length, (alike = { spellings: [], letters: [] }));
+      alike.spellings.push(spelling);
+      alike.letters.push(letters);
     }
   }
   return index;
@@ -59,9 +58,12 @@ export function nearSpellings(typed: string, index: SpellingIndex, mostEdits: nu
   const near: NearSpelling[] = [];
   for (const end of endsOf(typed)) {
     for (let length = typed.length - mostEdits; length <= typed.length + mostEdits; length++) {
-      for (const { spelling, letters: known } of index.get(end + length) ?? NONE) {
+      const alike = index.get(end + length);
+      for (let at = 0; alike && at < alike.letters.length; at++) {
+        const known = alike.letters[at] ?? 0;
         // An edit brings in one new letter at most, which rules out nearly everything cheaply.
         if (hasMoreBits(known & ~letters, mostEdits) || hasMoreBits(letters & ~known, mostEdits)) continue;
+        const spelling = alike.spellings[at] ?? '';
         let edits = distance(typed, spelling);
         if (edits === 2 && swapsTwoLetters(typed, spelling)) edits = 1;
         if (edits <= mostEdits) near.push({ spelling, edits });

@@ -15,6 +15,8 @@ export interface PreparedProfile {
   /** The avoided things that a parfum can hold without naming them. */
   hideable: readonly AvoidTarget[];
   pregnancyCaution: boolean;
+  /** The effects worked out so far. Weak, since a family's rule lasts only as long as its reading. */
+  effects: WeakMap<IngredientRule, RuleEffect>;
 }
 
 /** What one ingredient means for one person. */
@@ -38,6 +40,7 @@ export function prepareProfile(profile: ScoringProfile): PreparedProfile {
     avoids,
     hideable: avoids.filter(({ isScent }) => isScent),
     pregnancyCaution: profile.pregnancyCaution ?? false,
+    effects: new WeakMap(),
   };
 }
 
@@ -55,6 +58,12 @@ const NO_EFFECT: RuleEffect = {
 export const hasEffect = (effect: RuleEffect): boolean => effect !== NO_EFFECT;
 
 export function ruleEffect(rule: IngredientRule, profile: PreparedProfile): RuleEffect {
+  let effect = profile.effects.get(rule);
+  if (!effect) profile.effects.set(rule, (effect = workOutEffect(rule, profile)));
+  return effect;
+}
+
+function workOutEffect(rule: IngredientRule, profile: PreparedProfile): RuleEffect {
   const { tags } = rule;
   const avoids = profile.avoids.filter((target) => target.matchesRule(rule));
   // Most of a list is neutral: a rule has no weights without a reason.

@@ -9,16 +9,18 @@ import { isAromaChemical } from './scents.ts';
 /** What a family says of its members. */
 export type FamilyTraits = Pick<IngredientRule, 'role'> & Partial<IngredientRule>;
 
-function ruleFrom(name: string, traits: FamilyTraits): IngredientRule {
-  const key = name.toLowerCase();
-  const origins = originsOf(normaliseName(name));
+const union = <T>(own: readonly T[] = [], more: readonly T[]) =>
+  own.length + more.length === 0 ? own : [...new Set([...own, ...more])];
+
+function ruleFrom(name: string, traits: FamilyTraits, words = normaliseName(name)): IngredientRule {
+  const origins = originsOf(words);
   return {
-    key,
+    key: name.toLowerCase(),
     name,
     aliases: [name],
     role: traits.role,
-    tags: [...new Set([...(traits.tags ?? []), ...origins.tags])],
-    groups: [...new Set([...(traits.groups ?? []), ...origins.groups])],
+    tags: union(traits.tags, origins.tags),
+    groups: union(traits.groups, origins.groups),
     weights: traits.weights ?? {},
     reason: traits.reason,
     evidence: traits.evidence,
@@ -41,8 +43,13 @@ export function unknownPlantRule(name: string, words: string): IngredientRule | 
 
 /** What an unrecognised name still gives away, as an unheard-of paraben does. */
 export function originRule(name: string): IngredientRule | null {
-  const isScent = isAromaChemical(normaliseName(name));
-  const rule = ruleFrom(name, isScent ? { role: 'fragrance', tags: ['fragrance'] } : { role: 'formula aid' });
+  const words = normaliseName(name);
+  const isScent = isAromaChemical(words);
+  const rule = ruleFrom(
+    name,
+    isScent ? { role: 'fragrance', tags: ['fragrance'] } : { role: 'formula aid' },
+    words,
+  );
   return rule.groups.length > 0 || rule.tags.some((tag) => tag !== 'maybe_animal') ? rule : null;
 }
 

@@ -2,7 +2,7 @@ import { type KnownName, nameSpelt, ruleWithWords } from '../dictionary.ts';
 import { plantProducts } from '../families/plant-names.ts';
 import type { IngredientRule } from '../rule.ts';
 import { isProse } from './vocabulary.ts';
-import { listedRule, LONGEST_NAME, type Match, matchFamily, matchLoosely } from '../match-name.ts';
+import { listedRule, LONGEST_NAME, type Match, matchUnlistedNames } from '../match-name.ts';
 import { normaliseName } from '../normalise-name.ts';
 import { type PrintedName, printedName } from './printed-name.ts';
 
@@ -16,6 +16,7 @@ export interface Candidate extends PrintedName {
 
 /** The names that brackets can make: `Ginger (Zingiber Officinale) Root Extract` is also the Latin one. */
 function bracketedNames({ brackets }: PrintedName): string[] {
+  if (brackets.length === 0) return [];
   return brackets.slice(0, 2).flatMap(({ before, inside, after }) => {
     if (inside.length > LONGEST_NAME || inside.includes(',')) return [];
     const whole = `${before} ${inside} ${after}`.trim();
@@ -51,7 +52,7 @@ export function listedCandidate(text: string): Candidate {
   if (name.includes('/')) known ??= synonymsOf(name);
   const words = known?.words ?? normaliseName(name);
   let rule = known?.rule ?? listedRule(words);
-  if (!rule && brackets.length > 0) {
+  if (!rule) {
     for (const other of bracketedNames(printed)) rule ??= listedRule(normaliseName(other));
   }
   return { text, name, brackets, percent, words, match: rule && byName(rule) };
@@ -61,13 +62,10 @@ export function listedCandidate(text: string): Candidate {
 export function matchUnlisted(candidate: Candidate): Candidate {
   const { text, name, brackets, percent, words } = candidate;
   if (candidate.match || text.length > LONGEST_NAME * 2 || isProse(words)) return candidate;
-  const others = bracketedNames(candidate);
-  for (const attempt of [matchFamily, matchLoosely]) {
-    let match = words === '' ? null : attempt(name, words);
-    for (const other of others) match ??= attempt(other, normaliseName(other));
-    if (match) return { text, name, brackets, percent, words, match };
-  }
-  return candidate;
+  const names = words === '' ? [] : [{ name, words }];
+  for (const other of bracketedNames(candidate)) names.push({ name: other, words: normaliseName(other) });
+  const match = matchUnlistedNames(names);
+  return match ? { text, name, brackets, percent, words, match } : candidate;
 }
 
 export const matchEntry = (text: string): Candidate => matchUnlisted(listedCandidate(text));

@@ -27,11 +27,23 @@ const CONTEXT = 200;
 const MARKS = /[*_"“”«»()[\]{}<>≤≥~^#=]+/g;
 const EDGES = /^[ '’+&/\\.,-]+|(?<![ '’+&/\\.,-])[ '’+&/\\.,-]+$/g;
 
-const tidy = (text: string) =>
-  text.replace(AMOUNTS, ' ').replace(MARKS, ' ').replace(/\s+/g, ' ').replace(EDGES, '');
+/** Plain words with nothing but spaces and footnote stars around them. */
+const WORDS_ONLY = /^[ *]{0,4}([a-z]+(?:[ /-][a-z]+)*|)[ *]{0,4}$/i;
+
+/** Text without its brackets, amounts and marks. */
+const outside = (text: string) =>
+  WORDS_ONLY.exec(text)?.[1] ??
+  text
+    .replace(BRACKET_PAIRS, ' ')
+    .replace(AMOUNTS, ' ')
+    .replace(MARKS, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(EDGES, '');
 
 function percentIn(text: string): number | null {
-  const [amount, another] = text.matchAll(AMOUNTS);
+  // The percentage in `Extract (Aqua, Alcohol 20%)` is not the extract's.
+  const own = text.replace(BRACKET_PAIRS, (pair) => (/[a-z]{4}/i.test(pair) ? ' ' : pair));
+  const [amount, another] = own.matchAll(AMOUNTS);
   if (!amount || another) return null;
   const [, digits = '', unit = ''] = amount;
   let percent = NaN;
@@ -54,14 +66,11 @@ export function printedName(text: string): PrintedName {
     };
   }
 
-  const outside = (part: string) => tidy(part.replace(BRACKET_PAIRS, ' '));
-  const pairs = [...text.matchAll(BRACKET_PAIRS)];
+  const pairs = /[([{]/.test(text) ? [...text.matchAll(BRACKET_PAIRS)] : [];
   const brackets = pairs.map(({ 0: pair, index }) => ({
     before: outside(text.slice(Math.max(0, index - CONTEXT), index)),
     inside: pair.slice(1, -1),
     after: outside(text.slice(index + pair.length, index + pair.length + CONTEXT)),
   }));
-  // The percentage in `Extract (Aqua, Alcohol 20%)` is not the extract's.
-  const own = text.replace(BRACKET_PAIRS, (pair) => (/[a-z]{4}/i.test(pair) ? ' ' : pair));
-  return { name: outside(text), brackets, percent: /%|ppm/i.test(own) ? percentIn(own) : null };
+  return { name: outside(text), brackets, percent: /%|ppm/i.test(text) ? percentIn(text) : null };
 }

@@ -32,7 +32,8 @@ function translates({ before, inside, after }: Brackets, rule: IngredientRule): 
   // The peppermint in `Mentha Piperita (Peppermint) Leaf Extract` is not the oil.
   if (before && after && !/[,/]/.test(inside) && !/ferment/i.test(after))
     return !rule.tags.includes('undisclosed_fragrance');
-  return inside.split(/[,/]/).every((name) => nameSpelt(name.trim())?.rule === rule);
+  const isOwn = (name: string) => nameSpelt(name.trim())?.rule === rule;
+  return /[,/]/.test(inside) ? inside.split(/[,/]/).every(isOwn) : isOwn(inside);
 }
 
 const bracketedEntries = ({ brackets, match }: Candidate): LabelEntry[] =>
@@ -43,10 +44,14 @@ const bracketedEntries = ({ brackets, match }: Candidate): LabelEntry[] =>
     return ORIGIN.test(pair.inside) ? entries.filter((entry) => rulesOf(entry).some(needsWarning)) : entries;
   });
 
-/** One entry, or several where its brackets hold a list of their own. */
-function entriesOf(listed: Listed, inBrackets: boolean): LabelEntry[] {
-  const { candidate, synonyms, mayContain } = listed;
-  const entry: LabelEntry = {
+/** Whether there is nothing more to read in an entry than its own rule. Most are so. */
+function isPlain({ candidate: { match, brackets }, synonyms }: Listed): boolean {
+  if (!match || synonyms.length > 0) return false;
+  return brackets.every((pair) => translates(pair, match.rule) && !ORIGIN.test(pair.inside));
+}
+
+function entryOf({ candidate, synonyms, mayContain }: Listed): LabelEntry {
+  return {
     text: candidate.text,
     name: candidate.name || candidate.text,
     position: 0,
@@ -57,12 +62,14 @@ function entriesOf(listed: Listed, inBrackets: boolean): LabelEntry[] {
     rule: candidate.match?.rule ?? null,
     within: synonyms,
   };
+}
 
-  if (entry.rule && candidate.brackets.length + synonyms.length === 0) return [entry];
-
+/** One entry, or several where its brackets hold a list of their own. */
+function entriesOf(listed: Listed, inBrackets: boolean): LabelEntry[] {
+  const { candidate, synonyms, mayContain } = listed;
+  const entry = entryOf(listed);
   const inside = bracketedEntries(candidate);
   const origins = originsIn(candidate).filter((rule) => addsTo(entry.rule, rule));
-  if (entry.rule && inside.length + origins.length + synonyms.length === 0) return [entry];
   const within = new Set([...synonyms, ...origins]);
   if (!entry.rule) {
     const named = new Set(inside.flatMap(({ rule }) => rule ?? []));
@@ -92,19 +99,22 @@ function entriesOf(listed: Listed, inBrackets: boolean): LabelEntry[] {
       if (each.match !== 'family' || addsTo(entry.rule, rule)) within.add(rule);
   }
   if (entry.rule) within.delete(entry.rule);
-  return [{ ...entry, within: [...within] }];
+  entry.within = [...within];
+  return [entry];
 }
 
 /** Reads cleaned text, or what a pair of brackets holds, through every stage. */
 export function readEntries(text: string, inBrackets = false): LabelEntry[] {
   const entries: LabelEntry[] = [];
+  const add = (entry: LabelEntry) => (entry.position = entries.push(entry));
   let [list, start] = [0, 0];
   for (const listed of findList(dropClaims(rejoin(splitParts(text))), inBrackets)) {
     if (listed.list !== list) {
       markUnderOnePercent(entries.slice(start));
       [list, start] = [listed.list, entries.length];
     }
-    for (const entry of entriesOf(listed, inBrackets)) entry.position = entries.push(entry);
+    if (isPlain(listed)) add(entryOf(listed));
+    else entriesOf(listed, inBrackets).forEach(add);
   }
   markUnderOnePercent(entries.slice(start));
   return entries;

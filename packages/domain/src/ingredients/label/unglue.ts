@@ -53,7 +53,9 @@ function matchTogether(text: string, left: Run, right: Run): boolean {
     return false;
   if (left.words.length + right.words.length > MOST_WORDS_IN_NAME) return false;
   const words = [...left.words, ...right.words];
-  return !words.some(isProseWord) && matchEntry(textOf(text, words)).match !== null;
+  const together = textOf(text, words);
+  // The whole text has been tried already.
+  return together !== text && !words.some(isProseWord) && matchEntry(together).match !== null;
 }
 
 /** Joins runs that make one name: by their grammar, or because together they are a misprint or a family. */
