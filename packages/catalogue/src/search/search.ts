@@ -2,9 +2,9 @@ import { queryWords, titleKey } from '@skinscan/domain/products/match-product';
 import { SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
 import type { SearchPage } from '@skinscan/domain/schemas/product';
 import type { CatalogueFile } from '../catalogue-file.ts';
-import { hashTitle } from '../format.ts';
+import { hashTitle, toProduct, type ProductRow } from '../format.ts';
 import { once } from '../once.ts';
-import { createPlanner } from './plan.ts';
+import { createPlanner, type Plan } from './plan.ts';
 
 /** Results end here, so that a page costs little however many products match. */
 const MAX_RESULTS = 5000;
@@ -13,18 +13,19 @@ const MAX_RESULTS = 5000;
 const BY_TITLE =
   'SELECT DISTINCT rank FROM titles WHERE hash IN (SELECT value FROM json_each(?)) ORDER BY rank LIMIT ?';
 const BY_WORDS = 'SELECT rowid AS rank FROM search WHERE search MATCH ? ORDER BY rowid LIMIT ?';
+const ROWS_BY_WORDS = `
+  SELECT products.* FROM search CROSS JOIN products ON products.rank = search.rowid
+  WHERE search MATCH ? ORDER BY search.rowid LIMIT ?`;
 
 export function createSearch(file: CatalogueFile) {
   const planner = once(async () => createPlanner((await file.meta<string>('vocabulary')).split(' ')));
 
-  async function bestRanks(words: readonly string[], limit: number): Promise<number[]> {
-    const plan = (await planner())(words);
-    if (!plan) return [];
+  async function bestRanks(plan: Plan, limit: number, knownStrict?: number[]): Promise<number[]> {
     const ranksOf = async (query: string, param: string) =>
       (await file.sql.all<{ rank: number }>(query, [param, limit])).map(({ rank }) => rank);
 
     // Each tier finds all that a stricter one does, so a query is skipped where it can add nothing.
-    const strict = await ranksOf(BY_WORDS, plan.strict);
+    const strict = knownStrict ?? (await ranksOf(BY_WORDS, plan.strict));
     const loose =
       strict.length < limit && plan.loose !== plan.strict ? await ranksOf(BY_WORDS, plan.loose) : [];
     const hasPrefixTier =
@@ -42,10 +43,18 @@ export function createSearch(file: CatalogueFile) {
   ): Promise<SearchPage> {
     const words = queryWords(query);
     const start = (page - 1) * pageSize;
-    if (words.length === 0 || start < 0 || start >= MAX_RESULTS) return { items: [], page, hasMore: false };
+    const plan = words.length > 0 && start >= 0 && start < MAX_RESULTS && (await planner())(words);
+    if (!plan) return { items: [], page, hasMore: false };
     const end = Math.min(start + pageSize, MAX_RESULTS);
-    const ranks = await bestRanks(words, end + 1);
-    const items = await file.productsAt(ranks.slice(start, end));
+
+    // A first page is mostly the strict tier, so its rows come with it: on a phone each query is a trip to another thread.
+    const rows =
+      start === 0 ? await file.sql.all<ProductRow>(ROWS_BY_WORDS, [plan.strict, end + 1]) : undefined;
+    const held = new Map(rows?.map((row) => [row.rank, toProduct(row, file.info)]));
+    const ranks = await bestRanks(plan, end + 1, rows && [...held.keys()]);
+    const onPage = ranks.slice(start, end);
+    const others = await file.productsAt(onPage.filter((rank) => !held.has(rank)));
+    const items = onPage.map((rank) => held.get(rank) ?? others.shift()!);
     return { items, page, hasMore: ranks.length > end && end < MAX_RESULTS };
   };
 }

@@ -67,7 +67,7 @@ function List({ session }: Props) {
 
 const FirstRows = ({ session }: Props) =>
   useProductsBetween(session, 0, ROWS_WHILE_TYPING).map((product) => (
-    <ProductRow key={product.id} product={product} />
+    <ProductRow key={product.id} product={product} scoreLater />
   ));
 
 function endOf({ answered, products, status }: SearchView) {
