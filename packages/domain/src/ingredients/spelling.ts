@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { lazy } from './lazy.ts';
 
 interface Alike {
   spellings: string[];
@@ -6,8 +7,11 @@ interface Alike {
   letters: number[];
 }
 
-/** Spellings by their length and either end. A misprint seldom spoils both ends of a name. */
-export type SpellingIndex = ReadonlyMap<number, Alike>;
+/** Spellings by either end. A misprint seldom spoils both ends of a name. */
+type ByEnd = ReadonlyMap<number, Alike>;
+
+/** By length. Each length is indexed when first searched, so that one misprint does not pay for them all. */
+export type SpellingIndex = readonly (() => ByEnd)[];
 
 export interface NearSpelling {
   spelling: string;
@@ -29,21 +33,27 @@ function endsOf(spelling: string): [number, number] {
   const letter = (at: number) => spelling.charCodeAt(at) & 31;
   const { length } = spelling;
   const last = (letter(length - 3) << 10) | (letter(length - 2) << 5) | letter(length - 1);
-  return [((letter(0) << 5) | letter(1)) << 9, (last << 9) | 256];
+  return [(letter(0) << 5) | letter(1), last | (1 << 15)];
 }
 
-export function indexSpellings(spellings: Iterable<string>): SpellingIndex {
-  const index = new Map<number, Alike>();
+function indexEnds(spellings: readonly string[]): ByEnd {
+  const byEnd = new Map<number, Alike>();
   for (const spelling of spellings) {
     const letters = lettersOf(spelling);
     for (const end of endsOf(spelling)) {
-      let alike = index.get(end + spelling.length);
-      if (!alike) index.set(end + spelling.length, (alike = { spellings: [], letters: [] }));
+      let alike = byEnd.get(end);
+      if (!alike) byEnd.set(end, (alike = { spellings: [], letters: [] }));
       alike.spellings.push(spelling);
       alike.letters.push(letters);
     }
   }
-  return index;
+  return byEnd;
+}
+
+export function indexSpellings(spellings: Iterable<string>): SpellingIndex {
+  const byLength: string[][] = [];
+  for (const spelling of spellings) (byLength[spelling.length] ??= []).push(spelling);
+  return byLength.map((ofLength) => lazy(() => indexEnds(ofLength)));
 }
 
 function swapsTwoLetters(a: string, b: string): boolean {
@@ -58,7 +68,7 @@ export function nearSpellings(typed: string, index: SpellingIndex, mostEdits: nu
   const near: NearSpelling[] = [];
   for (const end of endsOf(typed)) {
     for (let length = typed.length - mostEdits; length <= typed.length + mostEdits; length++) {
-      const alike = index.get(end + length);
+      const alike = index[length]?.().get(end);
       for (let at = 0; alike && at < alike.letters.length; at++) {
         const known = alike.letters[at] ?? 0;
         // An edit brings in one new letter at most, which rules out nearly everything cheaply.

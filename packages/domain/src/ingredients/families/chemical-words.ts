@@ -32,16 +32,20 @@ const SHORT = anyOf(`
 
 const JOINT = '(?:yl|oyl|o|an|ano|en|eno|ene|ane|yloxy|oxy|ylene|amido|amino|imino|ylol|e|a|i)';
 const STEM = `(?:${FATTY}|${SHORT})`;
-const BODY = `(?:${PREFIX}|${STEM}${JOINT}{0,2})*`;
 
 const MODIFIER_ENDING = '(?:yl|oyl|o|amido|ic|oic|oxy|yloxy|ylene|ene|eth|oxynol|imonium|onium|ium|ated|ous)';
 const HEAD_ENDING =
   '(?:o?ates?|ites?|ides?|osides?|[ai]mines?|[ai]mides?|ines?|ins?|(?:di|tri)?ols?|anes?|enes?|ones?|icone|iconol|ose|an)';
 
-const MODIFIER = new RegExp(
-  `^${BODY}(?:${STEM}${JOINT}?${MODIFIER_ENDING}|(?:di|tri)?monium|hydroxy|carboxy|amino)$`,
-);
-const HEAD = new RegExp(`^${BODY}(?:${STEM}${JOINT}{0,2}${HEAD_ENDING}|betaine|sultaine|acetate)$`);
+/**
+ * Prefixes and stems, up to a stem with its `ending` or one of the `lastWords`. Nothing else may end the word.
+ * The stems appear only once, since the first label waits for these patterns to compile.
+ */
+const wordEnding = (ending: string, lastWords: string) =>
+  new RegExp(`^(?=.)(?:${PREFIX}(?=.)|${STEM}(?:${ending}$|${JOINT}{0,2}(?=.))|(?:${lastWords})$)*$`);
+
+const MODIFIER = wordEnding(`${JOINT}?${MODIFIER_ENDING}`, '(?:di|tri)?monium|hydroxy|carboxy|amino');
+const HEAD = wordEnding(`${JOINT}{0,2}${HEAD_ENDING}`, 'betaine|sultaine|acetate');
 const HAS_FAT = new RegExp(`(?!(?<=a)cet|(?<=m)ethylhex)${FATTY}[aeioy]|^c\\d\\d|silox|icon|monium`);
 
 /** Salt-formers and polymer chains: a name that has one is no scent either. */
