@@ -35,6 +35,19 @@ export interface Build {
 
 const ROWS_BETWEEN_REPORTS = 5000;
 
+/** Reading labels and writing them take turns by the batch, so that each finds its tables in the processor's cache. */
+const ROWS_IN_BATCH = 250;
+
+function* inBatches<Row>(rows: Iterable<Row>): Generator<Row[]> {
+  let batch: Row[] = [];
+  for (const row of rows) {
+    if (batch.push(row) < ROWS_IN_BATCH) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
 async function stage(rows: SourceRows, staging: Staging, { onProgress }: BuildOptions): Promise<Skips[]> {
   const log = createSkipLog();
   let [read, unusable] = [0, 0];
@@ -60,24 +73,20 @@ async function stage(rows: SourceRows, staging: Staging, { onProgress }: BuildOp
 }
 
 function writeFiles(staging: Staging, folder: string, { sample, now, onProgress }: BuildOptions) {
-  const files = filesIn(folder);
-  const catalogue = openFileWriter(files.cataloguePath, { withIngredientNames: true });
-  const pack = openFileWriter(files.packPath);
+  const writer = openFileWriter(filesIn(folder));
   try {
     const content = createHash('sha256').update(`${FORMAT_VERSION} ${RULE_TABLE_VERSION} ${sample}`);
     let rows = 0;
-    for (const row of staging.bestFirst()) {
-      if (++rows % ROWS_BETWEEN_REPORTS === 0) onProgress?.({ step: 'indexing', rows });
-      content.update(JSON.stringify(row));
-      const entry = toIndexEntry(row);
-      catalogue.add(entry);
-      if (entry.reading) pack.add(entry);
+    for (const batch of inBatches(staging.bestFirst())) {
+      for (const row of batch) content.update(JSON.stringify(row));
+      for (const entry of batch.map(toIndexEntry)) writer.add(entry);
+      rows += batch.length;
+      if (rows % ROWS_BETWEEN_REPORTS === 0) onProgress?.({ step: 'indexing', rows });
     }
     const stamp = { sample, version: content.digest('hex').slice(0, 16), builtAt: now.toISOString() };
-    return { info: catalogue.finish(stamp), packInfo: pack.finish(stamp) };
+    return writer.finish(stamp);
   } finally {
-    catalogue.close();
-    pack.close();
+    writer.close();
   }
 }
 

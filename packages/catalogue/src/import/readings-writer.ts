@@ -1,8 +1,10 @@
 import { RULE_TABLE_VERSION } from '@skinscan/domain/ingredients/table-version';
 import { PRODUCT_KINDS } from '@skinscan/domain/choices';
+import type { IngredientRule } from '@skinscan/domain/ingredients/rule';
+import type { ProductKind } from '@skinscan/domain/schemas/product';
 import type { Database } from 'better-sqlite3';
 import { NEVER_SUGGESTED, type Summaries } from '../format.ts';
-import type { IndexEntry } from './index-entry.ts';
+import type { IndexedLabel } from './index-entry.ts';
 
 /** Lists are written out in parts, so that memory does not grow with the catalogue. */
 const PRODUCTS_IN_A_PART = 30_000;
@@ -28,19 +30,22 @@ export function openReadingsWriter(db: Database) {
     }
   }
 
-  return {
-    add({ row, reading, held, canBeSuggested }: IndexEntry) {
-      const rank = summaries.kinds.length;
-      summaries.kinds.push(canBeSuggested ? PRODUCT_KINDS.indexOf(row.kind) : NEVER_SUGGESTED);
-      summaries.recognised.push(reading?.recognised ?? 0);
+  function hold(holders: Map<string, number[]>, rules: readonly IngredientRule[], rank: number) {
+    for (const { key, weights } of rules) {
+      const ranks = holders.get(key);
+      if (ranks) ranks.push(rank);
+      else holders.set(key, [rank]);
+      if (!ranks && Object.keys(weights).length > 0) weightedKeys.add(key);
+    }
+  }
 
-      for (const [key, { rule, mayContain }] of held) {
-        const holders = mayContain ? possible : certain;
-        const ranks = holders.get(key);
-        if (ranks) ranks.push(rank);
-        else holders.set(key, [rank]);
-        if (!ranks && Object.keys(rule.weights).length > 0) weightedKeys.add(key);
-      }
+  return {
+    add(kind: ProductKind, label: IndexedLabel) {
+      const rank = summaries.kinds.length;
+      summaries.kinds.push(label.canBeSuggested ? PRODUCT_KINDS.indexOf(kind) : NEVER_SUGGESTED);
+      summaries.recognised.push(label.recognised);
+      hold(certain, label.certain, rank);
+      hold(possible, label.possible, rank);
       if (rank % PRODUCTS_IN_A_PART === 0) flush();
     },
 
