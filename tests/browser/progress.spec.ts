@@ -16,7 +16,7 @@ test('acceptance 9: a progress photo is taken, uploaded and deleted', async ({ p
   const user = await signIn();
   await openTab(page, 'Progress');
   await button(page, 'Take photo').click();
-  await button(page, 'Capture').click();
+  await button(page, 'Take the picture').click();
   await page.getByRole('radio', { name: '3 of 5' }).click();
   await button(page, 'Save photo').click();
   await expect(photo(page, 'Rated 3 of 5. Uploaded')).toBeVisible();
@@ -58,7 +58,7 @@ test.describe('with the camera denied', () => {
     const { api } = await signIn({}, '/photo/new');
     async function pick(buffer) {
       const chooser = page.waitForEvent('filechooser');
-      await button(page, 'Choose from gallery').click();
+      await button(page, 'Choose a picture').click();
       await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
     }
     await pick(Buffer.from('not a picture'));

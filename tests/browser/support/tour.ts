@@ -154,7 +154,7 @@ export async function tourAsRegularUser(page: Page, signIn, visit, products = SA
   await stop('photo', field(page, 'Note'));
   await goBack(page);
   await tap('Take photo');
-  await stop('progress camera', button(page, 'Capture'));
+  await stop('progress camera', button(page, 'Take the picture'));
   await goBack(page);
   await tap('Compare');
   for (const day of [/10 Apr/, /1 Mar/]) await page.getByRole('checkbox', { name: day }).click();

@@ -1,20 +1,12 @@
-import { CameraView } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
-import { CameraGate } from '@/features/scanner/camera-gate';
-import { askForDetail } from '@/platform/camera-detail';
+import { CameraGate } from '@/features/camera/camera-gate';
+import { NOT_A_PICTURE, StillCamera } from '@/features/camera/still-camera';
 import { ocr } from '@/platform/ocr';
 import { Button, IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Press } from '@/ui/press';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { GUTTER, palettes, useColours } from '@/ui/theme';
-
-export const NOT_A_PICTURE = 'That picture could not be opened. Choose a JPEG or a PNG.';
-const CAMERA_ID = 'label-camera';
 
 interface Props {
   /** Whether this picture adds to an earlier one. */
@@ -25,6 +17,7 @@ interface Props {
 }
 
 export function CameraStep({ adding, onPicture, onType, onBack }: Props) {
+  const [torch, setTorch] = useState(false);
   // If this fails, reading the picture tries again and says so.
   useEffect(() => void ocr.prepare().catch(() => undefined), []);
 
@@ -46,7 +39,16 @@ export function CameraStep({ adding, onPicture, onType, onBack }: Props) {
         alternatives={<Button kind="main" icon="image-outline" label="Choose a picture" onPress={pick} />}
       >
         {(onUnavailable) => (
-          <Camera
+          <StillCamera
+            facing="back"
+            enableTorch={torch}
+            besideShutter={
+              <IconButton
+                icon={torch ? 'flashlight' : 'flashlight-off'}
+                label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+                onPress={() => setTorch(!torch)}
+              />
+            }
             hint={
               adding
                 ? 'Turn the pack. Keep a few words of the last picture in view.'
@@ -62,69 +64,4 @@ export function CameraStep({ adding, onPicture, onType, onBack }: Props) {
   );
 }
 
-interface CameraProps {
-  hint: string;
-  onPicture(uri: string): void;
-  onPick(): void;
-  onUnavailable(): void;
-}
-
-function Camera({ hint, onPicture, onPick, onUnavailable }: CameraProps) {
-  const colours = useColours();
-  const camera = useRef<CameraView>(null);
-  const [ready, setReady] = useState(false);
-  const [torch, setTorch] = useState(false);
-  const allowCapture = () => setReady(true);
-
-  async function capture() {
-    setReady(false);
-    const picture = await camera.current
-      ?.takePictureAsync({ quality: 0.95, imageType: 'jpg' })
-      .catch(() => undefined);
-    if (picture) return onPicture(picture.uri);
-    allowCapture();
-    toast.error('The camera did not take the picture. Try again.');
-  }
-
-  return (
-    <>
-      <View id={CAMERA_ID} style={styles.view}>
-        <CameraView
-          ref={camera}
-          style={StyleSheet.absoluteFill}
-          facing="back"
-          enableTorch={torch}
-          onCameraReady={() => askForDetail(CAMERA_ID).then(allowCapture, allowCapture)}
-          onMountError={onUnavailable}
-        />
-      </View>
-      <Text variant="small" colour="muted" style={styles.hint}>
-        {hint}
-      </Text>
-      <View style={styles.controls}>
-        <IconButton icon="image-outline" label="Choose a picture" onPress={onPick} />
-        <Press
-          aria-label="Take the picture"
-          disabled={!ready}
-          onPress={capture}
-          style={[styles.shutter, { backgroundColor: colours.signal }]}
-        >
-          <Icon name="camera" size={32} colour="onSignal" />
-        </Press>
-        <IconButton
-          icon={torch ? 'flashlight' : 'flashlight-off'}
-          label={torch ? 'Turn the torch off' : 'Turn the torch on'}
-          onPress={() => setTorch(!torch)}
-        />
-      </View>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  link: { paddingHorizontal: 10 },
-  view: { flex: 1, minHeight: 240, overflow: 'hidden', backgroundColor: palettes.dark.ground },
-  hint: { paddingHorizontal: GUTTER, paddingVertical: 12, textAlign: 'center' },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
-  shutter: { width: 96, height: 68, alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ link: { paddingHorizontal: 10 } });

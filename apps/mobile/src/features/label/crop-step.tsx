@@ -4,13 +4,13 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { toast } from 'sonner-native';
+import { NOT_A_PICTURE } from '@/features/camera/still-camera';
 import { ocr } from '@/platform/ocr';
 import { RecogniserMissingError, type OcrProgress } from '@/platform/ocr-port';
 import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { NOT_A_PICTURE } from './camera-step';
 import { Cropper } from './cropper';
 
 const STAGES = {

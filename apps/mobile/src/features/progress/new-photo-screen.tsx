@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 import { useAccount, useClient } from '@/features/account/context';
-import { CameraGate } from '@/features/scanner/camera-gate';
+import { CameraGate } from '@/features/camera/camera-gate';
+import { NOT_A_PICTURE } from '@/features/camera/still-camera';
 import { discardPicture } from '@/platform/pictures';
 import { Button } from '@/ui/button';
 import { ChoiceRow } from '@/ui/choice';
@@ -32,7 +33,7 @@ export function NewPhotoScreen() {
   const pick = () => pickPicture(now()).then(setShot, refusePicture);
   function refusePicture() {
     setShot(null);
-    toast.error('That picture could not be opened. Choose a JPEG or a PNG.');
+    toast.error(NOT_A_PICTURE);
   }
 
   if (!shot)
@@ -40,15 +41,13 @@ export function NewPhotoScreen() {
       <Screen title="New photo">
         <CameraGate
           why="Skinscan uses the camera to take your progress photos, which are private to your account."
-          otherwise="You can also choose a photo from your gallery."
-          alternatives={
-            <Button kind="main" icon="image-outline" label="Choose from gallery" onPress={pick} />
-          }
+          otherwise="You can also choose a picture that you already have."
+          alternatives={<Button kind="main" icon="image-outline" label="Choose a picture" onPress={pick} />}
         >
           {(onUnavailable) => (
             <Framing
               lastPhotoId={lastPhotoId}
-              onTaken={(uri) => setShot({ uri })}
+              onPicture={(uri) => setShot({ uri })}
               onPick={pick}
               onUnavailable={onUnavailable}
             />

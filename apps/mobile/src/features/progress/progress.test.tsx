@@ -29,7 +29,7 @@ async function takePhoto() {
   await press('Take photo');
   await waitFor(() => expect(phone.camera).not.toBeNull());
   await act(() => phone.camera.onCameraReady());
-  await press('Capture');
+  await press('Take the picture');
   await press('3 of 5', 'radio');
   await press('Save photo');
 }
@@ -67,7 +67,7 @@ test('with the camera denied, gallery photos keep their own dates, and can be co
       assets: [{ uri: await savePicture('ImagePicker'), exif: { DateTimeOriginal } }],
     });
     await press('Take photo');
-    await press('Choose from gallery');
+    await press('Choose a picture');
     await press('Save photo');
   }
   await press('Compare');
