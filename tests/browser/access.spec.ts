@@ -1,8 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, field, gauge, heading, openTab, typeBarcode } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { tourAsNewUser, tourAsRegularUser } from './support/tour.ts';
-import { createUser, PASSWORD } from './support/user.ts';
 
 /** Runs in the page. */
 function tooSmallOrTooWide() {
@@ -54,26 +52,3 @@ for (const [who, tour] of Object.entries({ new: tourAsNewUser, regular: tourAsRe
     expect(findings).toEqual([]);
   });
 }
-
-test('links lead somewhere: signed out, to nothing, and back through the browser', async ({
-  page,
-  server,
-}) => {
-  const { email } = await createUser(server.url);
-  await page.goto('/no/such/screen');
-  await button(page, 'Go to Home').click();
-  await page.goto('/product/3600000000017');
-  await page.getByRole('tab', { name: 'I have an account' }).click();
-  await field(page, 'E-mail address').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await button(page, /^Sign in$/).click();
-
-  await button(page, 'Scan a product').click();
-  await typeBarcode(page, '3600000000017');
-  await expect(gauge(page)).toBeVisible();
-  await page.goBack();
-  await expect(heading(page, 'Scan a barcode')).toBeVisible();
-  await page.goBack();
-  await openTab(page, 'Profile');
-  await expect(button(page, /Skin type/)).toBeVisible();
-});

@@ -1,4 +1,4 @@
-import { button, field, goBack, heading, openTab, text } from './support/app.ts';
+import { button, field, gauge, goBack, heading, openTab, text } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createUser, newEmail, PASSWORD } from './support/user.ts';
 
@@ -21,6 +21,28 @@ test('acceptance 1: the quiz saves the profile', async ({ page }) => {
   await openTab(page, 'Profile');
   await expect(button(page, /Skin type/)).toContainText('Dry');
   await expect(button(page, /Concerns/)).toContainText('Aging');
+});
+
+test('a new user has a first score after two fields and nine taps', async ({ page, camera }) => {
+  await camera.showBarcode('3600000000017');
+  await page.goto('/');
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+  await field(page, 'E-mail address').click();
+  await page.keyboard.type(`${newEmail()}\n`);
+  await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
+  await page.keyboard.type(`${PASSWORD}\n`);
+
+  await page.getByRole('radio', { name: /^Oily/ }).click();
+  await button(page, 'Next').click();
+  await page.getByRole('checkbox', { name: /^Acne/ }).click();
+  for (const label of ['Next', 'Next', 'Next', 'Save profile', 'Scan a product'])
+    await button(page, label).click();
+
+  await expect(gauge(page)).toBeInViewport();
+  expect(await page.evaluate(() => window.taps)).toBe(9);
 });
 
 test('a returning user signs in to Home, and signs out', async ({ page, server, context }) => {

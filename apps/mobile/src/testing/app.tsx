@@ -41,7 +41,8 @@ export async function signIn(answers = {}) {
 
 // With a cold cache, compiling the app takes most of a test's time limit, so it has a limit of its own.
 const routes = getMockContext('./app');
-beforeAll(() => routes.keys().forEach((route) => routes(route)), 15 * 60_000);
+export const ROUTE_FILES = routes.keys();
+beforeAll(() => ROUTE_FILES.forEach((route) => routes(route)), 15 * 60_000);
 
 /** Renders the whole app. expo-router's own helper would fake the timers, and the server is real. */
 export function openApp(path = '/') {

@@ -6,6 +6,7 @@ import type { Account } from '@/client/account';
 import { AccountContext, useAccount, useClient, useRecords } from '@/features/account/context';
 import { useReminderTaps } from '@/features/routines/use-reminder-taps';
 import { Button } from '@/ui/button';
+import { useScreenAnimation } from '@/ui/motion';
 import { OverlayHost } from '@/ui/overlay';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
@@ -60,13 +61,14 @@ function SignedIn({ account }: { account: Account }) {
 function AccountRoutes() {
   const hasProfile = useRecords((view) => view.state.profile !== null);
   const hasSynced = useRecords((view) => view.hasSynced);
+  const animation = useScreenAnimation();
   useReminderTaps();
   // The quiz would overwrite a profile that the server has and this phone has not yet seen.
   if (!hasProfile && !hasSynced) return <FirstSync />;
 
   return (
     // From iOS 26 a swipe anywhere means Back, which would take the label's crop frame from under the finger.
-    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, animation }}>
       <Stack.Protected guard={hasProfile} redirectTo="/quiz">
         {NEED_PROFILE.map((name) => (
           <Stack.Screen key={name} name={name} />

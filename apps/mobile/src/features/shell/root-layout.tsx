@@ -8,12 +8,14 @@ import type { Client } from '@/client/client';
 import { ClientContext } from '@/features/account/context';
 import { Button } from '@/ui/button';
 import { KeyboardProvider } from '@/ui/keyboard';
+import { useScreenAnimation } from '@/ui/motion';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
 import { ThemeProvider, useAppFonts } from '@/ui/theme-provider';
 import { Toaster } from '@/ui/toaster';
 import { messageOf } from '@/ui/words';
 import { useLaunch } from './use-launch';
+import { WaitingLinkProvider } from './waiting-link';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -26,7 +28,11 @@ export function RootLayout() {
     <GestureHandlerRootView style={styles.fill}>
       <KeyboardProvider>
         <ThemeProvider>
-          {launch.state === 'ready' && <Routes client={launch.client} />}
+          {launch.state === 'ready' && (
+            <WaitingLinkProvider>
+              <Routes client={launch.client} />
+            </WaitingLinkProvider>
+          )}
           {launch.state === 'failed' && <CannotStart error={launch.error} />}
           {launch.state === 'open elsewhere' && (
             <Screen onBack={null}>
@@ -48,6 +54,7 @@ export function RootLayout() {
 
 function Routes({ client }: { client: Client }) {
   const view = useStore(client.store);
+  const animation = useScreenAnimation();
   useEffect(() => SplashScreen.hide(), []);
 
   if (view.phase === 'starting')
@@ -65,7 +72,7 @@ function Routes({ client }: { client: Client }) {
   }
   return (
     <ClientContext value={client}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Protected guard={view.phase === 'signed in'} redirectTo="/welcome">
           <Stack.Screen name="(account)" />
         </Stack.Protected>

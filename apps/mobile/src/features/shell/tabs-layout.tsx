@@ -4,6 +4,7 @@ import { Icon, type IconName } from '@/ui/icon';
 import { Press } from '@/ui/press';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
+import { useWaitingLink } from './waiting-link';
 
 const TABS: readonly { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: 'Home', icon: 'home-variant-outline' },
@@ -14,6 +15,7 @@ const TABS: readonly { name: string; label: string; icon: IconName }[] = [
 ];
 
 export function TabsLayout() {
+  useWaitingLink();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name }) => (

@@ -1,0 +1,51 @@
+import { button, field, gauge, goBack, heading, openTab, typeBarcode } from './support/app.ts';
+import { saveSamples } from './support/collection.ts';
+import { expect, test } from './support/fixtures.ts';
+import { createUser, PASSWORD } from './support/user.ts';
+
+test('links lead somewhere: to nothing, to a product through sign-in, and back through the browser', async ({
+  page,
+  server,
+}) => {
+  const { email } = await createUser(server.url);
+  await page.goto('/no/such/screen');
+  await button(page, 'Go to Home').click();
+  await page.goto('/product/3600000000017');
+  await page.getByRole('tab', { name: 'I have an account' }).click();
+  await field(page, 'E-mail address').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, /^Sign in$/).click();
+  await expect(heading(page, 'Ceramide Barrier Cream')).toBeVisible();
+  await goBack(page);
+
+  await button(page, 'Scan a product').click();
+  await typeBarcode(page, '3600000000017');
+  await expect(gauge(page)).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Scan a barcode')).toBeVisible();
+  await page.goBack();
+  await openTab(page, 'Profile');
+  await expect(button(page, /Skin type/)).toBeVisible();
+});
+
+/** Runs in the page. Notes each place where a toast or a sheet's button is drawn, frame by frame. */
+function watchPlaces() {
+  window.places = {};
+  (function note() {
+    for (const element of document.querySelectorAll('[dir=auto]'))
+      if (/^(Undo|Move to another list)$/.test(element.textContent))
+        (places[element.textContent] ??= new Set()).add(Math.round(element.getBoundingClientRect().top));
+    requestAnimationFrame(note);
+  })();
+}
+
+test('with reduced motion, sheets and toasts appear in place', async ({ page, signIn }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await saveSamples(await signIn(), 'owned', 'Retinol Night Serum');
+  await page.goto('/collection');
+  await page.evaluate(watchPlaces);
+  await button(page, /^Options for/).click();
+  await button(page, 'Remove from Owned').click();
+  await page.getByText('Undo').click();
+  expect(await page.evaluate(() => Object.values(places).map(({ size }) => size))).toEqual([1, 1]);
+});
