@@ -2,16 +2,15 @@ import { MAX_COMPARED } from '@skinscan/domain/insights/comparison';
 import type { Product } from '@skinscan/domain/schemas/product';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { openCompare } from '@/features/compare/links';
 import { ProductRow } from '@/features/product/product-row';
 import { useProducts } from '@/features/product/use-products';
 import { NotFoundScreen } from '@/features/shell/not-found-screen';
 import { Button } from '@/ui/button';
-import { Inset, Section } from '@/ui/layout';
+import { Footnote } from '@/ui/footnote';
+import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Loading } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { AlternativeList } from './alternative-list';
 import { useAlternatives, type Relation } from './use-alternatives';
 
@@ -65,13 +64,7 @@ function Alternatives({ product, relation }: { product: Product; relation: Relat
       <Section title={list}>
         <AlternativeList product={product} relation={relation} />
       </Section>
-      <Inset style={styles.note}>
-        <Text variant="small" colour="muted">
-          {note}
-        </Text>
-      </Inset>
+      <Footnote>{note}</Footnote>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingTop: 12 } });

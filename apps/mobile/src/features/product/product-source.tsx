@@ -1,16 +1,16 @@
 import { savedEntries } from '@skinscan/domain/commands/select';
 import type { Product } from '@skinscan/domain/schemas/product';
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 import { useAccount, useUserState } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
+import { Footnote } from '@/ui/footnote';
 import { Icon } from '@/ui/icon';
-import { Inset, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { goBack } from '@/ui/screen';
 import { ConfirmSheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 import { openAddProduct, openLabel } from './links';
 
 /** Where the data came from, and how to correct it. */
@@ -43,11 +43,9 @@ export function ProductSource({ product }: { product: Product }) {
           )}
         </>
       )}
-      <Inset style={styles.note}>
-        <Text variant="small" colour="muted">
-          Formulas change. If you have an allergy, check the pack too. A score is not medical advice.
-        </Text>
-      </Inset>
+      <Footnote>
+        Formulas change. If you have an allergy, check the pack too. A score is not medical advice.
+      </Footnote>
     </Section>
   );
 }
@@ -87,5 +85,3 @@ function DeleteProduct({ product }: { product: Product }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingTop: 12 } });

@@ -5,6 +5,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount, useRecords } from '@/features/account/context';
+import { Footnote } from '@/ui/footnote';
 import { Inset, Section } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -48,12 +49,10 @@ export function WhatChanged({ from, to, changes }: Props) {
         )}
       </Section>
       {kept.length > 0 && <Section title="What stayed the same">{rows(kept)}</Section>}
-      <Inset style={styles.caution}>
-        <Text variant="small" colour="muted">
-          This shows what you used, not what caused a change. Light, sleep, weather and hormones all affect
-          how skin looks.
-        </Text>
-      </Inset>
+      <Footnote>
+        This shows what you used, not what caused a change. Light, sleep, weather and hormones all affect how
+        skin looks.
+      </Footnote>
     </>
   );
 }
@@ -80,5 +79,4 @@ function UseRow({ use: { productName, period, changes, days, daysTicked } }: { u
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', height: 6, marginTop: 8, marginBottom: 4 },
-  caution: { paddingTop: 16 },
 });

@@ -1,10 +1,10 @@
 import { PERIODS } from '@skinscan/domain/choices';
 import type { Period } from '@skinscan/domain/schemas/records';
 import { useState } from 'react';
+import { Footnote } from '@/ui/footnote';
 import { FormError } from '@/ui/form';
-import { Inset, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 import { capitalise, count } from '@/ui/words';
 import { TickRows } from './tick-rows';
 import { useChecklist } from './use-checklist';
@@ -31,13 +31,7 @@ function DayRoutine({ day, period }: { day: string; period: Period }) {
     <Section title={capitalise(period)}>
       <FormError message={failure} />
       <TickRows lines={lines} setDone={setDone} />
-      {remark && (
-        <Inset>
-          <Text variant="small" colour="muted">
-            {remark}
-          </Text>
-        </Inset>
-      )}
+      {remark && <Footnote>{remark}</Footnote>}
     </Section>
   );
 }

@@ -8,7 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { AvoidButton } from '@/features/avoid/avoid-button';
 import { Button } from '@/ui/button';
 import { Badge, Callout } from '@/ui/callout';
-import { Inset, Section } from '@/ui/layout';
+import { Footnote } from '@/ui/footnote';
+import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -54,12 +55,10 @@ export function SuspectsScreen() {
       )}
       <MarkedProducts marks={marks} reaction="reacted" />
       <MarkedProducts marks={marks} reaction="fine" />
-      <Inset style={styles.note}>
-        <Text variant="small" colour="muted">
-          This is not a diagnosis. If a reaction is severe or keeps coming back, ask a clinician about a patch
-          test.
-        </Text>
-      </Inset>
+      <Footnote>
+        This is not a diagnosis. If a reaction is severe or keeps coming back, ask a clinician about a patch
+        test.
+      </Footnote>
     </Screen>
   );
 }
@@ -138,5 +137,4 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, padding: GUTTER, borderBottomWidth: 1 },
   words: { flex: 1, gap: 4 },
   avoid: { alignItems: 'flex-start', gap: 8, marginTop: 4 },
-  note: { paddingTop: 16 },
 });

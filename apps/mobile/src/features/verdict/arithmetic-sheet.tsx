@@ -1,6 +1,5 @@
 import { BASE_SCORE, type Flag, type Score } from '@skinscan/domain/scoring/score';
-import { StyleSheet } from 'react-native';
-import { Inset } from '@/ui/layout';
+import { Footnote } from '@/ui/footnote';
 import { Row } from '@/ui/row';
 import { ScoreTicket } from '@/ui/score';
 import { Sheet } from '@/ui/sheet';
@@ -25,14 +24,10 @@ export function ArithmeticSheet({ score, onClose }: { score: Score; onClose(): v
         />
       ))}
       <Row title="Your score" trailing={<ScoreTicket score={score} />} />
-      <Inset style={styles.note}>
-        <Text variant="small" colour="muted">
-          75 or more is good, 50 to 74 is fair, and under 50 is poor. Labels seldom give amounts, so each
-          ingredient counts once wherever it is listed.
-        </Text>
-      </Inset>
+      <Footnote>
+        75 or more is good, 50 to 74 is fair, and under 50 is poor. Labels seldom give amounts, so each
+        ingredient counts once wherever it is listed.
+      </Footnote>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingTop: 12 } });

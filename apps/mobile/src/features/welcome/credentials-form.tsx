@@ -2,8 +2,9 @@ import { MIN_PASSWORD_LENGTH, SignIn, SignUp } from '@skinscan/domain/schemas/au
 import { router } from 'expo-router';
 import { useCatalogue, useClient } from '@/features/account/context';
 import { Button } from '@/ui/button';
-import { FormError, FormField, PasswordField, useSchemaForm } from '@/ui/form';
+import { FormError, PasswordField, useSchemaForm } from '@/ui/form';
 import { Inset } from '@/ui/layout';
+import { EmailField } from './email-field';
 
 export type Mode = 'sign up' | 'sign in';
 
@@ -20,14 +21,9 @@ export function CredentialsForm({ mode }: { mode: Mode }) {
 
   return (
     <Inset gap={16}>
-      <FormField
+      <EmailField
         control={control}
         name="email"
-        label="E-mail address"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />

@@ -7,6 +7,7 @@ import { FormError, FormField, useSchemaForm } from '@/ui/form';
 import { Inset } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { EmailField } from './email-field';
 import { useRedeem } from './use-redeem';
 
 export function EmailSignInScreen() {
@@ -41,17 +42,7 @@ function AddressForm({ email, onSent }: { email: string; onSent(email: string): 
       <Text colour="muted">
         We send you a link and a code. Either one signs you in, or makes your account if you are new.
       </Text>
-      <FormField
-        control={control}
-        name="email"
-        label="E-mail address"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={send}
-      />
+      <EmailField control={control} name="email" enterKeyHint="send" onSubmitEditing={send} />
       <FormError message={formState.errors.root?.message} />
       <Button kind="main" label="Send the link" busy={formState.isSubmitting} onPress={send} />
     </Inset>
