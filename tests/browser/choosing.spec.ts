@@ -125,7 +125,7 @@ test('pregnancy caution warns without moving the score, stops suggestions, and o
   signIn,
 }) => {
   const caution = page.getByRole('switch', { name: /^Pregnancy caution/ });
-  const recommended = button(page, /Retinol Night Serum.*for signs of ageing/);
+  const recommended = button(page, /Retinol Night Serum.*for signs of aging/);
   await signIn({ skinType: 'normal' });
   await expect(recommended).toBeVisible();
   await recommended.click();

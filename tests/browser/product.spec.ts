@@ -97,7 +97,7 @@ test('acceptance 6: a product with no ingredients is unknown, and leads on', asy
   await expect(gauge(page)).toContainText('Unknown');
   await expect(gauge(page)).toContainText('Not enough ingredient data');
 
-  await button(page, 'Add the ingredients').click();
+  await button(page, 'Type the ingredients').click();
   await expect(field(page, 'Name')).toHaveValue('Mystery Day Cream');
   await field(page, 'Ingredients').fill('Aqua, Glycerin');
   await button(page, 'Save product').click();

@@ -89,7 +89,7 @@ test('acceptance 8: a retinoid and an acid conflict, and a dragged order survive
   await button(page, 'Add to evening routine').click();
 
   await expect(heading(page, '2 steps')).toBeVisible();
-  await expect(text(page, `Retinol in ${RETINOL} and Glycolic Acid in ${TONER} can irritate`)).toBeVisible();
+  await expect(text(page, `Retinol is in ${RETINOL} • Glycolic Acid is in ${TONER}`)).toBeVisible();
   await expect(row(page, RETINOL)).toContainText('Two drops');
   await expect(row(page, TONER)).toContainText('Exfoliate · Every day');
   await expectOrder(page, [RETINOL, TONER]);

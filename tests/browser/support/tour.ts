@@ -71,7 +71,7 @@ export async function tourAsNewUser(page: Page, signIn, visit, products = SAMPLE
   await tap('Scan instead');
   await stop('scanner', page.getByRole('switch', { name: 'Torch' }));
   await typeBarcode(page, products.unlisted);
-  await stop('no ingredients', button(page, 'Add the ingredients'));
+  await stop('no ingredients', button(page, 'Type the ingredients'));
   await goBack(page);
   await page.context().setOffline(true);
   await typeBarcode(page, '5012345678917');
@@ -92,6 +92,8 @@ export async function tourAsNewUser(page: Page, signIn, visit, products = SAMPLE
   await tap('Read the whole picture');
   await button(page, 'Use this list').waitFor({ timeout: 90_000 });
   await stop('label review');
+  await page.goto('/product/5012345678901');
+  await stop('mistyped', text(page, 'Mistyped?'));
 }
 
 export async function tourAsRegularUser(page: Page, signIn, visit, products = SAMPLES) {
@@ -139,6 +141,9 @@ export async function tourAsRegularUser(page: Page, signIn, visit, products = SA
   await openTab(page, 'Collection');
   await stop('Collection', button(page, /^Options for/));
   await sheet('entry options', /^Options for/);
+  await tap(/^Options for/);
+  await sheet('opened', /^Mark as opened/);
+  await sheet('lists', 'Edit lists');
   await openTab(page, 'Routines');
   await openTab(page, 'Evening');
   await stop('Routines', text(page, /^Conflict/));
@@ -155,7 +160,11 @@ export async function tourAsRegularUser(page: Page, signIn, visit, products = SA
   await goBack(page);
   await tap('Take photo');
   await stop('progress camera', button(page, 'Take the picture'));
+  await tap('Take the picture');
+  await stop('new photo', button(page, 'Save photo'));
   await goBack(page);
+  await stop('discard question', page.getByRole('dialog'));
+  await inSheet(page, 'Discard').click();
   await tap('Compare');
   for (const day of [/10 Apr/, /1 Mar/]) await page.getByRole('checkbox', { name: day }).click();
   await stop('compare photos', heading(page, /days apart/));

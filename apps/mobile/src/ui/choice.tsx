@@ -97,7 +97,12 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && { backgroundColor: colours.ink }]}
           >
-            <Text variant="strong" colour={selected ? 'ground' : 'ink'} style={styles.tabLabel}>
+            <Text
+              variant="strong"
+              colour={selected ? 'ground' : 'ink'}
+              maxFontSizeMultiplier={1.3}
+              style={styles.tabLabel}
+            >
               {option.label}
             </Text>
           </Press>

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     marginHorizontal: GUTTER,
     borderTopWidth: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: 8 },
 });

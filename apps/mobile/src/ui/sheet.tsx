@@ -37,6 +37,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
               role="heading"
               aria-level={2}
               maxFontSizeMultiplier={1.5}
+              numberOfLines={3}
               style={styles.title}
             >
               {title}

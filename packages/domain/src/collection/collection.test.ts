@@ -95,7 +95,7 @@ describe('recommendations', () => {
 
   test('give a concern as the reason before the skin type', () => {
     const why = (label) => whyRecommended(label, prepareProfile(PROFILE));
-    expect(why('Aqua, Petrolatum, Glycerin, Retinol')).toBe('Retinol for signs of ageing');
+    expect(why('Aqua, Petrolatum, Glycerin, Retinol')).toBe('Retinol for signs of aging');
     expect(why('Aqua, Petrolatum')).toBe('Petrolatum for dry skin');
   });
 });

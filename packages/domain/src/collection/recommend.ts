@@ -57,7 +57,7 @@ export function topRecommendations(candidates: readonly Scored[], known: readonl
   return top;
 }
 
-/** "Retinol and peptides for signs of ageing": the concern that gains most, or else the skin type, and from what. */
+/** "Retinol and peptides for signs of aging": the concern that gains most, or else the skin type, and from what. */
 export function whyRecommended(ingredientsText: string, profile: PreparedProfile): string {
   const helpful = [...findingsIn(readLabel(ingredientsText), profile).weighted.values()].filter(
     ({ effect }) => effect.points > 0,

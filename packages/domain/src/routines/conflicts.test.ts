@@ -17,7 +17,7 @@ const fixedDays = (...routine) =>
 test('a warning names both products and both ingredients, and says what to do', () => {
   const conflicts = findConflicts([item(1, ACID), item(2), item(3, RETINOL)]);
   expect(conflicts.map((conflict) => describeConflict(conflict).message)).toEqual([
-    'Retinol in Cream 3 and Glycolic Acid in Cream 1 can irritate your skin when used together. Use them on different days.',
+    'Retinol and Glycolic Acid can irritate your skin when used together. Use them on different days.\n• Retinol is in Cream 3\n• Glycolic Acid is in Cream 1',
   ]);
 });
 

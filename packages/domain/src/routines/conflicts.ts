@@ -33,15 +33,17 @@ export const findConflicts = (routine: readonly RoutineItem[]): Conflict[] =>
   );
 
 export function describeConflict({ kind, active, exfoliant }: Conflict) {
-  const pair = `${active.actives[kind]} in ${active.product.name} and ${exfoliant.actives.exfoliant} in ${exfoliant.product.name}`;
+  const [first, second] = [active.actives[kind], exfoliant.actives.exfoliant];
+  // Product names run long, so they follow the advice, a line each.
+  const sources = `\n• ${first} is in ${active.product.name}\n• ${second} is in ${exfoliant.product.name}`;
   return kind === 'retinoid'
     ? {
         title: 'Conflict: retinoid and exfoliant',
-        message: `${pair} can irritate your skin when used together. Use them on different days.`,
+        message: `${first} and ${second} can irritate your skin when used together. Use them on different days.${sources}`,
       }
     : {
         title: 'Conflict: vitamin C and exfoliant',
-        message: `${pair} can sting when used together. Use them on different days, or keep vitamin C for the morning and the exfoliant for the evening.`,
+        message: `${first} and ${second} can sting when used together. Use them on different days, or keep vitamin C for the morning and the exfoliant for the evening.${sources}`,
       };
 }
 

@@ -9,7 +9,7 @@ export const TRAIT_WORDS: Record<SkinType | Concern, string> = {
   normal: 'normal skin',
   sensitive: 'sensitive skin',
   acne: 'acne',
-  aging: 'signs of ageing',
+  aging: 'signs of aging',
   hyperpigmentation: 'dark spots',
   dryness: 'dryness',
   sensitivity: 'sensitivity',

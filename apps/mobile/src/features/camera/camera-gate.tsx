@@ -48,7 +48,7 @@ export function CameraGate({ why, otherwise, alternatives, children }: Props) {
         title="The camera did not start"
         message={`Another app may be using it. ${otherwise}`}
       >
-        <Button label="Try again" onPress={() => setUnavailable(false)} />
+        <Button label="Retry" onPress={() => setUnavailable(false)} />
         {alternatives}
       </EmptyState>
     );

@@ -56,7 +56,7 @@ function Shelf() {
   if (picks === 'failed') {
     return (
       <Callout tone="fair" message="The recommendations could not be worked out.">
-        <Button kind="link" label="Try again" onPress={retry} />
+        <Button kind="link" label="Retry" onPress={retry} />
       </Callout>
     );
   }

@@ -11,10 +11,9 @@ import { ReactionSection } from '@/features/suspects/reaction-section';
 import { Verdict } from '@/features/verdict/verdict';
 import { Button } from '@/ui/button';
 import { Badge } from '@/ui/callout';
-import { Wrap } from '@/ui/layout';
+import { Inset, Wrap } from '@/ui/layout';
 import { ProductImage } from '@/ui/product-image';
 import { Screen } from '@/ui/screen';
-import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { GUTTER } from '@/ui/theme';
 import { kindLabel } from '@/ui/words';
@@ -25,14 +24,11 @@ import { ProductSource } from './product-source';
 
 export function ProductPage({ product }: { product: Product }) {
   const withoutData = (
-    <EmptyState
-      icon="text-box-plus-outline"
-      title="Add its ingredients"
-      message="Photograph the list on the pack, or type it, and you get a score at once."
-    >
+    <Inset gap={10} style={styles.withoutData}>
+      <Text colour="muted">Give us the list on the pack, and you get a score at once.</Text>
       <PhotographButton kind="main" productId={product.id} />
-      <Button label="Add the ingredients" onPress={() => openAddProduct({ productId: product.id })} />
-    </EmptyState>
+      <Button label="Type the ingredients" onPress={() => openAddProduct({ productId: product.id })} />
+    </Inset>
   );
   const footer = (
     <Wrap>
@@ -94,6 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: 16,
   },
+  withoutData: { paddingTop: 16 },
   words: { flex: 1, gap: 2 },
   // Two of these share a line on the narrowest phones.
   footerButton: { flexGrow: 1, paddingHorizontal: 6 },

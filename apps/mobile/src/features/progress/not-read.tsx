@@ -12,7 +12,7 @@ export function NotRead({ query }: { query: UseQueryResult }) {
         title="Your photos did not open"
         message="This phone could not read them."
       >
-        <Button label="Try again" onPress={() => query.refetch()} />
+        <Button label="Retry" onPress={() => query.refetch()} />
       </EmptyState>
     );
   if (query.isFetching) return <Loading label="Opening your photos" />;

@@ -92,13 +92,13 @@ export function RatingsChart({ photos, changes }: Props) {
           </Text>
         </Wrap>
         {marked.length > 0 && (
-          <Wrap gap={6}>
-            <Icon name={CHANGES.entered.icon} size={12} />
-            <Text variant="small" style={styles.legend}>
-              Product added
-            </Text>
-            <Icon name={CHANGES.left.icon} size={12} />
-            <Text variant="small">Product removed</Text>
+          <Wrap style={styles.legend}>
+            {Object.values(CHANGES).map(({ icon, verb }) => (
+              <Wrap key={verb} gap={6}>
+                <Icon name={icon} size={12} />
+                <Text variant="small">{`Product ${verb.toLowerCase()}`}</Text>
+              </Wrap>
+            ))}
           </Wrap>
         )}
       </Inset>
@@ -106,4 +106,7 @@ export function RatingsChart({ photos, changes }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ ends: { justifyContent: 'space-between' }, legend: { marginRight: 10 } });
+const styles = StyleSheet.create({
+  ends: { justifyContent: 'space-between' },
+  legend: { columnGap: 16, rowGap: 0 },
+});

@@ -28,10 +28,13 @@ const BLANK: Draft = {
 const STEPS = [
   { title: 'What is your skin type?', help: 'Choose the one that fits most days.' },
   { title: 'What would you like help with?', help: 'Choose one or more.' },
-  { title: 'Any preferences?', help: 'A product that breaks one loses 20 points and gets a warning.' },
+  {
+    title: 'Any preferences?',
+    help: 'Optional. A product that breaks one loses 20 points and gets a warning.',
+  },
   {
     title: 'Anything to avoid?',
-    help: 'Add allergies, or whatever has not agreed with you. Each costs a product 30 points.',
+    help: 'Optional. Add allergies, or whatever has not agreed with you. Each costs a product 30 points.',
   },
   { title: 'Check your answers', help: 'You can change them at any time from Profile.' },
 ] as const;

@@ -39,12 +39,12 @@ function Rows({ reminders, period }: { reminders: Reminders; period: Period }) {
           title="Notifications are off"
           message="Allow them for Skinscan in Settings to get reminders."
         >
-          <Button kind="link" label="Open Settings" onPress={() => Linking.openSettings()} />
+          <Button kind="link" label="Open settings" onPress={() => Linking.openSettings()} />
         </Callout>
       )}
       {trouble === 'failed' && (
         <Callout tone="fair" message="Your phone did not accept the reminders.">
-          <Button kind="link" label="Try again" onPress={reminders.refresh} />
+          <Button kind="link" label="Retry" onPress={reminders.refresh} />
         </Callout>
       )}
     </Section>

@@ -52,7 +52,7 @@ export function RoutinesScreen() {
           <EmptyState
             icon={PERIOD_ICONS[period]}
             title={`No ${period} steps yet`}
-            message="Add the products that you use, in order. You can then tick them off on Home, and see any that clash."
+            message="Add the products that you use, in order. You can then tick them off on Home, and see any that conflict."
           />
         )}
         <AdviceNotes routines={routines} period={period} />

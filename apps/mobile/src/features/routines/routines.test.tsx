@@ -112,7 +112,7 @@ test('a refused permission is explained, and reminders start once it is given', 
   await signInWithRetinol(['sat']);
   await openApp('/routines?period=evening');
   await press(/Remind me in the evening/, 'switch');
-  await press('Open Settings');
+  await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
   expect(notifications.scheduled).toEqual([]);
 

@@ -91,7 +91,7 @@ function FirstSync() {
           title="Can’t fetch your account"
           message="This phone needs to reach the server once. After that it works offline."
         >
-          <Button kind="main" label="Try again" onPress={records.sync} />
+          <Button kind="main" label="Retry" onPress={records.sync} />
           <Button label="Sign out" onPress={() => signOut()} />
         </EmptyState>
       ) : (

@@ -66,7 +66,7 @@ function Routes({ client }: { client: Client }) {
   if (view.phase === 'failed') {
     return (
       <CannotStart error={view.error}>
-        <Button kind="main" label="Try again" onPress={client.start} />
+        <Button kind="main" label="Retry" onPress={client.start} />
       </CannotStart>
     );
   }

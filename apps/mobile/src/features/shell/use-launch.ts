@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { toast } from 'sonner-native';
 import type { Client } from '@/client/client';
@@ -22,13 +22,18 @@ function showNotice({ tone, message, barcode }: Notice) {
 /** Opens the app's one client, with the stored session. */
 export function useLaunch(): Launched {
   const [launched, setLaunched] = useState<Launched>({ state: 'starting' });
+  const navigation = useNavigationContainerRef();
 
   useEffect(() => {
     let borrowed: ReturnType<typeof borrowClient> | undefined;
     const fail = (error: unknown) => setLaunched({ state: 'failed', error });
 
     async function open() {
-      borrowed = borrowClient(showNotice);
+      borrowed = borrowClient((notice) => {
+        // A code's own page shows its answer by itself.
+        const shown: { code?: string } | undefined = navigation.current?.getCurrentRoute()?.params;
+        if (!notice.barcode || notice.barcode !== shown?.code) showNotice(notice);
+      });
       setLaunched({ state: 'ready', client: await borrowed.client });
     }
 
@@ -42,7 +47,7 @@ export function useLaunch(): Launched {
       })
       .catch(fail);
     return () => void borrowed?.giveBack();
-  }, []);
+  }, [navigation]);
 
   return launched;
 }

@@ -1,7 +1,6 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import type { Reaction } from '@skinscan/domain/schemas/records';
 import { StyleSheet } from 'react-native';
-import { toast } from 'sonner-native';
 import { useUserState } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
 import { Button } from '@/ui/button';
@@ -17,19 +16,6 @@ export function ReactionSection({ product }: { product: Product }) {
   const edit = useEdit();
   const current = useUserState((state) => state.notes[product.id]?.reaction);
 
-  async function mark(reaction: Reaction | null) {
-    if (!(await edit({ type: 'product.setReaction', product, reaction })) || reaction !== 'reacted') return;
-    const id = toast('Reaction noted', {
-      action: {
-        label: 'See suspects',
-        onClick() {
-          toast.dismiss(id);
-          openSuspects();
-        },
-      },
-    });
-  }
-
   return (
     <Section
       title="Have you tried it?"
@@ -41,7 +27,9 @@ export function ReactionSection({ product }: { product: Product }) {
             key={reaction}
             label={REACTION_WORDS[reaction]}
             selected={reaction === current}
-            onPress={() => mark(reaction === current ? null : reaction)}
+            onPress={() =>
+              edit({ type: 'product.setReaction', product, reaction: reaction === current ? null : reaction })
+            }
           />
         ))}
       </Wrap>

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
+import { ApiError } from '@/client/api';
 import { useClient } from '@/features/account/context';
 import { Button } from '@/ui/button';
 import { FormError } from '@/ui/form';
@@ -19,11 +20,22 @@ export function LinkScreen() {
     view.phase === 'signed in' ? view.account.user.email : null,
   );
   const redeem = useRedeem();
-  const [attempt, setAttempt] = useState<{ error?: string } | null>(null);
+  const [attempt, setAttempt] = useState<{ error?: unknown } | null>(null);
+  const failure = attempt?.error === undefined ? undefined : messageOf(attempt.error);
 
   function signIn() {
     setAttempt({});
-    redeem({ token }).catch((error: unknown) => setAttempt({ error: messageOf(error) }));
+    redeem({ token }).catch((error: unknown) => setAttempt({ error }));
+  }
+
+  if (attempt?.error instanceof ApiError && attempt.error.status === 400) {
+    return (
+      <Screen>
+        <EmptyState icon="link-off" title="That link no longer works" message={attempt.error.message}>
+          <Button kind="main" label="Ask for a new link" onPress={() => router.replace('/email-sign-in')} />
+        </EmptyState>
+      </Screen>
+    );
   }
 
   const message = current
@@ -32,16 +44,13 @@ export function LinkScreen() {
   return (
     <Screen>
       <EmptyState icon="email-check-outline" title="Finish signing in" message={message}>
-        <FormError message={attempt?.error} />
-        <Button kind="main" label="Sign in here" busy={attempt !== null && !attempt.error} onPress={signIn} />
+        <FormError message={failure} />
+        <Button kind="main" label="Sign in here" busy={attempt !== null && !failure} onPress={signIn} />
         {Platform.OS === 'web' && (
           <Button
             label="Open in the phone app"
             onPress={() => Linking.openURL(`skinscan://link?token=${encodeURIComponent(token)}`)}
           />
-        )}
-        {attempt?.error && (
-          <Button label="Ask for a new link" onPress={() => router.replace('/email-sign-in')} />
         )}
       </EmptyState>
     </Screen>

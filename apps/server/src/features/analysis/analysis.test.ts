@@ -70,7 +70,7 @@ test('the local summary says what it is, what helps, what to watch and how to us
   const { body } = await user.post('/analysis', CREAM);
   expect(body).toMatchObject({ status: 'ready', author: 'table', userId: user.user.id });
   expect(body.summary).toMatch(
-    /^A water-based moisturiser built on Glycerin and Niacinamide\. For your signs of ageing it has Niacinamide.*fragrance-free.*Use it after any serum/,
+    /^A water-based moisturiser built on Glycerin and Niacinamide\. For your signs of aging it has Niacinamide.*fragrance-free.*Use it after any serum/,
   );
   expect(body.breakdown[0]).toMatchObject({ ingredient: 'Parfum', role: 'fragrance' });
 
