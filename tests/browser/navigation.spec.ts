@@ -15,7 +15,7 @@ test('links lead somewhere: to nothing, to a product through sign-in, and back t
   await field(page, 'E-mail address').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, /^Sign in$/).click();
-  await expect(heading(page, 'Ceramide Barrier Cream')).toBeVisible();
+  await expect(heading(page, 'Gentle Hydrating Cream')).toBeVisible();
   await goBack(page);
 
   await button(page, 'Scan a product').click();

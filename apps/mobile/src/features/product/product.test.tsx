@@ -16,6 +16,6 @@ test('after a restart with no network, the bundled pack answers a search with a 
   expect(await screen.findByText('4 of 4 ingredients recognised')).toBeVisible();
   expect(screen.getByText('On your avoid list')).toBeVisible();
 
-  await press(/^Glycerin.*Humectant/);
+  await press(/^Glycerin.*Draws in water/);
   expect(await screen.findByText('Draws water into the top layer of the skin.')).toBeVisible();
 });

@@ -1,9 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { newEmail, openApp, PASSWORD, press, ROUTE_FILES, signIn, type } from '@/testing/app';
-
-const scanButton = () => screen.findByRole('button', { name: 'Scan a product' });
 
 test('every screen that a link can open leads back to Home', async () => {
   await signIn();
@@ -13,8 +11,12 @@ test('every screen that a link can open leads back to Home', async () => {
   expect(paths).toEqual(expect.arrayContaining(['/scan', '/photo/nothing', '/nothing']));
   for (const path of paths) {
     const app = await openApp(path);
-    await press('Back');
-    await scanButton();
+    // A screen's loading state has an arrow of its own, which may go just as it is pressed.
+    await waitFor(async () => {
+      const back = screen.queryByRole('button', { name: 'Back' });
+      if (back) await fireEvent.press(back);
+      expect(screen.getByRole('button', { name: 'Scan a product' })).toBeVisible();
+    });
     await app.unmount();
   }
 });
@@ -31,9 +33,9 @@ test('a product link that reaches a signed-out app opens after sign-up and the q
   await press(/^Aging/, 'checkbox');
   for (const label of ['Next', 'Next', 'Next', 'Save profile']) await press(label);
 
-  expect(await screen.findByText('Ceramide Barrier Cream')).toBeVisible();
+  expect(await screen.findByText('Gentle Hydrating Cream')).toBeVisible();
   await press('Back');
-  await scanButton();
+  await screen.findByRole('button', { name: 'Scan a product' });
   expect(router.canGoBack()).toBe(false);
 });
 

@@ -36,6 +36,20 @@ export const ROLE_WORDS: Record<Role, string> = {
   'formula aid': 'Helps the product keep and spread well.',
 };
 
+const PLAINER_ROLES: Partial<Record<Role, string>> = {
+  humectant: 'Draws in water',
+  emollient: 'Softens',
+  occlusive: 'Seals in water',
+  emulsifier: 'Mixes oil and water',
+  chelator: 'Keeps the product fresh',
+  'film former': 'Helps it stay put',
+  'pH adjuster': 'Sets the acidity',
+  active: 'Active ingredient',
+};
+
+/** A role in a few words, without the chemist's terms. */
+export const roleLabel = (role: Role) => PLAINER_ROLES[role] ?? capitalise(role);
+
 export const EVIDENCE_WORDS: Record<Evidence, Fact> = {
   strong: { title: 'Evidence: strong', detail: 'Several good studies on people agree.' },
   some: { title: 'Evidence: some', detail: 'Small studies or long clinical experience support it.' },

@@ -7,7 +7,7 @@ import { Icon } from '@/ui/icon';
 import { Section, Wrap } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { capitalise } from '@/ui/words';
+import { roleLabel } from './ingredient-facts';
 import { Points } from './points';
 
 /** The table's spelling where the entry is surely that ingredient, since labels are often in capitals. */
@@ -18,7 +18,7 @@ export const flagsAt = (score: Score, { position }: LabelEntry) =>
 
 function describe({ rule, match, name, percent, mayContain, within }: LabelEntry): string {
   return [
-    rule && capitalise(rule.role),
+    rule && roleLabel(rule.role),
     percent !== null && `${percent}%`,
     mayContain && 'may contain',
     match === 'repaired' && `printed as “${name}”`,
