@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/fixtures.ts';
+import { wordsBrokenAtDoubleSize } from './support/large-text.ts';
 import { tourAsNewUser, tourAsRegularUser } from './support/tour.ts';
 
 /** Runs in the page. */
@@ -26,7 +27,7 @@ function tooSmallOrTooWide() {
 }
 
 for (const [who, tour] of Object.entries({ new: tourAsNewUser, regular: tourAsRegularUser })) {
-  test(`a ${who} user meets no serious axe finding, small target or overflow at 320 points`, async ({
+  test(`a ${who} user meets no serious axe finding, small target, overflow or broken word at 320 points`, async ({
     page,
     signIn,
   }) => {
@@ -34,7 +35,10 @@ for (const [who, tour] of Object.entries({ new: tourAsNewUser, regular: tourAsRe
     await page.setViewportSize({ width: 320, height: 640 });
     const findings = [];
     await tour(page, signIn, async (name) => {
-      const found = await page.evaluate(tooSmallOrTooWide);
+      const found = [
+        ...(await page.evaluate(tooSmallOrTooWide)),
+        ...(await page.evaluate(wordsBrokenAtDoubleSize)),
+      ];
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
 
-export const CAMERA_SETTINGS_HELP = 'Turn it on for Skinscan in Settings.';
+export const CAMERA_SETTINGS_HELP = 'Turn the camera on for Skinscan in Settings.';
 
 export const openCameraSettings: (() => void) | null = () => void Linking.openSettings();

@@ -1,4 +1,5 @@
-export const CAMERA_SETTINGS_HELP = 'Allow it in this site’s settings, beside the browser’s address bar.';
+export const CAMERA_SETTINGS_HELP =
+  'Allow the camera in this site’s settings, beside the browser’s address bar.';
 
 /** A page cannot open the browser's settings. */
 export const openCameraSettings = null;

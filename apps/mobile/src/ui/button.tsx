@@ -7,8 +7,8 @@ import { useColours, type Colours } from './theme';
 interface Props {
   label: string;
   onPress(): void;
-  /** `main` is the yellow one: at most one to a screen or sheet. */
-  kind?: 'main' | 'outline' | 'link' | 'danger';
+  /** `main` is the yellow one: at most one to a screen or sheet. `header` is a link beside a screen's title. */
+  kind?: 'main' | 'outline' | 'link' | 'header' | 'danger';
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
@@ -17,11 +17,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const INK = { main: 'onSignal', outline: 'ink', link: 'ink', danger: 'poor' } as const;
+const INK = { main: 'onSignal', outline: 'ink', link: 'ink', header: 'ink', danger: 'poor' } as const;
 
 export function Button({ label, onPress, kind = 'outline', icon, busy, disabled, hint, style }: Props) {
   const colours = useColours();
   const ink = INK[kind];
+  const isLink = kind === 'link' || kind === 'header';
   const box =
     kind === 'main'
       ? { backgroundColor: colours.signal, borderColor: colours.signal }
@@ -32,7 +33,7 @@ export function Button({ label, onPress, kind = 'outline', icon, busy, disabled,
       disabled={disabled || busy}
       aria-busy={busy}
       aria-label={hint ?? label}
-      style={[styles.button, kind !== 'link' && [styles.boxed, box], style]}
+      style={[styles.button, !isLink && [styles.boxed, box], kind === 'header' && styles.inHeader, style]}
     >
       {busy ? (
         <ActivityIndicator color={colours[ink]} aria-hidden />
@@ -40,9 +41,10 @@ export function Button({ label, onPress, kind = 'outline', icon, busy, disabled,
         icon && <Icon name={icon} size={20} colour={ink} />
       )}
       <Text
-        variant={kind === 'link' ? 'smallStrong' : 'strong'}
+        variant={isLink ? 'smallStrong' : 'strong'}
         colour={ink}
-        style={[styles.label, kind === 'link' && styles.underlined]}
+        maxFontSizeMultiplier={kind === 'header' ? 1.2 : undefined}
+        style={[styles.label, isLink && styles.underlined]}
       >
         {label}
       </Text>
@@ -69,6 +71,7 @@ export function IconButton({ icon, label, colour, ...press }: IconButtonProps) {
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   boxed: { minHeight: 52, paddingHorizontal: 14, paddingVertical: 8, borderWidth: 1.5 },
+  inHeader: { paddingHorizontal: 10 },
   label: { flexShrink: 1, textAlign: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: MAX_WIDTH, borderTopWidth: 4 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingLeft: GUTTER, paddingRight: 6 },
-  title: { flex: 1, paddingVertical: 8 },
+  title: { flex: 1, marginVertical: 8 },
   footer: { paddingTop: 16 },
 });

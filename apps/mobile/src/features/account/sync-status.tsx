@@ -51,7 +51,7 @@ function Stalled({ icon, word, title }: (typeof STALLED)[keyof typeof STALLED]) 
             <Text>Scanning, your collection and your routines all keep working.</Text>
             <Text>
               {unsent > 0
-                ? `${count(unsent, 'edit is', 'edits are')} saved on this phone, and will be sent as soon as the server can be reached.`
+                ? `${count(unsent, 'change is', 'changes are')} saved on this phone, and will be sent as soon as the server can be reached.`
                 : 'Whatever you change is saved on this phone, and sent as soon as the server can be reached.'}
             </Text>
           </Inset>

@@ -33,7 +33,7 @@ export function CameraGate({ why, otherwise, alternatives, children }: Props) {
       <EmptyState
         icon="camera-off-outline"
         title="The camera is off"
-        message={`${why} ${CAMERA_SETTINGS_HELP} ${otherwise}`}
+        message={`${why}\n\n${CAMERA_SETTINGS_HELP} ${otherwise}`}
       >
         {openCameraSettings && <Button label="Open settings" onPress={openCameraSettings} />}
         {permission.canAskAgain && <Button label="Allow the camera" onPress={request} />}

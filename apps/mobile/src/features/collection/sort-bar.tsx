@@ -10,13 +10,16 @@ const SORTS = [
   { value: 'score', label: 'Best score' },
 ] as const;
 
+/** Large text grows only so much that the choices keep to one line. */
+const NARROW_SCALE = 1.3;
+
 export function SortBar() {
   const colours = useColours();
   const { store, setSort } = useAccount().collectionOrder;
   const sort = useStore(store, (view) => view.sort);
   return (
     <View role="radiogroup" aria-label="Sort by" style={[styles.bar, { borderColor: colours.ink }]}>
-      <Text variant="label" aria-hidden style={styles.title}>
+      <Text variant="label" aria-hidden maxFontSizeMultiplier={NARROW_SCALE} style={styles.title}>
         Sort by
       </Text>
       {SORTS.map(({ value, label }) => (
@@ -29,6 +32,7 @@ export function SortBar() {
         >
           <Text
             variant="smallStrong"
+            maxFontSizeMultiplier={NARROW_SCALE}
             colour={value === sort ? 'ink' : 'muted'}
             style={[styles.label, { borderColor: value === sort ? colours.ink : colours.ground }]}
           >

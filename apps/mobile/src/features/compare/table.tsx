@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   words: { flex: 1 },
-  cells: { flexDirection: 'row' },
+  cells: { flexDirection: 'row', marginLeft: 'auto' },
   cell: { width: 40, alignItems: 'center' },
   letter: { minWidth: 26, minHeight: 26, alignItems: 'center', justifyContent: 'center', borderWidth: 1.5 },
 });

@@ -1,6 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 import { CameraGate } from '@/features/camera/camera-gate';
 import { NOT_A_PICTURE, StillCamera } from '@/features/camera/still-camera';
@@ -31,7 +30,7 @@ export function CameraStep({ adding, onPicture, onType, onBack }: Props) {
     <Screen
       title={adding ? 'Add a picture' : 'Read a label'}
       onBack={onBack}
-      actions={!adding && <Button kind="link" label="Type or paste" onPress={onType} style={styles.link} />}
+      actions={!adding && <Button kind="header" label="Type or paste" onPress={onType} />}
     >
       <CameraGate
         why="Skinscan uses the camera to read the ingredients. The picture stays on your phone."
@@ -63,5 +62,3 @@ export function CameraStep({ adding, onPicture, onType, onBack }: Props) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ link: { paddingHorizontal: 10 } });

@@ -50,9 +50,10 @@ export function ReviewStep({ list: { entries, leftOut }, doneLabel, onCorrect, .
           key={at}
           title={entry.text}
           detail={entry.doubt === 'guess' ? doubtOf(entry).detail : undefined}
-          trailing={<Badge tone="fair" label={doubtOf(entry).badge} />}
           onPress={() => setOpen(entry)}
-        />
+        >
+          <Badge tone="fair" label={doubtOf(entry).badge} />
+        </Row>
       ))}
       <Section
         title="The whole list"

@@ -55,6 +55,9 @@ export function ProductPage({ product }: { product: Product }) {
   );
 }
 
+/** A longer name is set smaller, so that the score stays in view. */
+const LONG_NAME = 40;
+
 function Identity({ product }: { product: Product }) {
   const { name, brand, kind, quantity, sample, source } = product;
   return (
@@ -62,11 +65,17 @@ function Identity({ product }: { product: Product }) {
       <ProductImage product={product} size={88} />
       <View style={styles.words}>
         {brand ? (
-          <Text variant="label" colour="muted">
+          <Text variant="label" colour="muted" maxFontSizeMultiplier={1.3}>
             {brand}
           </Text>
         ) : null}
-        <Text variant="heading" role="heading" aria-level={1}>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+          style={name.length > LONG_NAME && styles.longName}
+        >
           {name}
         </Text>
         <Wrap>
@@ -90,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingBottom: 16,
   },
+  longName: { fontSize: 19, lineHeight: 22 },
   withoutData: { paddingTop: 16 },
   words: { flex: 1, gap: 2 },
   // Two of these share a line on the narrowest phones.

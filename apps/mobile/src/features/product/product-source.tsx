@@ -25,12 +25,14 @@ export function ProductSource({ product }: { product: Product }) {
         </>
       ) : (
         <>
-          <Row
-            icon="camera-outline"
-            title="The label differs"
-            detail="Photograph or type the list on your pack and use that instead"
-            onPress={() => openLabel({ productId: product.id })}
-          />
+          {product.ingredientsText.trim() !== '' && (
+            <Row
+              icon="camera-outline"
+              title="The label differs"
+              detail="Photograph or type the list on your pack and use that instead"
+              onPress={() => openLabel({ productId: product.id })}
+            />
+          )}
           {!product.sample && (
             <Row
               role="link"

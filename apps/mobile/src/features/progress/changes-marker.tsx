@@ -11,7 +11,7 @@ export function ChangesMarker({ at, changes }: { at: Date; changes: RoutineChang
   const lines = (['entered', 'left'] as const).flatMap((change) =>
     PERIODS.flatMap((period) => {
       const these = changes.filter((each) => each.change === change && each.period === period);
-      const names = [...new Set(these.map(({ productName }) => productName))].join(', ');
+      const names = [...new Set(these.map(({ productName }) => productName))].join('\n');
       return names ? [{ ...CHANGES[change], period, names }] : [];
     }),
   );

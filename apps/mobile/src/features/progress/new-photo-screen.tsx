@@ -74,11 +74,10 @@ export function NewPhotoScreen() {
       title="New photo"
       actions={
         <Button
-          kind="link"
+          kind="header"
           label="Retake"
           disabled={formState.isSubmitting}
           onPress={() => setShot(null)}
-          style={styles.retake}
         />
       }
       footer={<Button kind="main" label="Save photo" busy={formState.isSubmitting} onPress={() => save()} />}
@@ -102,4 +101,4 @@ export function NewPhotoScreen() {
 }
 
 // A square preview leaves the rating in view on a small phone.
-const styles = StyleSheet.create({ preview: { aspectRatio: 1 }, retake: { paddingHorizontal: 10 } });
+const styles = StyleSheet.create({ preview: { aspectRatio: 1 } });

@@ -41,13 +41,7 @@ export function ProgressScreen() {
     />
   );
   const compare = photoCount > 1 && !chosen && (
-    <Button
-      kind="link"
-      icon="compare"
-      label="Compare"
-      onPress={() => setChosen([])}
-      style={{ paddingHorizontal: 10 }}
-    />
+    <Button kind="header" icon="compare" label="Compare" onPress={() => setChosen([])} />
   );
 
   return (

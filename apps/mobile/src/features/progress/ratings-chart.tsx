@@ -92,7 +92,7 @@ export function RatingsChart({ photos, changes }: Props) {
           </Text>
         </Wrap>
         {marked.length > 0 && (
-          <Wrap style={styles.legend}>
+          <Wrap gap={12}>
             {Object.values(CHANGES).map(({ icon, verb }) => (
               <Wrap key={verb} gap={6}>
                 <Icon name={icon} size={12} />
@@ -108,5 +108,4 @@ export function RatingsChart({ photos, changes }: Props) {
 
 const styles = StyleSheet.create({
   ends: { justifyContent: 'space-between' },
-  legend: { columnGap: 16, rowGap: 0 },
 });

@@ -88,10 +88,7 @@ export function QuizScreen() {
       title={onlyStep === undefined ? `Step ${step + 1} of ${STEPS.length}` : 'Your skin'}
       onBack={canStepBack ? () => setStep(step - 1) : before && goBack}
       actions={
-        !before &&
-        step === SKIN_TYPE && (
-          <Button kind="link" label="Sign out" onPress={() => signOut()} style={styles.signOut} />
-        )
+        !before && step === SKIN_TYPE && <Button kind="header" label="Sign out" onPress={() => signOut()} />
       }
       footer={
         <Button kind="main" label={isLast ? 'Save profile' : 'Next'} disabled={!answered} onPress={next} />
@@ -166,5 +163,4 @@ const styles = StyleSheet.create({
   question: { paddingBottom: 16 },
   progress: { flexDirection: 'row', gap: 4, marginBottom: 14 },
   segment: { flex: 1, height: 6 },
-  signOut: { marginRight: 10 },
 });

@@ -32,7 +32,6 @@ function Rows({ reminders, period }: { reminders: Reminders; period: Period }) {
         detail="On days with steps, unless you have ticked them all."
         onPress={() => change({ on: !on })}
       />
-      {on && <TimeRow title="Time" time={{ hour, minute }} onChange={change} />}
       {trouble === 'not allowed' && (
         <Callout
           tone="fair"
@@ -47,6 +46,7 @@ function Rows({ reminders, period }: { reminders: Reminders; period: Period }) {
           <Button kind="link" label="Retry" onPress={reminders.refresh} />
         </Callout>
       )}
+      {on && <TimeRow title="Time" time={{ hour, minute }} onChange={change} />}
     </Section>
   );
 }

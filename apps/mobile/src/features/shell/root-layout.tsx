@@ -39,7 +39,7 @@ export function RootLayout() {
               <EmptyState
                 icon="tab"
                 title="Skinscan is open in another tab"
-                message="It runs in one tab at a time, so that your offline edits stay safe. Go back to that tab, or move it here."
+                message="It runs in one tab at a time, so that your offline changes stay safe. Go back to that tab, or move it here."
               >
                 <Button kind="main" label="Use it here" onPress={launch.takeOver} />
               </EmptyState>

@@ -16,7 +16,7 @@ const MODES = [
 ] as const;
 
 const ENDED = {
-  expired: 'You were signed out. Sign in again and any edits that were not yet sent will follow.',
+  expired: 'You were signed out. Sign in again and any changes that were not yet sent will follow.',
   deleted: 'Your account and its data have been deleted.',
 };
 
