@@ -1,3 +1,4 @@
+import { sampleBarcode } from '@skinscan/catalogue/import/samples';
 import { button, field, gauge, goBack, heading, openTab, text } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createUser, newEmail, PASSWORD } from './support/user.ts';
@@ -24,7 +25,7 @@ test('acceptance 1: the quiz saves the profile', async ({ page }) => {
 });
 
 test('a new user has a first score after two fields and nine taps', async ({ page, camera }) => {
-  await camera.showBarcode('3600000000017');
+  await camera.showBarcode(sampleBarcode('Retinol Night Serum'));
   await page.goto('/');
   await page.evaluate(() => {
     window.taps = 0;
