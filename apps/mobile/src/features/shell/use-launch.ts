@@ -31,8 +31,8 @@ export function useLaunch(): Launched {
     async function open() {
       borrowed = borrowClient((notice) => {
         // A code's own page shows its answer by itself.
-        const shown: { code?: string } | undefined = navigation.current?.getCurrentRoute()?.params;
-        if (!notice.barcode || notice.barcode !== shown?.code) showNotice(notice);
+        const shown = navigation.current?.getCurrentRoute() as { params?: { code?: string } } | undefined;
+        if (!notice.barcode || notice.barcode !== shown?.params?.code) showNotice(notice);
       });
       setLaunched({ state: 'ready', client: await borrowed.client });
     }
