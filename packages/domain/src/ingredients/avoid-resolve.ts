@@ -67,12 +67,22 @@ function listedTarget(rule: IngredientRule): AvoidTarget {
   return broad.find((target) => target.matchesRule(rule)) ?? ingredientTarget(rule);
 }
 
-function knownTarget(text: string, typed: string): AvoidTarget | null {
-  const words = meanings().get(joinWords(typed)) ?? typed;
+function namedTarget(text: string, words: string): AvoidTarget | null {
   const broad = broadByKey().get(joinWords(words));
   if (broad) return broad;
   const rule = listedRule(words);
   return rule ? listedTarget(rule) : plantTarget(text, words);
+}
+
+/** On a label these mostly mean something else: `lait` is a lotion, and `PG` part of a longer name. */
+const NOT_ON_LABELS = /^(?:\w{1,3}|lait|latte|leche|leite|milch|melk|sunscreens?|allergens)$/;
+
+/** Another word for a thing also finds itself, since a label may be in the user's language: `Huile de noisette`. */
+function knownTarget(text: string, typed: string): AvoidTarget | null {
+  const meaning = meanings().get(joinWords(typed));
+  const target = namedTarget(text, meaning ?? typed);
+  if (!target || !meaning || NOT_ON_LABELS.test(typed)) return target;
+  return anyOf(target, [namedTarget(text, typed) ?? wordsTarget(text, typed)]);
 }
 
 /** Words that name a group alone, but mostly belong to a longer name. */

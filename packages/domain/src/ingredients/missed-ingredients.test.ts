@@ -25,6 +25,11 @@ test.each([
   ],
   ['Prunus Amygdalus Dulcis Seed Extract', 'almond oil'],
   ['Arachis Hypogaea Oil', 'cacahuète; Erdnüsse; legumes; peanut (anaphylaxis!)'],
+  ['Extrait de Noisette', 'noisette; noisettes'],
+  ['Estratto di Nocciola', 'nocciola'],
+  ['Lobster Extract', 'lobster; shellfish'],
+  ['Ethylene/Acrylic Acid Copolymer', 'acrylics'],
+  ['Citrus Medica Peel Oil', 'citron'],
   ['Ethyl Macadamiate', 'macadamia'],
   ['Sodium Arganamphoacetate', 'tree nuts'],
   ['Manteiga de Karité', 'tree nuts; shea'],
@@ -128,4 +133,10 @@ test.each([
 ])('%j finds the note in %j', (entry, ending) => {
   const { banners } = scoreLabel(`Aqua, Glycerin, ${ending}`, profileWith({ avoidList: [entry] }));
   expect(banners.map(({ kind }) => kind)).toContain('avoid');
+});
+
+test('a second word for the same thing takes nothing from the first', () => {
+  const profile = profileWith({ avoidList: ['noisette', 'hazelnut'] });
+  const { flags } = scoreLabel(labelWith('Extrait de Noisette'), profile);
+  expect(flags.filter(({ kind }) => kind === 'avoid')).toHaveLength(1);
 });

@@ -56,7 +56,7 @@ Rose | roses: rosa
 Rosemary: rosmarinus
 Seaweed | algae | kelp: laminaria, fucus, chondrus, macrocystis, undaria, ulva, porphyra, palmaria, ascophyllum, sargassum, ecklonia, gigartina, kappaphycus, corallina, hypnea, chlorella, spirulina, carrageenan, algin, alginate, agar
 Sesame: sesam-
-Shellfish | crustaceans: -chitosan-, polyquaternium 29, chitin, ostrea, oyster, conchiolin, pearl, nacre, mytilus, mussel, abalone, krill, euphausia, artemia, shrimp, crab, crustaces ! crab apple, oyster mushroom
+Shellfish | crustaceans: -chitosan-, polyquaternium 29, chitin, ostrea, oyster, conchiolin, pearl, nacre, mytilus, mussel, abalone, krill, euphausia, artemia, shrimp, prawn, lobster, crab, crustaces ! crab apple, oyster mushroom
 Shea: butyrosper-, vitellaria, karite, sheabutter-, sheamid-
 Silk: serica, sericin, fibroin
 Snail | snail mucin: snail

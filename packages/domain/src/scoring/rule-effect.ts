@@ -1,4 +1,5 @@
 import { type AvoidTarget, resolveAvoidEntry } from '../ingredients/avoid.ts';
+import { anyOf } from '../ingredients/avoid-target.ts';
 import type { IngredientRule } from '../ingredients/rule.ts';
 import { PREFERENCES } from '../choices.ts';
 import type { Concern, Preference, SkinType } from '../schemas/profile.ts';
@@ -32,8 +33,13 @@ export interface RuleEffect {
 }
 
 export function prepareProfile(profile: ScoringProfile): PreparedProfile {
-  const targets = profile.avoidList.map(resolveAvoidEntry);
-  const avoids = [...new Map(targets.map((target) => [target.id, target])).values()];
+  // Two words for one thing give one flag, and each still finds itself.
+  const byId = new Map<string, AvoidTarget>();
+  for (const target of profile.avoidList.map(resolveAvoidEntry)) {
+    const twin = byId.get(target.id);
+    byId.set(target.id, twin ? anyOf(target, [twin]) : target);
+  }
+  const avoids = [...byId.values()];
   return {
     traits: [profile.skinType, ...new Set(profile.concerns)],
     preferences: PREFERENCES.filter((preference) => profile.preferences[preference]),

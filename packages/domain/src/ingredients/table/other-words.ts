@@ -1,7 +1,6 @@
 /**
  * What else people type for a group, a source or an ingredient: other languages, and the shorthand of
- * patch-test reports. Unlike the table's names these are never looked for on a label, where `lait` is
- * mostly a lotion and `PG` part of a longer name.
+ * patch-test reports. Unlike the table's names, one of these is looked for on a label only for whoever typed it.
  */
 export const OTHER_WORDS = `
 Nuts: nüsse, nuss, noix, noten, nueces, nuez, noci, nozes, frutos secos, frutta secca, orzechy, nötter, nutts
