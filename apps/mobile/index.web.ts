@@ -5,4 +5,7 @@ import { launch } from '@/platform/launch';
 launch().catch(() => undefined);
 
 // Also, V8 parses a whole script again if anything throws, even if caught, while that script's top level runs.
-void import('@/features/shell/web-entry');
+import('@/features/shell/web-entry').catch((error: unknown) => {
+  document.getElementById('not-loaded')?.removeAttribute('hidden');
+  throw error;
+});

@@ -40,3 +40,12 @@ test('a second tab says what to do, and can take over with nothing lost', async 
   await expect(button(second, /Skin type/)).toContainText('Oily');
   await expect(heading(page, 'Skinscan is open in another tab')).toBeVisible();
 });
+
+test('a first visit that is cut off says so, and can be tried again', async ({ page }) => {
+  await page.route('**/web-entry-*.js', (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('Skinscan did not load');
+  await page.unrouteAll();
+  await page.getByRole('link', { name: 'try again' }).click();
+  await expect(page).toHaveURL(/welcome/);
+});

@@ -33,6 +33,10 @@
   </head>
   <body>
     <noscript>Skinscan needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="not-loaded" role="alert" hidden style="padding: 16px; font: 16px/22px sans-serif">
+        Skinscan did not load. Check your connection, then <a href="">try again</a>.
+      </p>
+    </div>
   </body>
 </html>
