@@ -1,5 +1,6 @@
 import { jpeg } from '@skinscan/server/testing/full-account';
 import { startTestServer } from '@skinscan/server/testing/test-server';
+import { once } from 'node:events';
 import { globSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -132,9 +133,10 @@ test('a deletion stops the upload, and leaves nothing even if the server had the
   const phone = await openPhone(ana);
   let aborted = false;
   phone.onUpload = async (send, { signal }) => {
+    // The deletion can come before the server's answer or after it.
+    const abort = once(signal, 'abort').then(() => (aborted = true));
     await send();
-    await new Promise((resolve) => (signal.aborted ? resolve() : signal.addEventListener('abort', resolve)));
-    aborted = true;
+    await abort;
     throw signal.reason;
   };
   await phone.take();
