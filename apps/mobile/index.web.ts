@@ -7,5 +7,5 @@ launch().catch(() => undefined);
 // Also, V8 parses a whole script again if anything throws, even if caught, while that script's top level runs.
 import('@/features/shell/web-entry').catch((error: unknown) => {
   document.getElementById('not-loaded')?.removeAttribute('hidden');
-  throw error;
+  console.error(error);
 });
