@@ -1,3 +1,2 @@
 // A page runs only while it is open, so uploads carry on at the next visit.
-export const defineUploadTask = (_upload: () => Promise<void>) => undefined;
 export const wakeForUploads = async (_wanted: boolean) => undefined;
