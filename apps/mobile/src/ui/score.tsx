@@ -12,7 +12,7 @@ const BANDS = {
   good: { word: 'Good', tone: 'good', colour: 'good', icon: 'check-circle' },
   fair: { word: 'Fair', tone: 'fair', colour: 'fair', icon: 'minus-box' },
   poor: { word: 'Poor', tone: 'poor', colour: 'poor', icon: 'close-octagon' },
-  unknown: { word: 'Unknown', tone: 'neutral', colour: 'muted', icon: 'help-rhombus' },
+  unknown: { word: 'Unknown', tone: 'neutral', colour: 'muted', icon: 'help-circle-outline' },
 } as const satisfies Record<Band, unknown>;
 
 type ScoreSummary = Pick<Score, 'value' | 'band' | 'banners'>;
