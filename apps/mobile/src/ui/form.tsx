@@ -37,7 +37,12 @@ interface Props<Values extends FieldValues> extends FieldProps {
   name: Path<Values>;
 }
 
-export function FormField<Values extends FieldValues>({ control, name, ...props }: Props<Values>) {
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  onChangeText,
+  ...props
+}: Props<Values>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -47,7 +52,10 @@ export function FormField<Values extends FieldValues>({ control, name, ...props 
       {...props}
       ref={ref}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
     />

@@ -77,3 +77,18 @@ test('a recogniser that fails says so, and the abandoned picture is deleted', as
   await goBack();
   expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Aqua, Glycerin');
 });
+
+test('an ingredient that is deleted and typed again is scored', async () => {
+  await signIn({ avoidList: ['lanolin'] });
+  await openApp('/label');
+  await press(/^Type/);
+  await type('Ingredients', 'Aqua, Lanolin');
+  await press('See the score');
+  await screen.findByText('2 of 2 ingredients recognised');
+
+  await goBack();
+  await type('Ingredients', 'Aqua');
+  await type('Ingredients', 'Aqua, Lanolin');
+  await press('See the score');
+  expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
+});

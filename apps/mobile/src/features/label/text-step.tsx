@@ -1,5 +1,4 @@
 import { ProductDraft } from '@skinscan/domain/schemas/product';
-import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ReadingPreview } from '@/features/add-product/reading-preview';
 import { Button } from '@/ui/button';
@@ -19,12 +18,8 @@ interface Props {
 }
 
 export function TextStep({ initial, doneLabel, onChange, onDone, onBack }: Props) {
-  const { control, handleSubmit, formState } = useSchemaForm(Form, { ingredientsText: initial });
+  const { control, handleSubmit } = useSchemaForm(Form, { ingredientsText: initial });
   const text = useWatch({ control, name: 'ingredientsText' });
-  const { isDirty } = formState;
-  useEffect(() => {
-    if (isDirty) onChange(text);
-  }, [isDirty, text, onChange]);
   const done = handleSubmit(({ ingredientsText }) => onDone(ingredientsText));
 
   return (
@@ -40,6 +35,7 @@ export function TextStep({ initial, doneLabel, onChange, onDone, onBack }: Props
           label="Ingredients"
           placeholder="Aqua, Glycerin, Niacinamide…"
           hint="As printed, with its commas."
+          onChangeText={onChange}
           multiline
           autoCorrect={false}
           style={{ minHeight: 240 }}
