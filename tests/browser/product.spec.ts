@@ -140,3 +140,13 @@ test('a look-up that takes over 8 seconds offers a retry', async ({ page, signIn
   await button(page, 'Retry').click();
   await expect(heading(page, 'Mystery Day Cream')).toBeVisible();
 });
+
+test('the form says which product a typed barcode would replace', async ({ page, signIn }) => {
+  const { api } = await signIn();
+  await api.post('/products', { name: 'Shop Lotion', barcode: '4006381333931', ingredientsText: 'Aqua' });
+  await page.goto('/add-product');
+  await field(page, 'Barcode (optional)').fill('4006381333931');
+  await expect(text(page, 'This is the barcode of “Shop Lotion”')).toBeVisible();
+  await field(page, 'Barcode (optional)').fill('5012345678917');
+  await expect(text(page, 'This is the barcode of')).toBeHidden();
+});

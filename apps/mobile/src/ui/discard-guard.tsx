@@ -13,6 +13,9 @@ export function useDiscardGuard(hasInput: boolean) {
     disable();
   }
 
+  /** For a way out that is not a navigation, and so is not caught. */
+  const askBefore = (go: () => void) => setLeave(() => go);
+
   const question = leave && (
     <ConfirmSheet
       title="Discard your changes?"
@@ -27,5 +30,5 @@ export function useDiscardGuard(hasInput: boolean) {
       }}
     />
   );
-  return { question, allowLeaving };
+  return { question, allowLeaving, askBefore };
 }

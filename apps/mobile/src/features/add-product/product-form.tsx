@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { KindPicker } from './kind-picker';
 import { ReadingPreview } from './reading-preview';
+import { useReplaced } from './use-replaced';
 
 // The kind is undefined until the user picks one.
 const Form = ProductDraft.merge({ 'kind?': ProductKind.or('undefined') }).narrow(
@@ -46,10 +47,11 @@ export function ProductForm({ known, barcode, list, onBack }: Props) {
   });
   const label = useLabelDraft();
   const [photographing, setPhotographing] = useState(false);
-  const { question, allowLeaving } = useDiscardGuard(
+  const { question, allowLeaving, askBefore } = useDiscardGuard(
     formState.isDirty || label.hasInput || list !== undefined,
   );
   const ingredientsText = useWatch({ control, name: 'ingredientsText' });
+  const replaced = useReplaced(useWatch({ control, name: 'barcode' }));
 
   const save = handleSubmit(async ({ barcode: typed, kind, ...fields }) => {
     const draft = { ...fields, ...(kind && { kind }), ...(typed?.trim() && { barcode: typed }) };
@@ -80,7 +82,7 @@ export function ProductForm({ known, barcode, list, onBack }: Props) {
 
   return (
     <Screen
-      onBack={onBack}
+      onBack={onBack && formState.isDirty ? () => askBefore(onBack) : onBack}
       title={known?.source === 'user' ? 'Edit product' : 'Add product'}
       footer={
         <Button kind="main" label="Save product" busy={formState.isSubmitting} onPress={() => save()} />
@@ -98,6 +100,11 @@ export function ProductForm({ known, barcode, list, onBack }: Props) {
             name="barcode"
             label={known ? 'Barcode' : 'Barcode (optional)'}
             inputMode="numeric"
+            hint={
+              !known && replaced
+                ? `This is the barcode of “${replaced.name}”. Saving replaces it for you.`
+                : undefined
+            }
             readOnly={known !== undefined}
           />
         )}

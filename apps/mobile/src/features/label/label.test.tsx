@@ -92,3 +92,20 @@ test('an ingredient that is deleted and typed again is scored', async () => {
   await press('See the score');
   expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
 });
+
+test('going back from the form to the score asks before what was typed is lost', async () => {
+  await signIn();
+  await openApp('/label');
+  await press(/^Type/);
+  await type('Ingredients', 'Aqua, Glycerin');
+  await press('See the score');
+  await press('Save as a product');
+  await type('Name', 'Shop Lotion');
+
+  await goBack();
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Shop Lotion');
+  await goBack();
+  await press('Discard');
+  expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
+});
