@@ -1,4 +1,4 @@
-import { button, field, gauge, goBack, heading, openTab, typeBarcode } from './support/app.ts';
+import { button, doubleTap, field, gauge, goBack, heading, openTab, typeBarcode } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createUser, PASSWORD } from './support/user.ts';
 
@@ -25,4 +25,19 @@ test('links lead somewhere: to nothing, to a product through sign-in, and back t
   await page.goBack();
   await openTab(page, 'Profile');
   await expect(button(page, /Skin type/)).toBeVisible();
+});
+
+test('a double tap neither undoes itself nor presses what comes next', async ({ page, signIn }) => {
+  await signIn({}, '/product/3600000000017');
+  await doubleTap(button(page, 'Add to routine'));
+  await expect(heading(page, 'Add a step')).toBeVisible();
+  await button(page, /^Close$/).click();
+
+  await doubleTap(button(page, /^Parfum/).last());
+  await doubleTap(button(page, /^Avoid this/));
+  await expect(button(page, /^Stop avoiding this/)).toBeVisible();
+
+  await page.goto('/quiz');
+  await doubleTap(button(page, 'Next'));
+  await expect(heading(page, 'Step 2 of 5')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 export const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
@@ -30,4 +30,17 @@ export async function waitForPack(page: Page) {
   await expect(text(page, /It updates by itself/)).toBeVisible();
   await goBack(page);
   await openTab(page, 'Home');
+}
+
+/** Taps one spot twice, whatever the first tap puts there. */
+export async function doubleTap(target: Locator) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const { mouse } = target.page();
+  await mouse.move(x + width / 2, y + height / 2);
+  for (const clickCount of [1, 2]) {
+    await mouse.down({ clickCount });
+    await mouse.up({ clickCount });
+    await target.page().waitForTimeout(150);
+  }
 }

@@ -58,6 +58,7 @@ interface IconButtonProps {
   onPress(): void;
   colour?: keyof Colours;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({ icon, label, colour, ...press }: IconButtonProps) {

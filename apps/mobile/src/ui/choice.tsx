@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { Icon, type IconName } from './icon';
-import { Press } from './press';
+import { once, Press } from './press';
 import { Row, type RowProps } from './row';
 import { Text } from './text';
 import { GUTTER, TOUCH, useColours } from './theme';
@@ -65,7 +65,7 @@ export function Chip({ label, onPress, selected = false, icon, hint }: ChipProps
   return (
     <PaperChip
       mode="outlined"
-      onPress={onPress}
+      onPress={once(onPress)}
       icon={(icon ?? selected) ? () => <Icon name={icon ?? 'check'} size={18} colour={ink} /> : undefined}
       accessibilityLabel={hint ?? (selected ? `${label}, selected` : label)}
       style={[styles.chip, { backgroundColor: selected ? colours.signal : colours.block }]}

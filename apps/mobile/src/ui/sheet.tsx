@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Inset } from './layout';
 import { Overlay } from './overlay';
+import { once } from './press';
 import { Text } from './text';
 import { GUTTER, MAX_WIDTH, useColours } from './theme';
 
@@ -53,7 +54,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             </Inset>
           ) : null}
         </View>
-        <Pressable style={StyleSheet.absoluteFill} onPress={onClose} aria-hidden tabIndex={-1} />
+        <Pressable style={StyleSheet.absoluteFill} onPress={once(onClose)} aria-hidden tabIndex={-1} />
       </View>
     </Overlay>
   );

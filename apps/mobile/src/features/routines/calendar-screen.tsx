@@ -35,11 +35,13 @@ export function CalendarScreen() {
           {format(parseISO(from), 'MMMM yyyy')}
         </Text>
         <IconButton
+          repeats
           icon="chevron-left"
           label="Previous month"
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
         <IconButton
+          repeats
           icon="chevron-right"
           label="Next month"
           disabled={month >= monthOf(today)}
