@@ -41,3 +41,27 @@ test('a double tap neither undoes itself nor presses what comes next', async ({ 
   await doubleTap(button(page, 'Next'));
   await expect(heading(page, 'Step 2 of 5')).toBeVisible();
 });
+
+test('a crash shows its own screen, in the dark too, and the app starts again with its edits', async ({
+  page,
+  signIn,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await signIn({}, '/profile');
+  const caution = page.getByRole('switch', { name: /^Pregnancy/ });
+  await caution.waitFor();
+  await page.route('**/api/sync', (route) => route.abort());
+  await caution.click();
+  await expect(caution).toBeChecked();
+
+  // Breaks the icon of About's links.
+  await page.addInitScript(() => {
+    const { fromCodePoint } = String;
+    String.fromCodePoint = (...points) => fromCodePoint(...(points[0] === 0xf03cc ? [NaN] : points));
+  });
+  await page.goto('/about');
+  await expect(heading(page, 'Something went wrong')).toHaveCSS('color', 'rgb(243, 242, 235)');
+  await button(page, 'Start again').click();
+  await openTab(page, 'Profile');
+  await expect(caution).toBeChecked();
+});

@@ -1,22 +1,41 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/states';
 import { useColours } from '@/ui/theme';
+import { ThemeProvider } from '@/ui/theme-provider';
 
-/** Shown in place of the whole app, so it cannot rely on the app's providers. */
+/** Shown in place of the whole app, its providers included. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  // The app would otherwise start from the link that opened it, which may be what crashed.
+  async function startAtHome() {
+    await retry();
+    router.replace('/');
+  }
   return (
-    <View style={[styles.screen, { backgroundColor: useColours().ground }]}>
+    <ThemeProvider>
+      <Apology onRetry={startAtHome} />
+    </ThemeProvider>
+  );
+}
+
+function Apology({ onRetry }: { onRetry(): void }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      style={{ backgroundColor: useColours().ground }}
+      contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <EmptyState
         icon="alert-outline"
         title="Something went wrong"
         message="Everything that you saved is still on this phone."
       >
-        <Button kind="main" label="Start again" onPress={retry} />
+        <Button kind="main" label="Start again" onPress={onRetry} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });

@@ -56,3 +56,20 @@ test('screens fade instead of sliding for as long as Reduce Motion is on', async
     if (event === 'reduceMotionChanged') await act(() => listener(false));
   expect(animations()).toEqual(['default']);
 });
+
+test('after a crash on the screen that a link opened, the app starts again at Home', async () => {
+  await signIn();
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fault = jest.spyOn(require('@/ui/icon'), 'Icon').mockImplementation(({ name }) => {
+    if (name === 'open-in-new') throw new Error('A fault in About’s links');
+    return null;
+  });
+  try {
+    await openApp('/about');
+    await press('Start again');
+    expect(await screen.findByRole('button', { name: 'Scan a product' })).toBeVisible();
+  } finally {
+    fault.mockRestore();
+    quiet.mockRestore();
+  }
+});
