@@ -20,3 +20,14 @@ test('Home recommends before any scan, and shows a queued scan until it has an a
   await act(() => phone.setOnline(true));
   expect(await screen.findByRole('button', { name: /^Product not found/ })).toBeVisible();
 });
+
+test('a step of today’s routine warns of what the user avoids', async () => {
+  const api = await signIn({ avoidList: ['niacinamide'] });
+  for (const period of ['morning', 'evening'])
+    await api('POST', `/routines/${period}/steps`, { productId: '03600000000017', label: 'Moisturise' });
+  await openApp();
+  const steps = await screen.findAllByRole('checkbox', {
+    name: /^Gentle Hydrating Cream.*On your avoid list/,
+  });
+  expect(steps[0]).toBeVisible();
+});

@@ -1,19 +1,35 @@
+import type { Product } from '@skinscan/domain/schemas/product';
+import { useDeferredValue } from 'react';
+import { useScoredLabel } from '@/features/product/use-products';
+import { ReactionBadge } from '@/features/suspects/reaction-notice';
 import { Mark } from '@/ui/choice';
 import { Row } from '@/ui/row';
+import { ScoreBadges } from '@/ui/score';
 import type { Checklist } from './use-checklist';
 
 export function TickRows({ lines, setDone }: Pick<Checklist, 'lines' | 'setDone'>) {
+  // Home is painted before the ingredient table loads.
+  const isPainted = useDeferredValue(true, false);
   return lines.map((line) => (
     <Row
       key={line.step.id}
       role="checkbox"
       aria-checked={line.done}
       title={line.product.name}
+      titleLines={3}
       detail={[line.step.label, line.step.note].filter(Boolean).join(' · ')}
       colour={line.done ? 'muted' : 'ink'}
       leading={<Mark checked={line.done} />}
       trailing={null}
       onPress={() => setDone([line], !line.done)}
-    />
+    >
+      <ReactionBadge productId={line.product.id} />
+      {isPainted && <Warnings product={line.product} />}
+    </Row>
   ));
+}
+
+/** An allergy found after the routine was built must show where the user is told to apply the product. */
+function Warnings({ product }: { product: Product }) {
+  return <ScoreBadges score={useScoredLabel(product.ingredientsText).score} />;
 }
