@@ -2,7 +2,7 @@ import { resolveAvoidEntry, suggestAvoidEntries, suggestGroupFor } from '@skinsc
 import { MAX_AVOID_ENTRIES } from '@skinscan/domain/limits';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addToAvoidList } from '@/client/avoid-list';
+import { addToAvoidList, hasUnknownName } from '@/client/avoid-list';
 import { Button, IconButton } from '@/ui/button';
 import { Callout } from '@/ui/callout';
 import { Chip } from '@/ui/choice';
@@ -41,13 +41,18 @@ export function useAvoidListInput(list: string[], setList: (list: string[]) => v
     return result.list;
   }
 
-  return { list, setList, typed, setTyped, error, add, addTyped: () => add(typed) };
+  function type(text: string) {
+    setTyped(text);
+    setError(undefined);
+  }
+
+  return { list, setList, typed, type, error, add, addTyped: () => add(typed) };
 }
 
 export function AvoidListEditor({ input }: { input: ReturnType<typeof useAvoidListInput> }) {
-  const { list, setList, typed, setTyped, error, add, addTyped } = input;
+  const { list, setList, typed, type, error, add, addTyped } = input;
   const suggestions = useMemo(() => suggestAvoidEntries(typed, 5), [typed]);
-  const isUnknown = typed.trim().length > 2 && resolveAvoidEntry(typed).kind === 'unknown';
+  const isUnknown = typed.trim().length > 2 && hasUnknownName(typed);
   const group = list.length >= MAX_AVOID_ENTRIES ? suggestGroupFor(list) : null;
   const held = new Set(list.map((entry) => resolveAvoidEntry(entry).id));
 
@@ -58,7 +63,7 @@ export function AvoidListEditor({ input }: { input: ReturnType<typeof useAvoidLi
           label="Ingredient or group"
           placeholder="For example, linalool"
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={type}
           onSubmitEditing={addTyped}
           submitBehavior="submit"
           blurOnSubmit={false}
