@@ -14,6 +14,8 @@ test('acceptance 1: the quiz saves the profile', async ({ page }) => {
   await button(page, 'Next').click();
   await page.getByRole('checkbox', { name: /^Aging/ }).click();
   for (let step = 2; step < 5; step++) await button(page, 'Next').click();
+  await button(page, /^Skin type/).click();
+  await button(page, 'Next').click();
   await button(page, 'Save profile').click();
 
   await expect(button(page, 'Scan a product')).toBeVisible();

@@ -53,6 +53,8 @@ export function QuizScreen() {
       ? [SKIN_TYPE, CONCERN, PREFERENCE, AVOID].find((step) => step === Number(params.step))
       : undefined;
   const [step, setStep] = useState(onlyStep ?? SKIN_TYPE);
+  // An answer opened from the review leads back to it, not through every later step.
+  const [isRevising, setRevising] = useState(false);
   const [saved, setSaved] = useState(false);
   const change = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));
   const avoidInput = useAvoidListInput(draft.avoidList, (avoidList) => change({ avoidList }));
@@ -75,10 +77,15 @@ export function QuizScreen() {
     // An allergen that is typed but not yet added must not be dropped.
     const avoidList = step === AVOID ? avoidInput.addTyped() : draft.avoidList;
     if (!avoidList || !skinType) return;
-    if (!isLast) return setStep(step + 1);
+    if (!isLast) return setStep(isRevising ? REVIEW : step + 1);
     if (!(await edit(profileEdit(before, { skinType, concerns, preferences, avoidList })))) return;
     allowLeaving();
     setSaved(true);
+  }
+
+  function goTo(earlier: number, revising: boolean) {
+    setStep(earlier);
+    setRevising(revising);
   }
 
   const canStepBack = step > SKIN_TYPE && onlyStep === undefined;
@@ -86,7 +93,7 @@ export function QuizScreen() {
     <Screen
       key={step}
       title={onlyStep === undefined ? `Step ${step + 1} of ${STEPS.length}` : 'Your skin'}
-      onBack={canStepBack ? () => setStep(step - 1) : before && goBack}
+      onBack={canStepBack ? () => goTo(step - 1, false) : before && goBack}
       actions={
         !before && step === SKIN_TYPE && <Button kind="header" label="Sign out" onPress={() => signOut()} />
       }
@@ -139,7 +146,9 @@ export function QuizScreen() {
           />
         ))}
       {step === AVOID && <AvoidListEditor input={avoidInput} />}
-      {step === REVIEW && skinType && <ProfileSummary answers={{ ...draft, skinType }} onEdit={setStep} />}
+      {step === REVIEW && skinType && (
+        <ProfileSummary answers={{ ...draft, skinType }} onEdit={(earlier) => goTo(earlier, true)} />
+      )}
       {question}
     </Screen>
   );
