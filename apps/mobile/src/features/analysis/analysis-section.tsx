@@ -74,7 +74,9 @@ function Written({ analysis: { summary, breakdown, author } }: { analysis: AiAna
   return (
     <>
       <View style={[styles.summary, { backgroundColor: colours.block, borderColor: colours.rule }]}>
-        <Text>{summary}</Text>
+        {summary.split(/\n+/).map((paragraph, index) => (
+          <Text key={index}>{paragraph}</Text>
+        ))}
         {label}
       </View>
       {breakdown.length > 0 && (
@@ -97,4 +99,4 @@ function Written({ analysis: { summary, breakdown, author } }: { analysis: AiAna
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: 8, padding: GUTTER, borderBottomWidth: 1 } });
+const styles = StyleSheet.create({ summary: { gap: 12, padding: GUTTER, borderBottomWidth: 1 } });

@@ -2,7 +2,12 @@ import type { LabelReading } from '@skinscan/domain/ingredients/reading';
 import { activesOf } from '@skinscan/domain/routines/actives';
 import { MAX_SUMMARY_LENGTH } from '@skinscan/domain/schemas/analysis';
 import type { ProductKind } from '@skinscan/domain/schemas/product';
-import { unwantedPositions, type Score, type ScoringProfile } from '@skinscan/domain/scoring/score';
+import {
+  unwantedPositions,
+  type Banner,
+  type Score,
+  type ScoringProfile,
+} from '@skinscan/domain/scoring/score';
 import { someOf, TRAIT_WORDS } from '@skinscan/domain/scoring/wording';
 import { fit, nameOf } from './table-facts.ts';
 
@@ -32,6 +37,9 @@ const KINDS: Record<ProductKind, { noun: string; use?: string }> = {
   body: { noun: 'body product', use: 'It is made for the body, which tolerates more than the face.' },
   'not skincare': { noun: 'product' },
 };
+
+const BREAK = '\n\n';
+const paragraphs = (texts: string[]) => texts.filter(Boolean).join(BREAK);
 
 function whatItIs({ kind, reading: { entries } }: Subject) {
   const isWater = entries[0]?.rule?.key === 'aqua';
@@ -70,8 +78,11 @@ function whatToWatch({ score }: Subject) {
   return score.banners.length === 0 && 'Nothing in it is known to trouble skin like yours.';
 }
 
-function howToUse({ name, kind, reading }: Subject) {
-  if (kind === 'not skincare') return undefined;
+/** Beside these warnings, directions would read as leave to use the product. */
+const RULES_OUT = new Set<Banner['kind']>(['avoid', 'may_hide', 'pregnancy']);
+
+function howToUse({ name, kind, reading, score }: Subject) {
+  if (kind === 'not skincare' || score.banners.some((banner) => RULES_OUT.has(banner.kind))) return undefined;
   const actives = activesOf(name, reading);
   if (actives.retinoid)
     return `With ${actives.retinoid}, start on two evenings a week, not with exfoliating acids, and wear sunscreen by day.`;
@@ -82,14 +93,15 @@ function howToUse({ name, kind, reading }: Subject) {
   return KINDS[kind].use;
 }
 
-/** What it is, what serves this person, what to watch and how to use it. Warnings get the room first. */
+/** A paragraph each: what it is, what to watch, what serves this person and how to use it. Warnings get the room first. */
 export function summarise(subject: Subject): string {
+  const roomAfter = (...written: string[]) => MAX_SUMMARY_LENGTH - paragraphs(written).length - BREAK.length;
   const opening = whatItIs(subject);
   const warnings = fit(
     [...subject.score.banners.map(({ message }) => message), whatToWatch(subject)],
-    MAX_SUMMARY_LENGTH - opening.length - 1,
+    roomAfter(opening),
   );
-  const use = fit([howToUse(subject)], MAX_SUMMARY_LENGTH - `${opening} ${warnings} `.length);
-  const help = fit(whatHelps(subject), MAX_SUMMARY_LENGTH - `${opening} ${warnings} ${use} `.length);
-  return fit([opening, help, warnings, use], MAX_SUMMARY_LENGTH);
+  const use = fit([howToUse(subject)], roomAfter(opening, warnings));
+  const help = fit(whatHelps(subject), roomAfter(opening, warnings, use));
+  return paragraphs([opening, warnings, help, use]);
 }
