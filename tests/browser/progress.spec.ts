@@ -1,5 +1,7 @@
 import { unzipSync } from 'fflate';
 import { globSync, readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { jpeg } from '../../apps/server/src/testing/full-account.ts';
 import {
   describePicture,
   sidewaysPictureWithGps,
@@ -40,6 +42,17 @@ test('acceptance 9: a progress photo is taken, uploaded and deleted', async ({ p
   await expect(photo(page)).toHaveCount(0);
   await expect.poll(() => filesOnServer(server, user)).toEqual([]);
   await expect.poll(() => picturesInBrowser(page)).toEqual({});
+});
+
+test('a photo has the camera’s whole frame, at up to 2,048 pixels', async ({ page, camera, signIn }) => {
+  await camera.show(await jpeg(), 1920, 2560);
+  const { api } = await signIn({}, '/photo/new');
+  await button(page, 'Take the picture').click();
+  await button(page, 'Save photo').click();
+  await expect(photo(page, 'Uploaded')).toBeVisible();
+  const [{ id }] = (await api.get('/photos')).body;
+  const stored = (await picturesInBrowser(page))[`${id}.file.jpg`];
+  expect(await sharp(stored).metadata()).toMatchObject({ width: 1536, height: 2048 });
 });
 
 test.describe('with the camera denied', () => {

@@ -2,19 +2,17 @@ import bwip from 'bwip-js/node';
 import { renameSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 
-const [WIDTH, HEIGHT] = [640, 480];
-
 /** Chromium's fake camera. It reads its file each time that a page starts the camera. */
 export function fakeCamera(file: string) {
   /** Shows a picture, from a path or from bytes, as one grey Y4M frame. */
-  async function show(picture: string | Buffer) {
+  async function show(picture: string | Buffer, width = 640, height = 480) {
     const luma = await sharp(picture)
       .flatten({ background: 'white' })
-      .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
+      .resize(width, height, { fit: 'contain', background: 'white' })
       .greyscale()
       .raw()
       .toBuffer();
-    const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
+    const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
     writeFileSync(`${file}.next`, Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, 128)]));
     renameSync(`${file}.next`, file);
   }
