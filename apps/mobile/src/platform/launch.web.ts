@@ -1,4 +1,4 @@
-import { lazy } from '@skinscan/domain/ingredients/lazy';
+import { lazy } from '@skinscan/domain/lazy';
 import type { Launch } from './launch';
 import { createStorage } from './storage';
 

@@ -1,7 +1,7 @@
 // A web worker that holds the packs. op-sqlite's own worker can neither import a file nor delete one.
 import './worker-import-meta';
 import type { SqlValue } from '@skinscan/catalogue/sql';
-import { lazy } from '@skinscan/domain/ingredients/lazy';
+import { lazy } from '@skinscan/domain/lazy';
 import initSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import wasmUrl from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { expose } from 'comlink';

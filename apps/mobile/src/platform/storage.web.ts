@@ -1,4 +1,4 @@
-import { lazy } from '@skinscan/domain/ingredients/lazy';
+import { lazy } from '@skinscan/domain/lazy';
 import { wrap } from 'comlink';
 import type { Databases, Packs } from '@/client/ports';
 import { openOpSqlite } from './op-sqlite';

@@ -9,7 +9,7 @@ import {
 } from './avoid-target.ts';
 import { bareWords, otherForms, phrasesIn } from './avoid-wording.ts';
 import { isHead, isModifier } from './families/chemical-words.ts';
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 import { listedRule, matchName } from './match-name.ts';
 import { joinWords, lookupKey, normaliseName } from './normalise-name.ts';
 import { isRealWord, repairName } from './repair.ts';
@@ -48,12 +48,9 @@ function targetsMeant(words: string): AvoidTarget[] {
 const meanings = lazy(
   () =>
     new Map(
-      OTHER_WORDS.trim()
-        .split('\n')
-        .flatMap((line) => {
-          const [meaning = '', words = ''] = line.split(': ');
-          return words.split(', ').map((word) => [lookupKey(word), normaliseName(meaning)] as const);
-        }),
+      [...OTHER_WORDS].flatMap(([meaning, words]) =>
+        words.map((word) => [lookupKey(word), normaliseName(meaning)] as const),
+      ),
     ),
 );
 

@@ -1,5 +1,5 @@
 import { plantProducts, parsePlantName } from './families/plant-names.ts';
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 import { listedRule } from './match-name.ts';
 import { hasWords, joinWords, normaliseName } from './normalise-name.ts';
 import { countsAs, type Group, type IngredientRule, type Tag } from './rule.ts';

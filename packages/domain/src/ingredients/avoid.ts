@@ -2,7 +2,7 @@ import { MAX_AVOID_LENGTH } from '../limits.ts';
 import { resolveAvoidEntry } from './avoid-resolve.ts';
 import { type AvoidTarget, broadTargets, CUT_SHORT } from './avoid-target.ts';
 import { knownNames, ruleNamed } from './dictionary.ts';
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 import { joinWords, normaliseName } from './normalise-name.ts';
 import type { LabelEntry } from './reading.ts';
 import { indexSpellings, nearSpellings } from './spelling.ts';

@@ -1,4 +1,4 @@
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 import { joinWords, lookupKey, normaliseName } from './normalise-name.ts';
 import type { IngredientRule } from './rule.ts';
 import { RULES } from './table/rules.ts';

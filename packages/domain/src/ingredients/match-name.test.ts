@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { hasSharedData } from '../testing/shared-data.ts';
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 import { matchName } from './match-name.ts';
 import { readLabel } from './read-label.ts';
 import { rulesOf } from './reading.ts';

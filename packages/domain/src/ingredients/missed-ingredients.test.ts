@@ -79,7 +79,7 @@ test.each([
 ])('%j does not find %j', (entry, name) => expect(avoids(entry, name)).toBe(false));
 
 test('every other word, and every ingredient with kin, stands for something known', () => {
-  const words = OTHER_WORDS.trim().split(/\n|: |, /);
+  const words = [...OTHER_WORDS].flat(2);
   expect(words.filter((word) => resolveAvoidEntry(word).kind === 'unknown')).toEqual([]);
   expect(Object.keys(KIN).filter((key) => ruleNamed(key)?.key !== key)).toEqual([]);
 });
@@ -99,15 +99,25 @@ test.each([
 );
 
 describe('an unlisted aroma chemical', () => {
-  test.each(['Geranyl Butyrate', 'Hexanal', 'Allyl Heptanoate', 'Gamma-Octalactone', 'Isoamyl Salicylate'])(
-    '%s is fragrance',
-    (name) => expect(isTagged(name, 'fragrance')).toBe(true),
-  );
+  test.each([
+    'Geranyl Butyrate',
+    'Hexanal',
+    'Allyl Heptanoate',
+    'Gamma-Octalactone',
+    'Isoamyl Salicylate',
+    'Methyl Octine Carbonate',
+    'o-Methoxycinnamaldehyde',
+    'Trans-Non-2-Enal',
+  ])('%s is fragrance', (name) => expect(isTagged(name, 'fragrance')).toBe(true));
 
-  test.each(['0-Cymen-5-ol', 'Hydroxyacetophenone 4', 'Isobutyl Acetate', 'Polycaprolactone'])(
-    '%s is not one',
-    (name) => expect(isTagged(name, 'fragrance')).toBe(false),
-  );
+  test.each([
+    '0-Cymen-5-ol',
+    'Hydroxyacetophenone 4',
+    'Isobutyl Acetate',
+    'Polycaprolactone',
+    'Methionyl s-Melittin SP',
+    'Glucuronolactone',
+  ])('%s is not one', (name) => expect(isTagged(name, 'fragrance')).toBe(false));
 
   test.skipIf(!hasSharedData)('is mostly caught, going by the functions that CosIng gives', () => {
     const perfuming = cosing('inventory')
@@ -115,7 +125,7 @@ describe('an unlisted aroma chemical', () => {
       .map((row) => row.inci_name);
     expect(perfuming.length).toBeGreaterThan(1500);
     expect(perfuming.filter((name) => isTagged(name, 'fragrance')).length / perfuming.length).toBeGreaterThan(
-      0.75,
+      0.85,
     );
   });
 });

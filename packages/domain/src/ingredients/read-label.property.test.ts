@@ -123,6 +123,8 @@ test.each([
   'sodum chlorde ',
   '[+/- ',
   'ingredients ',
+  'traces of nuts ',
+  'contains egg, ',
   '&amp;',
   '\u0301',
   'ﷺ',

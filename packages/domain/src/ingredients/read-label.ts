@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH } from '../limits.ts';
+import { withAllergyAdvice } from './label/allergy-advice.ts';
 import { cleanText } from './label/clean-text.ts';
 import { markEssentialOils } from './label/footnotes.ts';
 import { readEntries } from './label/read-entries.ts';
@@ -18,7 +19,7 @@ export class LabelTooLongError extends Error {
 export function readLabel(text: string): LabelReading {
   if (text.length > MAX_LABEL_LENGTH) throw new LabelTooLongError(text.length);
   const cleaned = cleanText(text);
-  const entries = readEntries(cleaned);
+  const entries = withAllergyAdvice(readEntries(cleaned), cleaned);
   markEssentialOils(entries, cleaned);
   return { entries, recognised: entries.filter(({ rule }) => rule).length };
 }

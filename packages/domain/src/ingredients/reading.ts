@@ -27,3 +27,6 @@ export interface LabelReading {
 /** Every ingredient that an entry names. */
 export const rulesOf = ({ rule, within }: LabelEntry): readonly IngredientRule[] =>
   rule ? [rule, ...within] : within;
+
+/** Whether an entry comes from a warning beside the list, and so is not printed as its `text` has it. */
+export const isAdvice = ({ rule }: LabelEntry): boolean => rule?.role === 'allergy advice';

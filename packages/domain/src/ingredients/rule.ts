@@ -69,7 +69,8 @@ export type Role =
   | 'propellant'
   | 'deodorant'
   | 'oral care'
-  | 'formula aid';
+  | 'formula aid'
+  | 'allergy advice';
 
 export type Evidence = 'strong' | 'some' | 'weak';
 
@@ -93,6 +94,8 @@ export interface IngredientRule {
   note?: string;
   /** The key of the listed ingredient that this is another form of. */
   like?: string;
+  /** What a pack's allergy advice could mean. Whoever avoids one of these is warned. */
+  standsFor?: readonly IngredientRule[];
 }
 
 /** Rules with the same answer are one ingredient, and earn their points once: alcohol and alcohol denat. */

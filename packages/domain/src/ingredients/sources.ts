@@ -1,4 +1,4 @@
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 import { normaliseName } from './normalise-name.ts';
 
 /**

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { lazy } from './lazy.ts';
+import { lazy } from '../lazy.ts';
 
 interface Alike {
   spellings: string[];

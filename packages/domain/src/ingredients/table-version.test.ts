@@ -6,7 +6,7 @@ import { READER_REVISION, RULE_TABLE_VERSION } from './table-version.ts';
 import { RULES } from './table/rules.ts';
 
 test('READER_REVISION is the digest of the code that reads a label', () => {
-  const files = globSync(['*.ts', 'label/*.ts', 'families/*.ts', 'table/origins.ts'], {
+  const files = globSync(['*.ts', 'label/*.ts', 'families/*.ts', 'table/{origins,other-words}.ts'], {
     cwd: import.meta.dirname,
   })
     .filter((file) => !/\.test\.ts$|^(?:table-version|avoid|sources)/.test(file))

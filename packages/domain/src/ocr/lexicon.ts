@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { knownNames, type KnownName } from '../ingredients/dictionary.ts';
-import { lazy } from '../ingredients/lazy.ts';
+import { lazy } from '../lazy.ts';
 import { knownWords } from '../ingredients/repair.ts';
 
 const MOST_CANDIDATES = 12;

@@ -2,7 +2,7 @@ import { parsePlantName } from '../ingredients/families/plant-names.ts';
 import { HEADING, LINKS, MAY_CONTAIN, QUALIFIERS } from '../ingredients/label/vocabulary.ts';
 import { normaliseName } from '../ingredients/normalise-name.ts';
 import { readLabel } from '../ingredients/read-label.ts';
-import type { LabelEntry } from '../ingredients/reading.ts';
+import { isAdvice, type LabelEntry } from '../ingredients/reading.ts';
 import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { listSpans } from './list-spans.ts';
 import { locate, type Located } from './locate.ts';
@@ -80,14 +80,21 @@ function entriesIn(list: Span, located: readonly Located[], mended: MendedText):
 export function readRecognised(recognised: string): PhotographedList {
   const mended = mend(recognised.slice(0, MOST_RECOGNISED));
   const { text } = mended;
-  const located = locate(readLabel(text).entries, text);
+  const { entries } = readLabel(text);
+  const located = locate(
+    entries.filter((entry) => !isAdvice(entry)),
+    text,
+  );
   const lists = listSpans(located, text);
   const around = [...lists, { start: text.length }].map(({ start }, at) =>
     mended.seenAt({ start: lists[at - 1]?.end ?? 0, end: start }).replace(EDGES, ''),
   );
   return {
     recognised,
-    entries: lists.flatMap((list) => entriesIn(list, located, mended)),
+    entries: [
+      ...lists.flatMap((list) => entriesIn(list, located, mended)),
+      ...entries.filter(isAdvice).map(entryOf),
+    ],
     leftOut: [...around, recognised.slice(MOST_RECOGNISED)]
       .filter((part) => lettersOf(part.replace(MARKERS, '')))
       .join('\n'),

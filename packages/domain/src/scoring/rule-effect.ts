@@ -71,7 +71,9 @@ export function ruleEffect(rule: IngredientRule, profile: PreparedProfile): Rule
 
 function workOutEffect(rule: IngredientRule, profile: PreparedProfile): RuleEffect {
   const { tags } = rule;
-  const avoids = profile.avoids.filter((target) => target.matchesRule(rule));
+  const avoids = profile.avoids.filter(
+    ({ matchesRule }) => matchesRule(rule) || rule.standsFor?.some(matchesRule),
+  );
   // Most of a list is neutral: a rule has no weights without a reason.
   if (!rule.reason && tags.length === 0 && avoids.length === 0) return NO_EFFECT;
 

@@ -1,6 +1,6 @@
 import type { Barcode } from '@skinscan/domain/barcodes/parse-barcode';
 import type { UserState } from '@skinscan/domain/commands/state';
-import { lazy } from '@skinscan/domain/ingredients/lazy';
+import { lazy } from '@skinscan/domain/lazy';
 import { Product } from '@skinscan/domain/schemas/product';
 import { ApiError, hasStatus, type Api } from '../api.ts';
 import type { PhoneCatalogue } from '../catalogue/phone-catalogue.ts';

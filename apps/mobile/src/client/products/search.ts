@@ -1,4 +1,4 @@
-import { lazy } from '@skinscan/domain/ingredients/lazy';
+import { lazy } from '@skinscan/domain/lazy';
 import { mergeResults } from '@skinscan/domain/products/merge-results';
 import { SEARCH_PAGE_SIZE } from '@skinscan/domain/limits';
 import { SearchPage, type Product } from '@skinscan/domain/schemas/product';

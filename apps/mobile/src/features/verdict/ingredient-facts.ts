@@ -1,4 +1,4 @@
-import type { LabelEntry } from '@skinscan/domain/ingredients/reading';
+import { isAdvice, type LabelEntry } from '@skinscan/domain/ingredients/reading';
 import type { Evidence, Role } from '@skinscan/domain/ingredients/rule';
 import { capitalise } from '@/ui/words';
 
@@ -34,6 +34,7 @@ export const ROLE_WORDS: Record<Role, string> = {
   deodorant: 'Reduces sweat or body odour.',
   'oral care': 'Cleans or protects the teeth and mouth.',
   'formula aid': 'Helps the product keep and spread well.',
+  'allergy advice': 'The pack warns of it, beside the list. “The list as printed” has the exact words.',
 };
 
 const PLAINER_ROLES: Partial<Record<Role, string>> = {
@@ -56,15 +57,8 @@ export const EVIDENCE_WORDS: Record<Evidence, Fact> = {
   weak: { title: 'Evidence: weak', detail: 'It rests mostly on laboratory tests or makers’ data.' },
 };
 
-export function factsAbout({
-  rule,
-  match,
-  text,
-  percent,
-  mayContain,
-  probablyUnderOnePercent,
-  position,
-}: LabelEntry): Fact[] {
+export function factsAbout(entry: LabelEntry): Fact[] {
+  const { rule, match, text, percent, mayContain, probablyUnderOnePercent, position } = entry;
   const potentAtLowDose = rule?.tags.some(
     (tag) => tag === 'retinoid' || tag === 'known_allergen' || tag === 'fragrance',
   );
@@ -74,7 +68,8 @@ export function factsAbout({
       title: 'Probably under 1%',
       detail: `Going by its place in the list. ${potentAtLowDose ? 'This one matters even in small amounts.' : 'Its points are the same wherever it stands.'}`,
     },
-    mayContain && { title: 'May contain', detail: 'It is in some shades or batches only.' },
+    mayContain &&
+      !isAdvice(entry) && { title: 'May contain', detail: 'It is in some shades or batches only.' },
     rule?.tags.includes('maybe_animal') && {
       title: 'May be of animal origin',
       detail: 'It can be made from plants or animals, and the label does not say which.',
@@ -85,7 +80,7 @@ export function factsAbout({
       title: 'Known by its family',
       detail: 'We know this kind of ingredient, though not this exact one.',
     },
-    {
+    !isAdvice(entry) && {
       title: match === 'repaired' ? 'Spelling repaired' : 'On the label',
       detail: `Number ${position} in the list, printed as “${text}”.`,
     },

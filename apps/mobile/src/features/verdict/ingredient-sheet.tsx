@@ -1,5 +1,5 @@
 import { avoidEntryFor } from '@skinscan/domain/ingredients/avoid';
-import type { LabelEntry } from '@skinscan/domain/ingredients/reading';
+import { isAdvice, type LabelEntry } from '@skinscan/domain/ingredients/reading';
 import type { Score } from '@skinscan/domain/scoring/score';
 import { AvoidButton } from '@/features/avoid/avoid-button';
 import { Row } from '@/ui/row';
@@ -20,7 +20,7 @@ export function IngredientSheet({ entry, score, onClose }: Props) {
   return (
     <Sheet title={titleOf(entry)} onClose={onClose} footer={<AvoidButton entry={avoidEntryFor(entry)} />}>
       {rule ? (
-        <Row title="What it does" detail={ROLE_WORDS[rule.role]} />
+        <Row title={isAdvice(entry) ? 'Allergy advice' : 'What it does'} detail={ROLE_WORDS[rule.role]} />
       ) : (
         <Row
           title="Not recognised"

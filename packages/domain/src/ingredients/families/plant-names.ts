@@ -1,5 +1,5 @@
 import { knownNames } from '../dictionary.ts';
-import { lazy } from '../lazy.ts';
+import { lazy } from '../../lazy.ts';
 import { wordSet } from '../normalise-name.ts';
 import type { IngredientRule } from '../rule.ts';
 import { RARE_ESSENTIAL_OILS } from '../table/essential-oils.ts';

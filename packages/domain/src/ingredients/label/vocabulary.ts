@@ -33,6 +33,26 @@ export const WITHOUT = anyOf(`
   (?<![\\d.]|\\d.)0 ?%
 `);
 
+/** Traces of a food, and not of make-up or minerals. A pattern for printed text. */
+export const TRACES =
+  '(?:traces?|trazas?|tracce|tra[cç]os|vest[ií]gios|spuren|sporen)(?! (?:de|di|of|von) (?:ma[kq]|trucc)| min| el)';
+
+/** Opens a warning of a shared factory or an allergy. A pattern for printed text. */
+export const WARNS_OF = anyOf(`
+  facilit(?:y|ies), factory, premises, equipment, production lines?, atelier, usine, betrieb, stabilimento,
+  instalaci[oó]n(?:es)?, f[aá]brica, (?:not |un)(?:suitable|recommended) for, (?:avoid|do not use) if,
+  d[eé]conseill[eé]e? aux, nicht geeignet, no apto
+`);
+
+/** Opens a warning that sounds like a claim: `cannot guarantee that it is nut-free`. A pattern for printed text. */
+export const NO_PROMISE = anyOf(`(?:can ?not|can.t|unable to|not) (?:be )?guaranteed?`);
+
+/** Stand among the foods that a warning lists. */
+export const ADVICE_LINKS = wordSet(`
+  contains and or other also of trace traces derivatives oil oils et ou d de des du la l autres und oder von
+  spuren andere anderen enthalten y o e di otros trazas tracce altra possible eventuelles
+`);
+
 /** Describe an ingredient without changing which one it is. */
 export const QUALIFIERS = wordSet(`
   organic certified pure purified natural naturel naturelle bio biologique usp bp ip nf ep vegetable vegetal

@@ -1,24 +1,27 @@
 /**
  * What else people type for a group, a source or an ingredient: other languages, and the shorthand of
- * patch-test reports. Unlike the table's names, one of these is looked for on a label only for whoever typed it.
+ * patch-test reports. Unlike the table's names, one of these is looked for on a label only for whoever typed it,
+ * or in a pack's allergy advice.
  */
-export const OTHER_WORDS = `
-Nuts: nüsse, nuss, noix, noten, nueces, nuez, noci, nozes, frutos secos, frutta secca, orzechy, nötter, nutts
-Tree nuts: schalenfrüchte, frutta a guscio, frutos de cáscara, frutos de casca rija, tree nut oils
+const LINES = `
+Nuts: nüsse, nüssen, nuss, noix, noten, nueces, nuez, noci, nozes, frutos secos, frutta secca, orzechy, nötter, nutts
+Tree nuts: schalenfrüchte, schalenfrüchten, frutta a guscio, frutos de cáscara, frutos de casca rija, tree nut oils
 Almond: amandes, mandeln, almendra, almendras, mandorla, mandorle, amêndoa, amandel, sweet almond
-Hazelnut: noisette, noisettes, haselnuss, haselnüsse, avellana, avellanas, nocciola, nocciole, hazelnoot
-Peanut: arachide, arachides, arachidi, cacahuète, cacahuètes, erdnuss, erdnüsse, maní, amendoim, pinda, pindas, arachis, peanut butter
+Hazelnut: noisette, noisettes, haselnuss, haselnüsse, haselnüssen, avellana, avellanas, nocciola, nocciole, hazelnoot
+Peanut: arachide, arachides, arachidi, cacahuète, cacahuètes, erdnuss, erdnüsse, erdnüssen, maní, amendoim, pinda, pindas, arachis, peanut butter
 Soy: soia, soy protein, soya protein
 Gluten: glutine, celiac, coeliac, celiac disease, coeliac disease
 Wheat: blé, weizen, trigo, frumento, tarwe, wheat protein, wheat germ
 Oat: avoine, hafer, avena, aveia, haver
 Sesame: sesam, sésamo, ajonjolí, gergelim
+Lupin: lupinen, lupino, lupini, altramuces
+Mustard: moutarde, senf, mostaza, senape, mosterd
 Coconut: cocco, kokosnuss, kokosnoot
 Corn: maïs, maíz, milho
 Milk: lait, milch, leche, latte, leite, melk, cow's milk, cow milk, milk protein, cow's milk protein, cmpa, lácteos, produits laitiers
-Egg: oeuf, oeufs, ei, eier, huevo, huevos, uovo, uova, ovo, ovos, egg white, egg yolk
-Fish: poisson, fisch, pescado, pesce, peixe, vis
-Shellfish: crustacés, crustáceos, crostacei, mariscos, schalentiere, krebstiere, shrimp, prawn, prawns, crab, lobster, molluscs, mollusks
+Egg: oeuf, oeufs, ei, eier, eiern, huevo, huevos, uovo, uova, ovo, ovos, egg white, egg yolk
+Fish: poisson, poissons, fisch, pescado, pesce, peixe, vis
+Shellfish: crustacés, crustáceos, crostacei, mariscos, schalentiere, krebstiere, krebstieren, mollusques, shrimp, prawn, prawns, crab, lobster, molluscs, mollusks
 Seafood: fruits de mer, meeresfrüchte, frutti di mare
 Bee products: bee stings, produits de la ruche, bienenprodukte
 Propolis: bee glue, propoli, propóleo, propóleos
@@ -60,3 +63,13 @@ Propylene Glycol: pg
 Quaternium-15: quat 15, q15, dowicil, dowicil 200
 Toluene-2,5-Diamine: ptd, tda, p-toluenediamine
 `;
+
+/** The other words for each meaning. */
+export const OTHER_WORDS: ReadonlyMap<string, readonly string[]> = new Map(
+  LINES.trim()
+    .split('\n')
+    .map((line) => {
+      const [meaning = '', words = ''] = line.split(': ');
+      return [meaning, words.split(', ')];
+    }),
+);
