@@ -53,6 +53,12 @@ test('the whole name comes first, then words, prefixes and typos; ingredients an
   expect(ranks).toEqual([...new Set(ranks)].sort((a, b) => a - b));
 });
 
+test('a record with half of its name missing comes after a whole one', () => {
+  const whole = product('Rich Rose Night Cream', { brand: 'Cream Co' });
+  for (const half of [product('Cream'), product('Cream Co', { brand: 'Cream Co' })])
+    expect(matchProduct('cream', half)).toBeGreaterThan(matchProduct('cream', whole));
+});
+
 test('own products join the first page by rank, and never repeat', () => {
   const [first, second, third] = ['Rose Day Cream', 'Rosemary Cream', 'Rosehip Cream'].map((name) =>
     product(name),

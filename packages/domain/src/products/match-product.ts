@@ -29,11 +29,17 @@ export function titleKeys({ name, brand = '' }: Pick<Product, 'name' | 'brand'>)
 }
 
 const NO_INGREDIENTS = 100;
+/** In words. "Cream" with no brand, or a brand with no name, is short only because half of it is missing. */
+const HALF_NAMED = 6;
 const PER_TIER = 1000;
 
 /** Orders products that match equally well, lowest first: those with ingredients, then those with fewest other words. */
 export function standing({ name, brand = '', ingredientsText }: Searchable): number {
-  const length = Math.min(new Set(toWords(`${brand} ${name}`)).size, NO_INGREDIENTS - 1);
+  const words = new Set(toWords(brand));
+  const inBrand = words.size;
+  for (const word of toWords(name)) words.add(word);
+  const isHalfNamed = inBrand === 0 || words.size === inBrand;
+  const length = Math.min(words.size + (isHalfNamed ? HALF_NAMED : 0), NO_INGREDIENTS - 1);
   return length + (ingredientsText === '' ? NO_INGREDIENTS : 0);
 }
 
