@@ -35,6 +35,7 @@ export async function buildWeb() {
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   preloadForStart();
+  copySqlite();
   copyRecogniser();
   await writeServiceWorker();
   writeFileSync(stamp, inputs);
@@ -51,7 +52,10 @@ function preloadForStart() {
   ];
   const page = join(WEB_BUILD, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
-  // op-sqlite looks beside its worker first, and on a poor connection would wait there before it used its copy.
+}
+
+/** op-sqlite looks beside its worker first, and on a poor connection would wait there before it used its copy. */
+function copySqlite() {
   for (const file of built('assets/**/sqlite3.*.wasm'))
     cpSync(join(WEB_BUILD, file), join(WEB_BUILD, SCRIPTS, 'sqlite3.wasm'));
 }

@@ -22,6 +22,7 @@ type SessionPorts = Pick<Ports, 'serverUrl' | 'fetch' | 'secrets'>;
 export const storeTokens = (ports: SessionPorts, tokens: Tokens) =>
   ports.secrets.set(SESSION_KEY, JSON.stringify(tokens));
 
+/** They were checked when the server sent them, and loading their schema again would delay every start. */
 export async function storedTokens(ports: SessionPorts): Promise<Tokens | null> {
   const stored = await ports.secrets.get(SESSION_KEY);
   return stored === null ? null : JSON.parse(stored);

@@ -33,10 +33,9 @@ export interface Build {
   skipped: Skips[];
 }
 
-const ROWS_BETWEEN_REPORTS = 5000;
-
 /** Reading labels and writing them take turns by the batch, so that each finds its tables in the processor's cache. */
 const ROWS_IN_BATCH = 250;
+const ROWS_BETWEEN_REPORTS = 20 * ROWS_IN_BATCH;
 
 function* inBatches<Row>(rows: Iterable<Row>): Generator<Row[]> {
   let batch: Row[] = [];

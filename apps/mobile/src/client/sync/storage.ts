@@ -59,7 +59,10 @@ export const writeRecord = ({ kind, id, stamp, row }: WireRecord): Statement => 
   params: [kind, id, stamp, row && JSON.stringify(row)],
 });
 
-/** The live rows of a kind, as one value: a query's cost on a phone is mostly per row returned. */
+/** Rows are read joined into one value, since a query's cost on a phone is mostly per row returned. */
+const parseJoined = (joined: string | null | undefined) => JSON.parse(`[${joined ?? ''}]`);
+
+/** The live rows of a kind. */
 export async function readRows<K extends Kind>(
   sql: Sql,
   kind: K,
@@ -69,7 +72,7 @@ export async function readRows<K extends Kind>(
     `SELECT group_concat(row) AS joined FROM records WHERE kind = ?${ids ? ' AND id >= ? AND id < ?' : ''}`,
     ids ? [kind, ids.from, ids.before] : [kind],
   );
-  return JSON.parse(`[${result?.joined ?? ''}]`);
+  return parseJoined(result?.joined);
 }
 
 /** The live rows of several kinds, in one trip to the database. */
@@ -78,7 +81,7 @@ export async function readTables<K extends Kind>(sql: Sql, kinds: readonly K[]) 
     'SELECT kind, group_concat(row) AS joined FROM records WHERE kind IN (SELECT value FROM json_each(?)) GROUP BY kind',
     [JSON.stringify(kinds)],
   );
-  const parsed = tables.map(({ kind, joined }) => [kind, JSON.parse(`[${joined ?? ''}]`)]);
+  const parsed = tables.map(({ kind, joined }) => [kind, parseJoined(joined)]);
   return Object.fromEntries(parsed) as { [P in K]?: RowOf<P>[] };
 }
 

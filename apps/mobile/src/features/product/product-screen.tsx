@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { Screen } from '@/ui/screen';
 import { Loading } from '@/ui/states';
-import { useSettled } from '@/ui/use-settled';
 import { NoAnswer, NotFound } from './look-up-states';
 import { ProductPage } from './product-page';
 import { useLookUp } from './use-look-up';
@@ -27,7 +27,12 @@ export function ProductScreen() {
 }
 
 function LookingUp() {
-  if (!useSettled(true, BEFORE_SPINNER_MS)) return null;
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), BEFORE_SPINNER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isSlow) return null;
   return (
     <Screen>
       <Loading label="Looking it up" />
