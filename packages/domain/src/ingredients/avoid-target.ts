@@ -5,6 +5,7 @@ import { hasWords, joinWords, normaliseName } from './normalise-name.ts';
 import { countsAs, type Group, type IngredientRule, type Tag } from './rule.ts';
 import { KIN, listSources, type Source, sourceFrom } from './sources.ts';
 import { type AvoidWords, GROUPS, ROLE_WORDS, SEVERAL_WORDS, TAG_WORDS } from './table/groups.ts';
+import { originsOf } from './table/origins.ts';
 import { RULES } from './table/rules.ts';
 
 /** What an entry of the avoid list names. */
@@ -29,6 +30,9 @@ const never = () => false;
 
 function groupTarget({ name, words }: AvoidWords, matchesRule: AvoidTarget['matchesRule']): AvoidTarget {
   const phrases = [name, ...words].map(normaliseName);
+  // Among other words, `mit` is German and `mi` Spanish.
+  const isIn = (printed: string, phrase: string) =>
+    /^mit?$/.test(phrase) ? printed === phrase : hasWords(printed, phrase);
   return {
     kind: 'group',
     id: `group:${name}`,
@@ -36,7 +40,7 @@ function groupTarget({ name, words }: AvoidWords, matchesRule: AvoidTarget['matc
     isScent: false,
     matchesRule,
     // A recognised entry has its groups already: magnesium sulfate is not one of the "sulfates".
-    matchesWords: (printed, rule) => !rule && phrases.some((phrase) => hasWords(printed, phrase)),
+    matchesWords: (printed, rule) => !rule && phrases.some((phrase) => isIn(printed, phrase)),
   };
 }
 
@@ -119,6 +123,8 @@ export function anyOf(whole: AvoidTarget, others: readonly AvoidTarget[]): Avoid
 const FOOD_GROUPS: readonly Group[] = ['tree nuts', 'soy', 'wheat'];
 const FOOD_PLANTS = /^(?:arachis|sesamum|lupinus) /;
 const DISTINCT_LENGTH = 8;
+/** A garbled name that shows one of these could be any member. */
+const CLOSE_GROUPS: readonly Group[] = ['isothiazolinones', 'parabens'];
 
 export function ingredientTarget(named: IngredientRule): AvoidTarget {
   const plant = parsePlantName(normaliseName(named.key));
@@ -137,6 +143,8 @@ export function ingredientTarget(named: IngredientRule): AvoidTarget {
   const isKin = ({ key }: IngredientRule) => kin.some((words) => hasWords(normaliseName(key), words));
   // A short name is too often part of another: the urea of `Imidazolidinyl Urea`.
   const longNames = named.aliases.map(normaliseName).filter(({ length }) => length >= DISTINCT_LENGTH);
+  const group = CLOSE_GROUPS.find((each) => named.groups.includes(each));
+  const couldBeIt = (printed: string) => group !== undefined && originsOf(printed).groups.includes(group);
   return {
     kind: 'ingredient',
     id: `ingredient:${countsAs(named)}`,
@@ -144,7 +152,8 @@ export function ingredientTarget(named: IngredientRule): AvoidTarget {
     isScent: isScent(named),
     matchesRule: (rule) =>
       countsAs(rule) === countsAs(named) || isSameProduct(rule) || isMadeOfIt(rule) || isKin(rule),
-    matchesWords: (printed, rule) => !rule && longNames.some((name) => hasWords(printed, name)),
+    matchesWords: (printed, rule) =>
+      !rule && (couldBeIt(printed) || longNames.some((name) => hasWords(printed, name))),
   };
 }
 

@@ -61,6 +61,14 @@ test.each([
   ['Linalool', 'Duftstoffe; profumo; EU 26 allergens'],
   ['Lavandula Angustifolia Oil', 'huiles essentielles; EOs; lavande'],
   ['Xyzzy Phenoxyethanol', 'phenoxyethanol'],
+  ['Cocamidopropyl Betaine Acrylates Copolymer', 'cocamidopropyl betaine; acrylates'],
+  ['Phenoxyethanol Styrene/Acrylates Copolymer', 'phenoxyethanol'],
+  ['Urea. Tensioactivos no iónicos, Methylchloroisothiazolinone', 'MCI'],
+  ['Sodium Lauryl Sulfate PEG-60', 'sodium lauryl sulfate'],
+  ['Alari Ylchloroisothiazolinon', 'methylisothiazolinone'],
+  ['MIT', 'isothiazolinones'],
+  ['B.H.T.', 'BHT'],
+  ['Disodium E.D.T.A', 'EDTA'],
 ])('%s is found by each of: %s', (name, entries) =>
   expect(entries.split('; ').filter((entry) => !avoids(entry, name))).toEqual([]),
 );
@@ -72,6 +80,7 @@ test.each([
   ['colophony', 'Methyl Tyrosinate HCl'],
   ['cinnamon', 'Hexyl Cinnamal'],
   ['ethanol', 'Isopropyl Alcohol'],
+  ['isothiazolinones', 'Mi Tierra Xyzzy'],
   ['fresh oat milk', 'Whey Protein'],
   ['xyzzy alcohol', 'Alcohol Denat.'],
   ['Sodium Xyzzy Sulfate', 'Sodium Lauryl Sulfate'],
@@ -149,4 +158,30 @@ test('a second word for the same thing takes nothing from the first', () => {
   const profile = profileWith({ avoidList: ['noisette', 'hazelnut'] });
   const { flags } = scoreLabel(labelWith('Extrait de Noisette'), profile);
   expect(flags.filter(({ kind }) => kind === 'avoid')).toHaveLength(1);
+});
+
+describe('text that is not taken for the list', () => {
+  const score = (text, entry) => scoreLabel(text, profileWith({ avoidList: [entry] }));
+
+  test.each([
+    ['nuts', 'Ingredients Inc): aqua (water, decyl oleate, butyrospermum parki shea) butter, Glycerin, Urea'],
+    ['almond', 'Aqua, Glycerin, Urea. Made with the oil of almonds for your skin.'],
+    ['isothiazolinones', 'Nicht-ionische Tenside, Konservierungsmittel (Benzisothiazolinon), Urea, Aqua'],
+    ['argan', 'Argan Dream Shower Xyzzy. Ingredients: Aqua, Glycerin, Urea'],
+  ])('still warns of %s in %j, at no cost', (entry, text) => {
+    expect(score(text, entry).banners.map(({ kind }) => kind)).toContain('mentioned');
+    expect(score(text, entry).value).toBe(score(text, 'xyzzyx').value);
+  });
+
+  test.each([
+    ['parabens', 'Aqua, Glycerin, Urea. This product is made without parabens.'],
+    ['isothiazolinones', 'Aqua, Glycerin, Urea. Kontakt mit den Augen vermeiden.'],
+    ['milk', 'Aqua, Glycerin, Urea. Appliquer ce lait sur la peau.'],
+    ['soy', 'Aqua, Glycerin, Urea. Pour une peau soyeuse.'],
+  ])('says nothing of %s in %j', (entry, text) => expect(score(text, entry).banners).toEqual([]));
+
+  test('adds nothing to a match in the list', () => {
+    const { banners } = score('Aqua, Glycerin, Almond Oil. Our almond oil is made for you.', 'almond');
+    expect(banners.map(({ kind }) => kind)).toEqual(['avoid']);
+  });
 });

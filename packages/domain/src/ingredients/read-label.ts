@@ -19,7 +19,8 @@ export class LabelTooLongError extends Error {
 export function readLabel(text: string): LabelReading {
   if (text.length > MAX_LABEL_LENGTH) throw new LabelTooLongError(text.length);
   const cleaned = cleanText(text);
-  const entries = withAllergyAdvice(readEntries(cleaned), cleaned);
+  const { entries: listed, passedOver } = readEntries(cleaned);
+  const entries = withAllergyAdvice(listed, cleaned);
   markEssentialOils(entries, cleaned);
-  return { entries, recognised: entries.filter(({ rule }) => rule).length };
+  return { entries, recognised: entries.filter(({ rule }) => rule).length, passedOver };
 }

@@ -22,6 +22,8 @@ export interface LabelReading {
   entries: readonly LabelEntry[];
   /** How many entries have a rule. */
   recognised: number;
+  /** What was taken for prose or a title, claims aside. On a garbled label it can hold an ingredient. */
+  passedOver: readonly Pick<LabelEntry, 'text' | 'rule'>[];
 }
 
 /** Every ingredient that an entry names. */

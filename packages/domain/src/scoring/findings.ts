@@ -3,6 +3,7 @@ import { normaliseName } from '../ingredients/normalise-name.ts';
 import { type LabelEntry, type LabelReading, rulesOf } from '../ingredients/reading.ts';
 import { countsAs, type IngredientRule } from '../ingredients/rule.ts';
 import type { Preference } from '../schemas/profile.ts';
+import { mentionsIn } from './mentions.ts';
 import { hasEffect, type PreparedProfile, ruleEffect, type RuleEffect } from './rule-effect.ts';
 
 /** One place where a label names something. */
@@ -18,6 +19,8 @@ export interface Findings {
   broken: Map<Preference, Sighting[]>;
   avoided: Map<AvoidTarget, Sighting[]>;
   mayHide: Map<AvoidTarget, Sighting[]>;
+  /** Avoided things that only the text around the list names. */
+  mentioned: AvoidTarget[];
   pregnancy: Sighting[];
 }
 
@@ -44,6 +47,7 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
     broken: new Map(),
     avoided: new Map(),
     mayHide: new Map(),
+    mentioned: [],
     pregnancy: [],
   };
 
@@ -72,5 +76,7 @@ export function findingsIn(reading: LabelReading, profile: PreparedProfile): Fin
   }
 
   for (const target of findings.avoided.keys()) findings.mayHide.delete(target);
+  const unseen = profile.avoids.filter((target) => !findings.avoided.has(target));
+  if (unseen.length > 0) findings.mentioned = mentionsIn(reading, unseen);
   return findings;
 }

@@ -112,12 +112,20 @@ const preferencePenalties = ({ broken }: Findings): Penalty[] =>
   });
 
 /** The banners that cost no points. */
-function notices({ mayHide, pregnancy }: Findings, { recognised, entries }: LabelReading): Banner[] {
+function notices(
+  { mayHide, mentioned, pregnancy }: Findings,
+  { recognised, entries }: LabelReading,
+): Banner[] {
   const banners: Banner[] = [];
   if (pregnancy.length > 0) {
     const { ingredient, verb } = describe(pregnancy);
     const message = `${verb} ${ingredient}, often avoided in pregnancy as a precaution. Ask your clinician before using it.`;
     banners.push({ kind: 'pregnancy', badge: 'Pregnancy caution', message });
+  }
+  if (mentioned.length > 0) {
+    const names = someOf(mentioned.map(({ name }) => name.toLowerCase()));
+    const message = `Text that we did not take for the list seems to mention ${names}, which you avoid. Read the label yourself too.`;
+    banners.push({ kind: 'mentioned', badge: 'Check the pack', message });
   }
   if (mayHide.size > 0) {
     const { ingredient } = describe([...mayHide.values()].flat());

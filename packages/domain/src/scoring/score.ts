@@ -22,7 +22,7 @@ export interface Flag {
 
 /** What the user must see whatever the band. A product with a banner is never recommended. */
 export interface Banner {
-  kind: 'avoid' | 'preference' | 'may_hide' | 'mostly_unread' | 'pregnancy';
+  kind: 'avoid' | 'preference' | 'may_hide' | 'mentioned' | 'mostly_unread' | 'pregnancy';
   /** A few words, for a badge. */
   badge: string;
   message: string;

@@ -50,7 +50,6 @@ const isSource = (word: string) => plantProducts().has(word) || isPlantWord(word
  */
 function isOneName(words: readonly string[]): boolean {
   const isPolymer = POLYMER.test(words.findLast((word) => !isNumber(word)) ?? '');
-  const isChain = words.some((word) => word === 'peg' || word === 'ppg');
   let ended = false;
   let whole = false;
   for (const [at, word] of words.entries()) {
@@ -67,7 +66,9 @@ function isOneName(words: readonly string[]): boolean {
       SERIES_NAMES.test(word) ||
       (at > 0 && isSource(word))
     ) {
-      if (ended && !isPolymer && !(isChain && /^p[ep]g$/.test(word))) return false;
+      const addsChain =
+        /^p[ep]g$/.test(word) && ruleWithWords(words.slice(0, at).join(' '))?.role !== 'cleanser';
+      if (ended && !isPolymer && !addsChain) return false;
       whole = false;
     } else return false;
   }

@@ -22,7 +22,11 @@ const [CYRILLIC, LATIN] = ['АВЕКМНОРСТХаеорсух', 'ABEKMHOPCTXa
 const inOneScript = (word: string) =>
   /[a-z]/i.test(word) ? word.replace(/[а-я]/gi, (letter) => LATIN[CYRILLIC.indexOf(letter)] ?? letter) : word;
 
-export const cleanText = (text: string): string => withoutNumbering(withPlainMarks(text));
+/** The stops inside `B.H.T.` end no sentence. */
+const withJoinedInitials = (text: string) =>
+  text.replace(/\b[a-z](?:\.[a-z]){2,9}\b/gi, (initials) => initials.replaceAll('.', ''));
+
+export const cleanText = (text: string): string => withJoinedInitials(withoutNumbering(withPlainMarks(text)));
 
 /** Leaves one way to write each space, line break, dash, comma and footnote mark. */
 function withPlainMarks(text: string): string {

@@ -63,11 +63,12 @@ function listedInProse(pieces: readonly Piece[], opensSentence: boolean, beforeL
 }
 
 /** Picks the ingredients out from the prose, headings and codes around them. */
-export function findList(parts: readonly ReadPart[], inBrackets: boolean): Listed[] {
+export function findList(parts: readonly ReadPart[], inBrackets: boolean) {
   const pieces = parts.map(({ candidate }) => (candidate.match ? null : unglue(candidate)));
   const isKnown = (at: number) =>
     at >= 0 && at < parts.length && (pieces[at]?.some(({ match }) => match) ?? true);
   const listed: Listed[] = [];
+  const passedOver: Candidate[] = [];
   let list = 0;
   let inProse = false;
   let anyKnown = false;
@@ -76,17 +77,18 @@ export function findList(parts: readonly ReadPart[], inBrackets: boolean): Liste
     if (after === 'heading') {
       list++;
       // What stands before the first heading, with no ingredient in it, is the pack's title.
-      if (!anyKnown && isKnown(at)) listed.length = 0;
+      if (!anyKnown && isKnown(at)) passedOver.push(...listed.splice(0).map(({ candidate }) => candidate));
       inProse = false;
     }
-    let own = pieces[at];
-    if (!own) {
+    const all = pieces[at];
+    if (!all) {
       listed.push({ candidate, synonyms: NO_SYNONYMS, mayContain, list });
       anyKnown = true;
       inProse = false;
       return;
     }
 
+    let own = all;
     const next = parts[at + 1]?.after;
     const afterList =
       after === 'heading' || at === 0 ? next === 'comma' : !inProse && after !== 'stop' && isKnown(at - 1);
@@ -109,11 +111,16 @@ export function findList(parts: readonly ReadPart[], inBrackets: boolean): Liste
     // An unknown name before a colon is a title.
     else if (next === 'colon') own = own.filter(({ brackets }) => brackets.length > 0);
 
+    if (own !== all) {
+      const kept = new Set(own);
+      for (const piece of all) if (!kept.has(piece)) passedOver.push(piece);
+    }
+
     for (const entry of mergeSynonyms(text, own)) {
       if (!entry.candidate.match && (isCode(entry.candidate) || isFiller(entry.candidate))) continue;
       listed.push({ candidate: entry.candidate, synonyms: entry.synonyms, mayContain, list });
       anyKnown ||= entry.candidate.match !== null;
     }
   });
-  return listed;
+  return { listed, passedOver };
 }

@@ -39,7 +39,7 @@ function translates({ before, inside, after }: Brackets, rule: IngredientRule): 
 const bracketedEntries = ({ brackets, match }: Candidate): LabelEntry[] =>
   brackets.flatMap((pair) => {
     if (match && translates(pair, match.rule)) return [];
-    const entries = readEntries(pair.inside, true);
+    const { entries } = readEntries(pair.inside, true);
     // `Glycerin (from coconut oil)` holds no coconut oil, but a scent or an animal source carries over.
     return ORIGIN.test(pair.inside) ? entries.filter((entry) => rulesOf(entry).some(needsWarning)) : entries;
   });
@@ -104,11 +104,12 @@ function entriesOf(listed: Listed, inBrackets: boolean): LabelEntry[] {
 }
 
 /** Reads cleaned text, or what a pair of brackets holds, through every stage. */
-export function readEntries(text: string, inBrackets = false): LabelEntry[] {
+export function readEntries(text: string, inBrackets = false) {
   const entries: LabelEntry[] = [];
   const add = (entry: LabelEntry) => (entry.position = entries.push(entry));
   let [list, start] = [0, 0];
-  for (const listed of findList(dropClaims(rejoin(splitParts(text))), inBrackets)) {
+  const found = findList(dropClaims(rejoin(splitParts(text))), inBrackets);
+  for (const listed of found.listed) {
     if (listed.list !== list) {
       markUnderOnePercent(entries.slice(start));
       [list, start] = [listed.list, entries.length];
@@ -117,5 +118,8 @@ export function readEntries(text: string, inBrackets = false): LabelEntry[] {
     else entriesOf(listed, inBrackets).forEach(add);
   }
   markUnderOnePercent(entries.slice(start));
-  return entries;
+  return {
+    entries,
+    passedOver: found.passedOver.map(({ text, match }) => ({ text, rule: match?.rule ?? null })),
+  };
 }

@@ -102,7 +102,9 @@ export function unglue(candidate: Candidate): Piece[] {
   const allListed =
     runs.length > 1 &&
     runs.every((run, at) => run.rule && !(at > 0 && belongTogether(runs[at - 1] ?? run, run)));
-  if (allListed && !/polymer\W*$/i.test(text)) {
+  // Slashes join the parts of a polymer, but a space before its whole name is a lost comma.
+  const isOnePolymer = /polymer\W*$/i.test(text) && !runs.every(({ words }) => words[0]?.gap === 'space');
+  if (allListed && !isOnePolymer) {
     return runs.map(({ words }) => pieceOf(listedCandidate(textOf(text, words)), words));
   }
   const whole = matchUnlisted(candidate);

@@ -29,7 +29,7 @@ export const FREE_FROM = anyOf(`
 
 /** Says that the next thing is absent. A pattern for printed text. */
 export const WITHOUT = anyOf(`
-  without, zero, alternative to, instead of, no(?![ .:]*\\d)(?!\\.), non(?=[ -]alco), sans, ohne, sin, sem, senza, zonder, bez,
+  without, zero, alternative to, instead of, no(?![ .:]*\\d)(?!\\.|[ -]i[oòó]ni), non(?=[ -]alco), sans, ohne, sin, sem, senza, zonder, bez,
   (?<![\\d.]|\\d.)0 ?%
 `);
 
