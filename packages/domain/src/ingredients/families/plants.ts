@@ -45,8 +45,9 @@ export function listedPlant(words: string): IngredientRule | null {
   const name = parsePlantName(words);
   if (!name) return null;
   const ending = name.ending.replace('essential ', '');
-  for (const { species } of productsOf(name.source)) {
-    const rule = ruleWithWords(`${species} ${ending}`);
+  // The plant as it is named comes first: neroli goes by both oranges' names, but their peel oils differ.
+  for (const plant of productsOf(name.source).flatMap(({ source, species }) => [source, species])) {
+    const rule = ruleWithWords(`${plant} ${ending}`);
     if (rule && (!name.essential || rule.tags.includes('essential_oil'))) return rule;
   }
   return null;

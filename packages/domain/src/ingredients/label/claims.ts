@@ -1,4 +1,5 @@
 import { ruleNamed } from '../dictionary.ts';
+import { looksLatin, parsePlantName } from '../families/plant-names.ts';
 import type { IngredientRule, Tag } from '../rule.ts';
 import { listedCandidate } from './match-entry.ts';
 import { namesInside, runsIn, wordsIn } from './name-runs.ts';
@@ -24,7 +25,9 @@ const isEveryday = (rule: IngredientRule) =>
 function isList(parts: readonly ReadPart[], enough: number): boolean {
   const rules = parts.flatMap(({ candidate }) => candidate.match?.rule ?? []);
   const hasBase = rules.some(({ key }) => key === 'aqua' || key === 'glycerin');
-  return hasBase || rules.filter(isEveryday).length >= enough;
+  // A boast says "coconut oil", and only a list says it in Latin.
+  const hasLatin = parts.some(({ candidate }) => looksLatin(parsePlantName(candidate.words)?.source ?? ''));
+  return hasBase || hasLatin || rules.filter(isEveryday).length >= enough;
 }
 
 /** The text before, between and after the words that a pattern captures. */

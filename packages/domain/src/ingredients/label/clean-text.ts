@@ -1,4 +1,5 @@
 import { decodeHTMLStrict } from 'entities/decode';
+import { knownWords } from '../repair.ts';
 
 const LINE_TAG = /<\/?(?:br|p|li|ul|ol|div|td|tr|h\d)\b[^<>]{0,200}>/gi;
 const INLINE_TAG = /<\/?(?:b|i|u|a|em|strong|span|font|sup)\b[^<>]{0,200}>/gi;
@@ -26,7 +27,25 @@ const inOneScript = (word: string) =>
 const withJoinedInitials = (text: string) =>
   text.replace(/\b[a-z](?:\.[a-z]){2,9}\b/gi, (initials) => initials.replaceAll('.', ''));
 
-export const cleanText = (text: string): string => withJoinedInitials(withoutNumbering(withPlainMarks(text)));
+/** Where a shop's page ran two lines together: `OilLimonene`, `LimoneneFor`, `AlcoholC12`, `MIPASodium`. */
+const SEAMS = /[a-z]{2}(?=[A-Z][a-z]{3})|[a-z]{3}(?=[A-Z](?:[A-Za-z]|\d\d))|[A-Z]{3}(?=[A-Z][a-z]{4})/g;
+
+/** A camera also sees capitals inside one word, as in `AngUstifolia`, so one of the pieces must be a word. */
+function openSeams(word: string): string {
+  const pieces = word.replace(SEAMS, '$& ').split(' ');
+  return pieces.some((piece) => knownWords().has(piece.toLowerCase())) ? pieces.join(' ') : word;
+}
+
+const withSeamsOpen = (text: string) =>
+  text.search(SEAMS) < 0 ? text : text.replace(/[a-z\d]+/gi, openSeams);
+
+/** Text copied from a PDF can have a blank line after every line, where it ends no sentence. */
+const DOUBLE_SPACED = /^(?:[^\n]{1,80}\n\n){4,}[^\n]{0,80}\n*$/;
+const singleSpaced = (text: string) => (DOUBLE_SPACED.test(text) ? text.replaceAll('\n\n', '\n') : text);
+
+const STEPS = [withPlainMarks, singleSpaced, withoutNumbering, withJoinedInitials, withSeamsOpen];
+
+export const cleanText = (text: string): string => STEPS.reduce((cleaned, step) => step(cleaned), text);
 
 /** Leaves one way to write each space, line break, dash, comma and footnote mark. */
 function withPlainMarks(text: string): string {
