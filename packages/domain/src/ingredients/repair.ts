@@ -108,8 +108,9 @@ export const isMisprintedAllergen = (word: string): boolean =>
   nearSpellings(word, allergenIndex(), editsAllowed(word, word)).length > 0 &&
   repairName(word) !== null;
 
-/** Where a name ran into a number: `Linalool99%`. A camera also reads a slash as a letter. */
-const SEAMS = /(?<=[a-z]{4})(?=\d)|(?<=\d)(?=[A-Z][a-z]{4})|(?<=PARFUM)[A-Z]?(?=FRAGRANCE)/g;
+/** Where a name that is misprinted, too, ran into the next, or into a number: `Linalool99%`. A camera also reads a slash as a letter. */
+const SEAMS =
+  /(?<=[a-z]{3})(?=[A-Z][A-Za-z])|(?<=[a-z]{4})(?=\d)|(?<=\d)(?=[A-Z][a-z]{4})|(?<=PARFUM)[A-Z]?(?=FRAGRANCE)/g;
 
 /** Puts back the space in `LimoneneLinalool`, where a word that does not exist is two that do. */
 export const respace = (text: string): string =>

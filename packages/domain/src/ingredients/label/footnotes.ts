@@ -3,7 +3,7 @@ import { type LabelEntry, rulesOf } from '../reading.ts';
 import type { Tag } from '../rule.ts';
 
 const FROM_ESSENTIAL_OILS =
-  /(?:\*|fragrance|parfum|\. from )(?:(?!free|without|sans|ohne|senza|\bs(?:in|em)\b|\bno\b)[^.,*\n]){0,50}(?:essential oil(?!s?[ -]free)|huiles? essentielle|oli essenziali|aceites esenciales|[oó]leos essenciais|[aä]therische)/i;
+  /(?:\*|fragrance|parfum|(?<!free[ -])\bfrom |occurring in )(?:(?!free|without|sans|ohne|senza|\bs(?:in|em)\b|\bno\b)[^.,*\n]){0,50}(?:essential oil(?!s?[ -]free)|huiles? essentielle|oli essenziali|aceites esenciales|[oó]leos essenciais|[aä]therische)/i;
 
 const has = (entry: LabelEntry, tag: Tag) => rulesOf(entry).some(({ tags }) => tags.includes(tag));
 

@@ -1,3 +1,4 @@
+import { ruleWithWords } from '../dictionary.ts';
 import { originRule } from '../families/family.ts';
 import type { IngredientRule, Tag } from '../rule.ts';
 import { namesInside } from './name-runs.ts';
@@ -14,11 +15,15 @@ const WARNINGS: readonly Tag[] = [
 export const needsWarning = ({ key, tags }: IngredientRule): boolean =>
   key === 'alcohol denat.' || tags.some((tag) => WARNINGS.includes(tag));
 
+/** No other ingredient's name holds these letters, so they count even glued to others: `AQUAPARFUMOLEA`. */
+const PARFUM = /(?<!\b(?:un|non.?))(?:parfum(?!e[esu]?\b)|(?:f|\b)ragranc)/i;
+
 /** What a name that could not be read still gives away: an allergen inside it, or where it comes from. */
 export function hintsIn(name: string): IngredientRule[] {
   const origin = originRule(name);
   const inside = namesInside(name).filter(needsWarning);
-  return origin ? [...inside, origin] : inside;
+  const parfum = PARFUM.test(name) ? ruleWithWords('parfum') : null;
+  return [...inside, origin, parfum].filter((rule) => rule !== null);
 }
 
 /** A translation often reads as a family's member. It counts only if it tells us more than the entry's rule. */
