@@ -34,8 +34,8 @@ export const knownProductIds = ({ saved, notes }: Pick<UserState, 'saved' | 'not
  * Whether a catalogue's record is fit to put forward unasked. A shopper cannot find a "Hydrating Toner" of no
  * brand, and a list that is partly garbled may hide what they avoid.
  */
-export const isFitToSuggest = (brand: string, { entries, recognised }: LabelReading): boolean =>
-  brand !== '' && recognised > 0 && recognised >= entries.length * MIN_RECOGNISED_SHARE;
+export const isFitToSuggest = (brand: string, { total, recognised }: LabelReading): boolean =>
+  brand !== '' && recognised > 0 && recognised >= total * MIN_RECOGNISED_SHARE;
 
 export const isRecommendable = ({ product, score }: Scored) =>
   product.kind !== 'not skincare' &&

@@ -63,6 +63,18 @@ test.each(['nuts', 'tree nuts', 'almond', 'almond oil', 'cashew', 'Erdnüsse'])(
     ).toEqual([expect.stringMatching(/^May contain Nuts/)]),
 );
 
+test('advice is not counted as an ingredient, and alone gives a warning but no score', () => {
+  const profile = profileWith({ avoidList: ['nuts'] });
+  expect(scoreLabel(labelEnding('May contain traces of nuts.'), profile)).toMatchObject({
+    recognised: 4,
+    total: 4,
+  });
+  expect(scoreLabel('May contain traces of nuts.', profile)).toMatchObject({
+    value: null,
+    banners: [{ kind: 'avoid' }],
+  });
+});
+
 test('it reaches nobody else', () => {
   const text = labelEnding('Made in a facility that processes peanuts and milk.');
   expect(

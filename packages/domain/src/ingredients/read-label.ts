@@ -3,7 +3,7 @@ import { withAllergyAdvice } from './label/allergy-advice.ts';
 import { cleanText } from './label/clean-text.ts';
 import { markEssentialOils } from './label/footnotes.ts';
 import { readEntries } from './label/read-entries.ts';
-import type { LabelReading } from './reading.ts';
+import { isAdvice, type LabelReading } from './reading.ts';
 
 export class LabelTooLongError extends Error {
   override name = 'LabelTooLongError';
@@ -22,5 +22,7 @@ export function readLabel(text: string): LabelReading {
   const { entries: listed, passedOver } = readEntries(cleaned);
   const entries = withAllergyAdvice(listed, cleaned);
   markEssentialOils(entries, cleaned);
-  return { entries, recognised: entries.filter(({ rule }) => rule).length, passedOver };
+  const ingredients = entries.filter((entry) => !isAdvice(entry));
+  const recognised = ingredients.filter(({ rule }) => rule).length;
+  return { entries, total: ingredients.length, recognised, passedOver };
 }

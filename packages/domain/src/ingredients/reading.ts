@@ -20,7 +20,9 @@ export interface LabelEntry {
 
 export interface LabelReading {
   entries: readonly LabelEntry[];
-  /** How many entries have a rule. */
+  /** How many entries are ingredients, and not allergy advice. */
+  total: number;
+  /** How many of those have a rule. */
   recognised: number;
   /** What was taken for prose or a title, claims aside. On a garbled label it can hold an ingredient. */
   passedOver: readonly Pick<LabelEntry, 'text' | 'rule'>[];

@@ -36,11 +36,10 @@ export const scoreLabel = (text: string, profile: ScoringProfile | PreparedProfi
 
 export function scoreReading(reading: LabelReading, profile: ScoringProfile | PreparedProfile): Score {
   const findings = findingsIn(reading, 'traits' in profile ? profile : prepareProfile(profile));
-  const { recognised, entries } = reading;
+  const { recognised, total } = reading;
   const penalties = [...avoidPenalties(findings), ...preferencePenalties(findings)];
   const banners = [...penalties.map(({ banner }) => banner), ...notices(findings, reading)];
   const penaltyFlags = penalties.map(({ flag }) => flag);
-  const total = entries.length;
   if (recognised === 0)
     return { value: null, band: 'unknown', flags: penaltyFlags, banners, recognised, total };
 
@@ -112,10 +111,7 @@ const preferencePenalties = ({ broken }: Findings): Penalty[] =>
   });
 
 /** The banners that cost no points. */
-function notices(
-  { mayHide, mentioned, pregnancy }: Findings,
-  { recognised, entries }: LabelReading,
-): Banner[] {
+function notices({ mayHide, mentioned, pregnancy }: Findings, { recognised, total }: LabelReading): Banner[] {
   const banners: Banner[] = [];
   if (pregnancy.length > 0) {
     const { ingredient, verb } = describe(pregnancy);
@@ -124,7 +120,7 @@ function notices(
   }
   if (mentioned.length > 0) {
     const names = someOf(mentioned.map(({ name }) => name.toLowerCase()));
-    const message = `Text that we did not take for the list seems to mention ${names}, which you avoid. Read the label yourself too.`;
+    const message = `The text around the list seems to mention ${names}, which you avoid. Read the label yourself too.`;
     banners.push({ kind: 'mentioned', badge: 'Check the pack', message });
   }
   if (mayHide.size > 0) {
@@ -133,8 +129,8 @@ function notices(
     const message = `${ingredient} may hide ${hidden}: a label need not name small amounts. Ask the maker if you are allergic.`;
     banners.push({ kind: 'may_hide', badge: 'May hide an allergen', message });
   }
-  if (isMostlyUnread(recognised, entries.length)) {
-    const message = `We could not check most of this list: ${recognised} of ${entries.length} ingredients recognised. Read the label yourself too.`;
+  if (isMostlyUnread(recognised, total)) {
+    const message = `We could not check most of this list: ${recognised} of ${total} ingredients recognised. Read the label yourself too.`;
     banners.push({ kind: 'mostly_unread', badge: 'Mostly unchecked', message });
   }
   return banners;

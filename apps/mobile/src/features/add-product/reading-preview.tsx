@@ -1,4 +1,5 @@
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
+import { isAdvice } from '@skinscan/domain/ingredients/reading';
 import { MAX_LABEL_LENGTH } from '@skinscan/domain/limits';
 import { useDeferredValue, useMemo } from 'react';
 import { titleOf } from '@/features/verdict/ingredient-list';
@@ -19,13 +20,13 @@ export function ReadingPreview({ ingredientsText }: { ingredientsText: string })
       />
     );
 
-  const { entries, recognised } = reading;
+  const { entries, recognised, total } = reading;
   const unknown = entries.filter(({ rule }) => !rule).map(({ name }) => name);
   const repaired = entries
     .filter(({ match }) => match === 'repaired')
     .map((entry) => `“${entry.name}” as ${titleOf(entry)}`);
   return (
-    <Section title={`${recognised} of ${count(entries.length, 'ingredient')} recognised`}>
+    <Section title={`${recognised} of ${count(total, 'ingredient')} recognised`}>
       {unknown.length > 0 && (
         <Callout
           tone="fair"
@@ -41,7 +42,7 @@ export function ReadingPreview({ ingredientsText }: { ingredientsText: string })
           tone="good"
           title="Recognised"
           message={entries
-            .filter(({ rule }) => rule)
+            .filter((entry) => entry.rule && !isAdvice(entry))
             .map(titleOf)
             .join(', ')}
         />
