@@ -111,6 +111,9 @@ test('lists are made, renamed and deleted, and a removal can be undone with its 
   await button(page, 'Edit lists').click();
   await inSheet(page, 'Rename Travel').click();
   await field(page, 'List name').fill('Gym bag');
+  await inSheet(page, /^Close$/).click();
+  await inSheet(page, 'Keep editing').click();
+  await expect(field(page, 'List name')).toHaveValue('Gym bag');
   await inSheet(page, 'Save name').click();
   await inSheet(page, 'Delete Gym bag').click();
   await expect(text(page, 'Its 1 product will move to Owned.')).toBeVisible();

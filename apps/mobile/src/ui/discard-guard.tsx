@@ -2,6 +2,16 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { ConfirmSheet } from './sheet';
 
+const DiscardQuestion = (answers: { onConfirm(): void; onClose(): void }) => (
+  <ConfirmSheet
+    title="Discard your changes?"
+    message="What you entered here has not been saved."
+    confirmLabel="Discard"
+    cancelLabel="Keep editing"
+    {...answers}
+  />
+);
+
 /** Asks before a screen with unsaved input is left. Render `question`; call `allowLeaving` after a save. */
 export function useDiscardGuard(hasInput: boolean) {
   const [leave, setLeave] = useState<(() => void) | null>(null);
@@ -17,11 +27,7 @@ export function useDiscardGuard(hasInput: boolean) {
   const askBefore = (go: () => void) => setLeave(() => go);
 
   const question = leave && (
-    <ConfirmSheet
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+    <DiscardQuestion
       onClose={() => setLeave(null)}
       onConfirm={() => {
         setLeave(null);
@@ -31,4 +37,21 @@ export function useDiscardGuard(hasInput: boolean) {
     />
   );
   return { question, allowLeaving, askBefore };
+}
+
+/** Asks before a sheet with unsaved input is closed. Render `question` in the sheet's place while there is one. */
+export function useCloseGuard(hasInput: boolean, onClose: () => void) {
+  const [discard, setDiscard] = useState<(() => void) | null>(null);
+
+  function closeThen(next?: () => void) {
+    const go = () => {
+      onClose();
+      next?.();
+    };
+    if (hasInput) setDiscard(() => go);
+    else go();
+  }
+
+  const question = discard && <DiscardQuestion onConfirm={discard} onClose={() => setDiscard(null)} />;
+  return { question, close: () => closeThen(), closeThen };
 }

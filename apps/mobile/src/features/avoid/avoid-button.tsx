@@ -1,4 +1,4 @@
-import { sameAvoidEntry, suggestGroupFor } from '@skinscan/domain/ingredients/avoid';
+import { resolveAvoidEntry, sameAvoidEntry, suggestGroupFor } from '@skinscan/domain/ingredients/avoid';
 import { profileEdit } from '@skinscan/domain/commands/edits';
 import { MAX_AVOID_ENTRIES } from '@skinscan/domain/limits';
 import { useProfile } from '@/features/account/context';
@@ -7,7 +7,10 @@ import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 
 /** Adds to the avoid list in one tap, or takes off it. A full list offers a group that makes room. */
-export function AvoidButton({ entry }: { entry: string }) {
+export function AvoidButton({ entry: printed }: { entry: string }) {
+  // Parfum stands for all fragrance, so the list should say what the warnings will.
+  const { kind, name } = resolveAvoidEntry(printed);
+  const entry = kind === 'group' ? name : printed;
   const profile = useProfile();
   const edit = useEdit();
   const { updatedAt: _version, ...answers } = profile;

@@ -4,6 +4,7 @@ import { tidy } from '@skinscan/domain/commands/select';
 import { useClient } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
 import { Button } from '@/ui/button';
+import { useCloseGuard } from '@/ui/discard-guard';
 import { FormField, useSchemaForm } from '@/ui/form';
 import { Inset } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
@@ -28,10 +29,13 @@ export function ListNameSheet({ list, onSaved, onClose }: Props) {
       await onSaved({ id: listId, name: tidy(name), isDefault: false });
   });
 
+  const { question, close } = useCloseGuard(formState.isDirty, onClose);
+  if (question) return question;
+
   return (
     <Sheet
       title={list ? 'Rename list' : 'New list'}
-      onClose={onClose}
+      onClose={close}
       footer={
         <Button
           kind="main"

@@ -10,6 +10,7 @@ import { useEdit } from '@/features/account/use-edit';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choice';
 import { DayField } from '@/ui/day-field';
+import { useCloseGuard } from '@/ui/discard-guard';
 import { Field } from '@/ui/field';
 import { FormError } from '@/ui/form';
 import { Inset, Wrap } from '@/ui/layout';
@@ -50,6 +51,9 @@ export function OpenedSheet({ productId, onClose }: { productId: string; onClose
   const [hasTried, setHasTried] = useState(false);
   const [refusal, setRefusal] = useState<string>();
   const edit = useEdit(setRefusal);
+  const isChanged = openedOn !== (storedDay ?? today) || typedMonths !== String(storedMonths ?? '');
+  const { question, close } = useCloseGuard(isChanged, onClose);
+  if (question) return question;
 
   const months = typedMonths.trim() === '' ? undefined : parseMonths(typedMonths);
   const isDay = Day.allows(openedOn) && openedOn >= EARLIEST_DAY && openedOn <= today;
@@ -69,7 +73,7 @@ export function OpenedSheet({ productId, onClose }: { productId: string; onClose
     </>
   );
   return (
-    <Sheet title="When did you open it?" onClose={onClose} footer={footer}>
+    <Sheet title="When did you open it?" onClose={close} footer={footer}>
       <Inset>
         <DayField
           label="Opened on"

@@ -1,6 +1,7 @@
 import { confirmed, typedEntries, type PhotographedEntry } from '@skinscan/domain/ocr/photographed-list';
 import { useMemo, useState } from 'react';
 import { Button } from '@/ui/button';
+import { useCloseGuard } from '@/ui/discard-guard';
 import { Field } from '@/ui/field';
 import { Inset } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
@@ -18,6 +19,9 @@ export function EntrySheet({ entry, onReplace, onClose }: Props) {
   const [typed, setTyped] = useState(entry.text);
   const entries = useMemo(() => typedEntries(typed, entry), [typed, entry]);
   const isChanged = typed !== entry.text;
+  const { question, close } = useCloseGuard(isChanged, onClose);
+  if (question) return question;
+
   const readings = entries.map(({ text, key }) =>
     key ? `${text}: recognised.` : `${text}: not recognised.`,
   );
@@ -33,7 +37,7 @@ export function EntrySheet({ entry, onReplace, onClose }: Props) {
     </>
   );
   return (
-    <Sheet title="Check against the pack" onClose={onClose} footer={footer}>
+    <Sheet title="Check against the pack" onClose={close} footer={footer}>
       <Inset>
         <Field
           label="As printed"

@@ -2,14 +2,15 @@ import { describeConflict, findConflicts } from '@skinscan/domain/routines/confl
 import { daysOf } from '@skinscan/domain/routines/days';
 import type { RoutineItem } from '@skinscan/domain/routines/routine';
 import { StepDetails, Weekday } from '@skinscan/domain/schemas/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Callout } from '@/ui/callout';
+import { useCloseGuard } from '@/ui/discard-guard';
 import { FormError, FormField, useSchemaForm } from '@/ui/form';
 import { Inset } from '@/ui/layout';
-import { ConfirmSheet, Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { DayPicker } from './day-picker';
 
@@ -50,29 +51,8 @@ export function StepFormSheet({
   });
   const { isDirty, isSubmitting } = formState;
   const days = useController({ control, name: 'days' });
-  const [discard, setDiscard] = useState<() => void>();
-
-  function leave(then?: () => void) {
-    const go = () => {
-      onClose();
-      then?.();
-    };
-    if (isDirty) setDiscard(() => go);
-    else go();
-  }
-
-  if (discard) {
-    return (
-      <ConfirmSheet
-        title="Discard your changes?"
-        message="What you entered for this step has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={discard}
-        onClose={() => setDiscard(undefined)}
-      />
-    );
-  }
+  const { question, close, closeThen } = useCloseGuard(isDirty, onClose);
+  if (question) return question;
 
   const edited = { ...item, step: { ...step, days: days.field.value } };
   const [conflict] = routine.flatMap((other) => findConflicts([edited, other]));
@@ -83,7 +63,7 @@ export function StepFormSheet({
     </>
   );
   return (
-    <Sheet title={title} onClose={() => leave()} footer={footer}>
+    <Sheet title={title} onClose={close} footer={footer}>
       <View style={styles.form}>
         <Inset>
           <Text variant="strong">{item.product.name}</Text>
@@ -104,7 +84,7 @@ export function StepFormSheet({
           onChange={days.field.onChange}
         />
         {conflict && <Callout tone="fair" {...describeConflict(conflict)} />}
-        {below?.(leave)}
+        {below?.(closeThen)}
       </View>
     </Sheet>
   );

@@ -58,21 +58,21 @@ export function Viewfinder({ onBarcode, onUnavailable }: Props) {
         <View style={styles.side} />
       </View>
       <View style={[styles.shade, styles.below]}>
-        <Text variant="strong" style={styles.hint}>
+        <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.hint}>
           {decoder.isError
             ? 'The scanner did not load. Type the barcode instead.'
             : 'Hold the barcode inside the frame'}
         </Text>
-        <Press
-          role="switch"
-          aria-label="Torch"
-          aria-checked={torch}
-          onPress={() => setTorch(!torch)}
-          style={[styles.torch, { backgroundColor: torch ? signal : ink }]}
-        >
-          <Icon name={torch ? 'flashlight' : 'flashlight-off'} colour="onSignal" />
-        </Press>
       </View>
+      <Press
+        role="switch"
+        aria-label="Torch"
+        aria-checked={torch}
+        onPress={() => setTorch(!torch)}
+        style={[styles.torch, { backgroundColor: torch ? signal : ink }]}
+      >
+        <Icon name={torch ? 'flashlight' : 'flashlight-off'} colour="onSignal" />
+      </Press>
     </View>
   );
 }
@@ -80,11 +80,20 @@ export function Viewfinder({ onBarcode, onUnavailable }: Props) {
 const styles = StyleSheet.create({
   // Fills the screen down to the footer, over the padding that scrolling content ends with.
   viewfinder: { flex: 1, minHeight: 320, marginBottom: -24, backgroundColor: ground, overflow: 'hidden' },
-  shade: { flex: 1, backgroundColor: scrim },
+  shade: { flex: 1, minHeight: 68, backgroundColor: scrim },
   middle: { flexDirection: 'row', height: 180 },
   side: { width: 28, backgroundColor: scrim },
   frame: { flex: 1, borderWidth: 3, borderColor: signal },
-  below: { flex: 1.4, minHeight: 120, alignItems: 'center', gap: 16, padding: 16 },
+  below: { flex: 1.4, minHeight: 72, padding: 16 },
   hint: { color: ink, textAlign: 'center' },
-  torch: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center' },
+  // In the corner, where large text cannot push it out of view.
+  torch: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

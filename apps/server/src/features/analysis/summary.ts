@@ -79,7 +79,7 @@ function whatToWatch({ score }: Subject) {
 }
 
 /** Beside these warnings, directions would read as leave to use the product. */
-const RULES_OUT = new Set<Banner['kind']>(['avoid', 'may_hide', 'pregnancy']);
+const RULES_OUT = new Set<Banner['kind']>(['avoid', 'may_hide', 'mentioned', 'pregnancy']);
 
 function howToUse({ name, kind, reading, score }: Subject) {
   if (kind === 'not skincare' || score.banners.some((banner) => RULES_OUT.has(banner.kind))) return undefined;
