@@ -24,6 +24,7 @@ export function addPicture(list: PhotographedList, added: PhotographedList): Pho
   // Each picture alone is full of names that its edge cut short, which the whole lines now explain.
   const isPiece = (entry: PhotographedEntry) =>
     !entry.checked &&
+    !entry.advice &&
     !(entry.key && keys.has(entry.key)) &&
     (wordsIn(entry.text).every(({ key }) => letters.includes(key)) || isExplained(entry, whole.entries));
   const entries = [list.entries, uncorrected(added)].reduce(

@@ -58,8 +58,7 @@ function mergeGap(ours: Entries, theirs: Entries, around: Entries): Photographed
     );
 }
 
-/** One list from two readings that overlap, wholly or in part. Of each name it keeps the surer reading. */
-export function mergeEntries(first: Entries, second: Entries): PhotographedEntry[] {
+function mergeNames(first: Entries, second: Entries): PhotographedEntry[] {
   const shared = align(first.map(identityOf), second.map(identityOf), (a, b) => a === b);
   const known = new Set(first.map(identityOf));
   const merged: PhotographedEntry[] = [];
@@ -74,4 +73,23 @@ export function mergeEntries(first: Entries, second: Entries): PhotographedEntry
     [from, theirFrom] = [at + 1, theirAt + 1];
   }
   return merged;
+}
+
+/** Each warning once. "Contains" beats "may contain". */
+export function mergeAdvice(advice: Entries): PhotographedEntry[] {
+  const byKey = new Map<string | null, PhotographedEntry>();
+  for (const entry of advice) {
+    const earlier = byKey.get(entry.key);
+    if (!earlier || (earlier.mayContain && !entry.mayContain)) byKey.set(entry.key, entry);
+  }
+  return [...byKey.values()];
+}
+
+/** One list from two readings that overlap, wholly or in part. Of each name it keeps the surer reading. */
+export function mergeEntries(first: Entries, second: Entries): PhotographedEntry[] {
+  const names = (entries: Entries) => entries.filter(({ advice }) => !advice);
+  return [
+    ...mergeNames(names(first), names(second)),
+    ...mergeAdvice([...first, ...second].filter(({ advice }) => advice)),
+  ];
 }

@@ -1,6 +1,6 @@
 import { mergeEntries } from './merge.ts';
 import { differenceWithin } from './misreading.ts';
-import type { PhotographedEntry, PhotographedList } from './photographed-list.ts';
+import { NO_LIST, type PhotographedEntry, type PhotographedList } from './photographed-list.ts';
 import { lettersOf } from './words.ts';
 
 /** Fewer names than this turn up by chance in a picture that is upside down. */
@@ -33,6 +33,7 @@ function settleDisputes(entries: readonly PhotographedEntry[], passes: readonly 
   const areRivals = (a: PhotographedEntry, b: PhotographedEntry) =>
     a.key &&
     b.key &&
+    !(a.advice ?? b.advice) &&
     !keys.some((own) => own.has(a.key) && own.has(b.key)) &&
     differenceWithin(lettersOf(a.text), lettersOf(b.text)) < 0.3;
   return entries.flatMap((entry, at): PhotographedEntry[] => {
@@ -45,7 +46,7 @@ function settleDisputes(entries: readonly PhotographedEntry[], passes: readonly 
 /** One list from several passes over one picture: the best of them, mended from the others. */
 export function combinePasses(passes: readonly PhotographedList[]): PhotographedList {
   const ranked = [...passes].sort((a, b) => qualityOf(b) - qualityOf(a));
-  const [best = { entries: [], leftOut: '', recognised: '' }, ...others] = ranked;
+  const [best = NO_LIST, ...others] = ranked;
   let { entries } = best;
   for (const other of others)
     entries = mergeEntries(

@@ -1,5 +1,5 @@
 import { readLabel } from '../ingredients/read-label.ts';
-import type { LabelEntry } from '../ingredients/reading.ts';
+import { isAdvice, type LabelEntry } from '../ingredients/reading.ts';
 import { GUESS_MARK, isMarkedAsGuess } from './guess-mark.ts';
 
 /**
@@ -21,23 +21,31 @@ export interface PhotographedEntry {
   mayContain: boolean;
   /** The user typed it, or said that it is right. */
   checked?: true;
+  /** It stands for a warning beside the list, so its text is ours and is never a misreading of another's. */
+  advice?: true;
 }
 
 export interface PhotographedList {
   entries: readonly PhotographedEntry[];
-  /** The text around the list, which is not scored. */
+  /** The text around the list. `labelText` keeps what it mentions. */
   leftOut: string;
   /** All that the recogniser gave, line by line. */
   recognised: string;
 }
 
-export const entryOf = ({ text, rule, match, mayContain }: LabelEntry): PhotographedEntry => ({
-  text: rule && match === 'repaired' && !/[(%]/.test(text) ? rule.name : text,
-  seen: text,
-  key: rule?.key ?? null,
-  doubt: !rule ? 'unread' : match === 'repaired' ? 'guess' : null,
-  mayContain,
-});
+export const NO_LIST: PhotographedList = { entries: [], leftOut: '', recognised: '' };
+
+export function entryOf(entry: LabelEntry): PhotographedEntry {
+  const { text, rule, match, mayContain } = entry;
+  return {
+    text: rule && match === 'repaired' && !/[(%]/.test(text) ? rule.name : text,
+    seen: text,
+    key: rule?.key ?? null,
+    doubt: !rule ? 'unread' : match === 'repaired' ? 'guess' : null,
+    mayContain,
+    ...(isAdvice(entry) && { advice: true }),
+  };
+}
 
 /** What the user typed in place of the entry that was `seen`. Whatever the reader makes nothing of stays. */
 export function typedEntries(typed: string, { seen = '', mayContain = false } = {}): PhotographedEntry[] {
@@ -67,6 +75,16 @@ export function editedEntries(typed: string, before: readonly PhotographedEntry[
     const lostItsMark = entry.doubt === null && earlier?.doubt;
     return earlier && !lostItsMark ? { ...earlier, mayContain: entry.mayContain } : entry;
   });
+}
+
+/** The list after its text was edited. What was typed around the names joins the text that was left out. */
+export function editedList(typed: string, before: PhotographedList): PhotographedList {
+  const prose = readLabel(typed).passedOver.map(({ text }) => text);
+  return {
+    ...before,
+    entries: editedEntries(typed, before.entries),
+    leftOut: `${before.leftOut}\n${prose.join(' ')}`.trim(),
+  };
 }
 
 /** A bracket without its partner would pair with one in another entry, and swallow those between. */

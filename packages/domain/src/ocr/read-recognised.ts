@@ -7,6 +7,7 @@ import { MAX_LABEL_LENGTH } from '../limits.ts';
 import { listSpans } from './list-spans.ts';
 import { locate, type Located } from './locate.ts';
 import { mend, type MendedText } from './mend.ts';
+import { mergeAdvice } from './merge.ts';
 import { entryOf, type PhotographedEntry, type PhotographedList } from './photographed-list.ts';
 import { exists, isProse, lettersOf, wordsIn, type Span } from './words.ts';
 
@@ -89,11 +90,19 @@ export function readRecognised(recognised: string): PhotographedList {
   const around = [...lists, { start: text.length }].map(({ start }, at) =>
     mended.seenAt({ start: lists[at - 1]?.end ?? 0, end: start }).replace(EDGES, ''),
   );
+  // "May contain traces of milk" is read as an ingredient, and is too short to pass for a list.
+  const traces = located.filter(
+    ({ entry, start }) =>
+      entry.rule && entry.mayContain && !lists.some((list) => start >= list.start && start < list.end),
+  );
+  // A repair can reveal a warning, but can also turn its "groundnuts" into an oil.
+  const asSeen = readLabel(mended.seenAt({ start: 0, end: text.length })).entries;
   return {
     recognised,
     entries: [
       ...lists.flatMap((list) => entriesIn(list, located, mended)),
-      ...entries.filter(isAdvice).map(entryOf),
+      ...traces.map((each) => entryAt(each, mended, false)),
+      ...mergeAdvice([...entries, ...asSeen].filter(isAdvice).map(entryOf)),
     ],
     leftOut: [...around, recognised.slice(MOST_RECOGNISED)]
       .filter((part) => lettersOf(part.replace(MARKERS, '')))

@@ -116,7 +116,10 @@ export function respell(part: string): Respelling[] {
       ...names,
       ...leftovers.flatMap((word) => {
         const at = words.indexOf(word);
-        const printed = !exists(word.key) && wordFor(word.key, limit, words[at - 1]?.key, words[at + 1]?.key);
+        const [before, after] = [words[at - 1]?.key, words[at + 1]?.key];
+        // `Lanolin free` is a claim, and no misread tree.
+        const isClaim = word.key === 'free' && before !== 'tea';
+        const printed = !exists(word.key) && !isClaim && wordFor(word.key, limit, before, after);
         return printed ? { ...word, printed: capitalised(printed) } : [];
       }),
     ]);
