@@ -47,6 +47,7 @@ export function ProductForm({ known, barcode, list, onBack }: Props) {
   });
   const label = useLabelDraft();
   const [photographing, setPhotographing] = useState(false);
+  const [taken, setTaken] = useState<string | null>(null);
   const { question, allowLeaving, askBefore } = useDiscardGuard(
     formState.isDirty || label.hasInput || list !== undefined,
   );
@@ -61,7 +62,17 @@ export function ProductForm({ known, barcode, list, onBack }: Props) {
     router.dismissTo(`/product/${productId}`);
   });
 
+  function photograph() {
+    // The steps reopen on the list that they gave, which must not undo what was typed here since.
+    if (taken !== null && taken !== ingredientsText) {
+      label.follow(ingredientsText);
+      setTaken(ingredientsText);
+    }
+    setPhotographing(true);
+  }
+
   function takeList(text: string) {
+    setTaken(text);
     setValue('ingredientsText', text, { shouldDirty: true, shouldValidate: true });
     setPhotographing(false);
   }
@@ -109,11 +120,7 @@ export function ProductForm({ known, barcode, list, onBack }: Props) {
           />
         )}
         {list === undefined && (
-          <Button
-            icon="camera-outline"
-            label="Photograph the ingredients"
-            onPress={() => setPhotographing(true)}
-          />
+          <Button icon="camera-outline" label="Photograph the ingredients" onPress={photograph} />
         )}
         <FormField
           control={control}

@@ -25,6 +25,9 @@ export function ReadingPreview({ ingredientsText }: { ingredientsText: string })
   const repaired = entries
     .filter(({ match }) => match === 'repaired')
     .map((entry) => `“${entry.name}” as ${titleOf(entry)}`);
+  const advice = entries
+    .filter(isAdvice)
+    .map(({ name, mayContain }) => `${mayContain ? 'May contain' : 'Contains'} ${name.toLowerCase()}.`);
   return (
     <Section title={`${recognised} of ${count(total, 'ingredient')} recognised`}>
       {unknown.length > 0 && (
@@ -34,6 +37,7 @@ export function ReadingPreview({ ingredientsText }: { ingredientsText: string })
           message={`${unknown.join(', ')}. Check the spelling against the pack.`}
         />
       )}
+      {advice.length > 0 && <Callout tone="neutral" title="Allergy advice" message={advice.join(' ')} />}
       {repaired.length > 0 && (
         <Callout tone="neutral" title="Spelling repaired" message={`We read ${repaired.join(', ')}.`} />
       )}

@@ -87,7 +87,7 @@ export function CropStep({ uri, onRead, onRetake, onType }: Props) {
       {area === WHOLE_PICTURE ? (
         <View style={styles.status}>
           <Text variant="small" colour="muted" style={styles.hint}>
-            Drag the corners to leave out other text.
+            Drag the corners to frame the list and any allergy advice.
           </Text>
         </View>
       ) : (

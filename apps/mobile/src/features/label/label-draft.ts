@@ -1,16 +1,21 @@
 import { addPicture } from '@skinscan/domain/ocr/add-picture';
+import { labelText } from '@skinscan/domain/ocr/label-text';
 import {
-  editedEntries,
+  editedList,
   listText,
+  NO_LIST,
   type PhotographedEntry,
   type PhotographedList,
 } from '@skinscan/domain/ocr/photographed-list';
 import { MAX_LABEL_LENGTH } from '@skinscan/domain/limits';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { toast } from 'sonner-native';
+import { useProfile } from '@/features/account/context';
 import { discardPicture } from '@/platform/pictures';
 
 const TOO_LONG = 'That is too long for one list of ingredients.';
+
+const isTooLong = (text: string) => text.length > MAX_LABEL_LENGTH;
 
 type Step = { name: 'camera' | 'review' | 'text' } | { name: 'crop'; uri: string };
 
@@ -20,12 +25,14 @@ export function useLabelDraft() {
   const [list, setList] = useState<PhotographedList | null>(null);
   const [typed, setTyped] = useState<string | null>(null);
   const [isCorrected, setCorrected] = useState(false);
+  const { avoidList } = useProfile();
+  const photographed = useMemo(() => (list ? labelText(list, avoidList) : ''), [list, avoidList]);
 
   // The picture is deleted as soon as it is read, retaken or abandoned.
   useEffect(() => (step.name === 'crop' ? () => discardPicture(step.uri) : undefined), [step]);
 
   function review(next: PhotographedList) {
-    if (listText(next.entries).length > MAX_LABEL_LENGTH) {
+    if (isTooLong(listText(next.entries))) {
       toast.error(TOO_LONG);
       return false;
     }
@@ -39,28 +46,49 @@ export function useLabelDraft() {
     if (list && review({ ...list, entries })) setCorrected(true);
   }
 
+  /** Takes the edited text of a photographed list back into its entries. */
+  function takeEdited(text: string, before: PhotographedList) {
+    if (isTooLong(text)) toast.error(TOO_LONG);
+    else if (review(editedList(text, before))) setCorrected(true);
+  }
+
+  function addRead(read: PhotographedList) {
+    if (list) review(addPicture(list, read));
+    // What was typed before the first picture is part of the same list.
+    else if (!typed?.trim() || isTooLong(typed)) review(read);
+    else if (review(addPicture(editedList(typed, NO_LIST), read))) setCorrected(true);
+  }
+
+  function startAgain() {
+    setList(null);
+    setTyped(null);
+    setCorrected(false);
+    setStep({ name: 'camera' });
+  }
+
   return {
     step,
     list,
-    text: typed ?? (list ? listText(list.entries) : ''),
+    /** What is scored and saved. */
+    text: typed ?? photographed,
+    editable: typed ?? (list ? listText(list.entries) : ''),
     /** Whether leaving would lose something that the user typed. */
     hasInput: isCorrected || Boolean(typed),
     goTo: setStep,
     type: setTyped,
     correct,
-    addRead: (read: PhotographedList) => review(list ? addPicture(list, read) : read),
-    /** Takes the edited text of a photographed list back into its entries. */
+    addRead,
     finishEditing() {
       if (typed === null) setStep({ name: 'review' });
-      else if (typed.length > MAX_LABEL_LENGTH) toast.error(TOO_LONG);
-      else correct(editedEntries(typed, list?.entries ?? []));
+      else takeEdited(typed, list ?? NO_LIST);
     },
-    startAgain() {
-      setList(null);
-      setTyped(null);
-      setCorrected(false);
-      setStep({ name: 'camera' });
+    /** Takes up `text` as it was edited outside these steps. */
+    follow(text: string) {
+      if (text.trim() === '') startAgain();
+      else if (list) takeEdited(text, { ...list, leftOut: '' });
+      else setTyped(text);
     },
+    startAgain,
   };
 }
 

@@ -25,7 +25,7 @@ export function LabelSteps({ draft, doneLabel, onDone, onLeave }: Props) {
   if (step.name === 'text') {
     return (
       <TextStep
-        initial={text}
+        initial={draft.editable}
         doneLabel={list ? 'Done' : doneLabel}
         onChange={draft.type}
         onDone={list ? draft.finishEditing : onDone}

@@ -109,3 +109,48 @@ test('going back from the form to the score asks before what was typed is lost',
   await press('Discard');
   expect(await screen.findByText('2 of 2 ingredients recognised')).toBeVisible();
 });
+
+test('an avoided thing in the text around a photographed list warns, and still does once saved', async () => {
+  await signIn({ avoidList: ['coconut'] });
+  await openApp('/label');
+  await takePicture();
+  recogniseNext('COCONUT BODY LOTION', 'INGREDIENTS: Aqua, Glycerin, Urea, Panthenol.');
+  await press('Read the whole picture');
+  await press('See the score');
+  expect(await screen.findByText('Check the pack')).toBeVisible();
+
+  await press('Save as a product');
+  await type('Name', 'Shop Lotion');
+  await press('Save product');
+  expect(await screen.findByRole('heading', { name: 'Shop Lotion' })).toBeVisible();
+  expect(screen.getByText('Check the pack')).toBeVisible();
+});
+
+test('what was typed before the first picture joins the list', async () => {
+  await signIn({ avoidList: ['lanolin'] });
+  await openApp('/label');
+  await press(/^Type/);
+  await type('Ingredients', 'Aqua, Lanolin');
+  await goBack();
+  await takePicture();
+  recogniseNext('Glycerin, Urea, Panthenol.');
+  await press('Read the whole picture');
+  expect(await screen.findByTestId('read-list')).toHaveTextContent(
+    'Aqua, Lanolin, Glycerin, Urea, Panthenol',
+  );
+});
+
+test('going back to the pictures keeps what was added to their list in the form', async () => {
+  await signIn();
+  await openApp('/add-product');
+  await press('Photograph the ingredients');
+  await takePicture();
+  recogniseNext('Aqua, Glycerin, Urea.');
+  await press('Read the whole picture');
+  await press('Use this list');
+  await type('Ingredients', 'Aqua, Glycerin, Urea, Lanolin');
+
+  await press('Photograph the ingredients');
+  await press('Use this list');
+  expect(await screen.findByLabelText('Ingredients')).toHaveDisplayValue('Aqua, Glycerin, Urea, Lanolin');
+});

@@ -1,6 +1,8 @@
+import { notesBeside } from '@skinscan/domain/ocr/label-text';
 import type { PhotographedEntry, PhotographedList } from '@skinscan/domain/ocr/photographed-list';
-import { Fragment, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useProfile } from '@/features/account/context';
 import { Button } from '@/ui/button';
 import { Badge, Callout } from '@/ui/callout';
 import { Icon } from '@/ui/icon';
@@ -23,7 +25,10 @@ interface Props {
   onBack(): void;
 }
 
-export function ReviewStep({ list: { entries, leftOut }, doneLabel, onCorrect, ...on }: Props) {
+export function ReviewStep({ list, doneLabel, onCorrect, ...on }: Props) {
+  const { entries, leftOut } = list;
+  const { avoidList } = useProfile();
+  const notes = useMemo(() => notesBeside(list, avoidList), [list, avoidList]);
   const colours = useColours();
   const [open, setOpen] = useState<PhotographedEntry | null>(null);
   const [showsLeftOut, setShowsLeftOut] = useState(false);
@@ -59,7 +64,7 @@ export function ReviewStep({ list: { entries, leftOut }, doneLabel, onCorrect, .
         title="The whole list"
         aside={<Button kind="link" label="Edit" hint="Edit the list" onPress={on.onEditText} />}
       >
-        <Inset style={styles.list}>
+        <Inset gap={8} style={styles.list}>
           <Text testID="read-list">
             {entries.map((entry, at) => (
               <Fragment key={at}>
@@ -75,6 +80,11 @@ export function ReviewStep({ list: { entries, leftOut }, doneLabel, onCorrect, .
               </Fragment>
             ))}
           </Text>
+          {notes.map((note) => (
+            <Text key={note} variant="small" colour="muted">
+              {note}.
+            </Text>
+          ))}
         </Inset>
       </Section>
       <Row
@@ -88,7 +98,7 @@ export function ReviewStep({ list: { entries, leftOut }, doneLabel, onCorrect, .
         <Row
           icon="text-box-remove-outline"
           title="Other text in the picture"
-          detail="Left out of the score"
+          detail="Searched for what you avoid"
           aria-expanded={showsLeftOut}
           trailing={showsLeftOut ? null : <Icon name="chevron-down" colour="muted" />}
           onPress={() => setShowsLeftOut(!showsLeftOut)}
