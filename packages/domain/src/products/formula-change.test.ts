@@ -15,3 +15,14 @@ test('an allergen that appears inside brackets is a change', () => {
 test('a list that was only retyped has not changed', () => {
   expect(formulaChange('Aqua, Glycerin', 'WATER • GLYCERIN.')).toBeNull();
 });
+
+test('a warning beside the list is a change, and is not called an ingredient', () => {
+  expect(formulaChange('Aqua, Urea', 'Aqua, Urea. May contain traces of soy.')).toEqual({
+    added: ['a warning of soy'],
+    removed: [],
+  });
+});
+
+test('what it only might contain, and now does, has come', () => {
+  expect(formulaChange('Aqua, Talc. May contain: Mica', 'Aqua, Talc, Mica').added).toEqual(['Mica']);
+});

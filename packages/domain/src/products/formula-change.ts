@@ -1,21 +1,35 @@
 import { lookupKey } from '../ingredients/normalise-name.ts';
 import { readLabel } from '../ingredients/read-label.ts';
+import { isAdvice } from '../ingredients/reading.ts';
 
-function namesByIdentity(text: string): Map<string, string> {
-  return new Map(
-    readLabel(text).entries.flatMap(({ name, rule, within }): [string, string][] => [
-      [rule?.key ?? lookupKey(name), rule?.name ?? name],
-      ...within.map((inner): [string, string] => [inner.key, inner.name]),
-    ]),
-  );
+type Listed = ReadonlyMap<string, { name: string; mayContain: boolean }>;
+
+function byIdentity(text: string): Listed {
+  const listed = new Map<string, { name: string; mayContain: boolean }>();
+  for (const entry of readLabel(text).entries) {
+    const { name, rule, within, mayContain } = entry;
+    const own = {
+      key: rule?.key ?? lookupKey(name),
+      name: isAdvice(entry) ? `a warning of ${name.toLowerCase()}` : (rule?.name ?? name),
+    };
+    for (const each of isAdvice(entry) ? [own] : [own, ...within]) {
+      if (listed.get(each.key)?.mayContain ?? true) listed.set(each.key, { name: each.name, mayContain });
+    }
+  }
+  return listed;
 }
 
-/** The ingredients that came and went. Null where only spelling, punctuation or order changed. */
+/**
+ * The ingredients that came and went. One that the product only might contain before has come too.
+ * Null where only spelling, punctuation or order changed.
+ */
 export function formulaChange(before: string, after: string): { added: string[]; removed: string[] } | null {
   if (before === after) return null;
-  const [was, is] = [namesByIdentity(before), namesByIdentity(after)];
-  const only = (these: Map<string, string>, others: Map<string, string>) =>
-    [...these].flatMap(([key, name]) => (others.has(key) ? [] : [name]));
-  const [added, removed] = [only(is, was), only(was, is)];
+  const [was, is] = [byIdentity(before), byIdentity(after)];
+  const added = [...is].flatMap(([key, { name, mayContain }]) => {
+    const earlier = was.get(key);
+    return !earlier || (earlier.mayContain && !mayContain) ? name : [];
+  });
+  const removed = [...was].flatMap(([key, { name }]) => (is.has(key) ? [] : name));
   return added.length + removed.length > 0 ? { added, removed } : null;
 }
