@@ -37,3 +37,19 @@ test('penalties lead the flags, and each column adds up to its score', () => {
     ),
   );
 });
+
+test('an avoided thing that may be there is not shown as absent', () => {
+  const { flags } = compare(
+    ['Aqua, Linalool, Coconut Oil', 'Aqua, Parfum', 'Aqua, Urea. This is made from coconut.'],
+    { avoidList: ['linalool', 'coconut'] },
+  );
+  expect(cellsByName(flags.filter(({ kind }) => kind === 'avoid'))).toEqual({
+    Linalool: [-30, 'possible', null],
+    Coconut: [-30, null, 'possible'],
+  });
+});
+
+test('allergy advice is told from ingredients', () => {
+  const { differing } = compare(['Aqua, Urea. Made in a facility that processes nuts.', 'Aqua, Urea']);
+  expect(differing).toMatchObject([{ name: 'Nuts', kind: 'allergy advice', cells: ['may contain', null] }]);
+});

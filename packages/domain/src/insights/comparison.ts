@@ -12,13 +12,14 @@ export interface FlagRow {
   id: string;
   kind: 'avoid' | 'preference' | 'weight';
   name: string;
-  cells: (number | null)[];
+  /** Points, or `possible` for an avoided thing that a parfum may hide or that the pack's other text names. */
+  cells: (number | 'possible' | null)[];
 }
 
 export interface IngredientRow {
   id: string;
   name: string;
-  recognised: boolean;
+  kind: 'ingredient' | 'unrecognised' | 'allergy advice';
   cells: ('listed' | 'may contain' | null)[];
 }
 
@@ -30,12 +31,18 @@ export interface Comparison {
   differing: IngredientRow[];
 }
 
-const flagsIn = ({ avoided, broken, weighted }: Findings) => [
+const flagsIn = ({ avoided, mayHide, mentioned, broken, weighted }: Findings) => [
   ...[...avoided.keys()].map(({ id, name }) => ({
     id,
     name,
     kind: 'avoid' as const,
     points: -AVOID_PENALTY,
+  })),
+  ...[...mayHide.keys(), ...mentioned].map(({ id, name }) => ({
+    id,
+    name,
+    kind: 'avoid' as const,
+    points: 'possible' as const,
   })),
   ...[...broken.keys()].map((id) => ({
     id,
@@ -52,7 +59,7 @@ const flagsIn = ({ avoided, broken, weighted }: Findings) => [
 ];
 
 function spread({ cells }: FlagRow) {
-  const points = cells.map((cell) => cell ?? 0);
+  const points = cells.map((cell) => (typeof cell === 'number' ? cell : 0));
   return Math.max(...points) - Math.min(...points);
 }
 
@@ -74,7 +81,7 @@ export function compareReadings(readings: readonly LabelReading[], profile: Prep
       const row: IngredientRow = ingredients.get(id) ?? {
         id,
         name,
-        recognised: rule !== null,
+        kind: !rule ? 'unrecognised' : rule.role === 'allergy advice' ? rule.role : 'ingredient',
         cells: blank(),
       };
       row.cells[column] = mayContain ? 'may contain' : 'listed';

@@ -96,7 +96,9 @@ export async function similarProducts(pack: Catalogue, query: AlternativesQuery)
     .filter(({ other }) => scoreReading(other, profile).banners.length === 0)
     .sort((a, b) => b.overlap - a.overlap);
 
-  const ids = [...contentsOf(reading).keys()];
+  const ids = [...contentsOf(reading)].flatMap(([id, { rule }]) =>
+    rule?.role === 'allergy advice' ? [] : id,
+  );
   return firstFew(alike, query).map(({ product, other, overlap }) => {
     const contents = contentsOf(other);
     const shared = ids.filter((id) => contents.has(id)).length;

@@ -2,6 +2,7 @@ import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import { compareReadings, type FlagRow, type IngredientRow } from '@skinscan/domain/insights/comparison';
 import type { Product } from '@skinscan/domain/schemas/product';
 import { prepareProfile } from '@skinscan/domain/scoring/rule-effect';
+import { isMostlyUnread } from '@skinscan/domain/scoring/score-reading';
 import { useMemo } from 'react';
 import { useProfile } from '@/features/account/context';
 import { Callout } from '@/ui/callout';
@@ -26,15 +27,19 @@ export function ComparisonTables({ products }: { products: readonly Product[] })
     [readings, profile],
   );
   const penalties = flags.filter(({ kind }) => kind !== 'weight').length;
-  const unlisted = products.filter((_, index) => readings[index]!.recognised === 0);
+  const unread = products.flatMap(({ id, name }, index) => {
+    const { recognised, total } = readings[index]!;
+    if (recognised === 0) return { id, trouble: `${name} has no ingredients that we can read` };
+    return isMostlyUnread(recognised, total) ? { id, trouble: `We could not read most of ${name}` } : [];
+  });
 
   return (
     <>
-      {unlisted.map(({ id, name }) => (
+      {unread.map(({ id, trouble }) => (
         <Callout
           key={id}
           tone="fair"
-          message={`${name} has no ingredients that we can read, so a dash below does not mean that it lacks one.`}
+          message={`${trouble}, so a dash below does not mean that it lacks an ingredient.`}
         />
       ))}
       <Section
@@ -68,10 +73,21 @@ function FlagLine({ flag: { name, kind, cells } }: { flag: FlagRow }) {
   return (
     <TableRow
       name={name}
-      detail={FLAG_DETAILS[kind]}
-      spoken={cells.map((points, index) => `${LETTERS[index]} ${signed(points ?? 0)}`).join(', ')}
+      detail={
+        cells.includes('possible')
+          ? `${FLAG_DETAILS.avoid}; ? means that it may be there`
+          : FLAG_DETAILS[kind]
+      }
+      spoken={cells
+        .map(
+          (points, index) =>
+            `${LETTERS[index]} ${points === 'possible' ? 'may have it' : signed(points ?? 0)}`,
+        )
+        .join(', ')}
       cells={cells.map((points, index) =>
-        points === null ? null : (
+        points === null ? null : points === 'possible' ? (
+          <Letter key={LETTERS[index]} index={index} unsure />
+        ) : (
           <Text
             key={LETTERS[index]}
             variant="strong"
@@ -88,26 +104,25 @@ function FlagLine({ flag: { name, kind, cells } }: { flag: FlagRow }) {
 
 const PRESENCE = { listed: 'in', 'may contain': 'may be in' };
 
+const detailOf = ({ kind, cells }: IngredientRow) =>
+  [kind === 'unrecognised' && 'Not recognised', cells.includes('may contain') && '? means “may contain”']
+    .filter(Boolean)
+    .join('; ');
+
 function Ingredients({ title, rows, none }: { title: string; rows: readonly IngredientRow[]; none: string }) {
   return (
     <Section title={`${title} (${rows.length})`}>
       {rows.length === 0 && <Row title={none} />}
       <ShowMore items={rows} atFirst={SHOWN_AT_FIRST}>
-        {({ id, name, recognised, cells }) => (
+        {(row) => (
           <TableRow
-            key={id}
-            name={name}
-            detail={
-              cells.includes('may contain')
-                ? '? means “may contain”'
-                : recognised
-                  ? undefined
-                  : 'Not recognised'
-            }
-            spoken={cells
+            key={row.id}
+            name={row.kind === 'allergy advice' ? `Warns of ${row.name.toLowerCase()}` : row.name}
+            detail={detailOf(row)}
+            spoken={row.cells
               .map((cell, index) => `${cell ? PRESENCE[cell] : 'not in'} ${LETTERS[index]}`)
               .join(', ')}
-            cells={cells.map(
+            cells={row.cells.map(
               (cell, index) =>
                 cell && <Letter key={LETTERS[index]} index={index} unsure={cell === 'may contain'} />,
             )}
