@@ -241,3 +241,14 @@ test.concurrent.for([
     expect(setUp.server.logs.join()).not.toMatch(/niacinamide|aging/i);
   },
 );
+
+test('allergy advice is explained as a warning, and not as what the product is made of', async () => {
+  const reading = readLabel('Aqua, Glycerin. Made in a facility that processes nuts.');
+  const { summary, breakdown } = await localProvider.analyse('Mist', reading, PROFILE, { kind: 'toner' });
+  expect(summary).toContain('built on Glycerin.');
+  expect(breakdown).toContainEqual({
+    ingredient: 'Nuts',
+    role: 'allergy advice',
+    note: 'The pack says that it may contain this.',
+  });
+});

@@ -1,4 +1,4 @@
-import type { LabelReading } from '@skinscan/domain/ingredients/reading';
+import { isAdvice, type LabelReading } from '@skinscan/domain/ingredients/reading';
 import { activesOf } from '@skinscan/domain/routines/actives';
 import { MAX_SUMMARY_LENGTH } from '@skinscan/domain/schemas/analysis';
 import type { ProductKind } from '@skinscan/domain/schemas/product';
@@ -45,7 +45,7 @@ function whatItIs({ kind, reading: { entries } }: Subject) {
   const isWater = entries[0]?.rule?.key === 'aqua';
   const base = entries
     .slice(isWater ? 1 : 0, 3)
-    .filter(({ rule }) => rule)
+    .filter((entry) => entry.rule && !entry.mayContain && !isAdvice(entry))
     .map(nameOf);
   return `A ${isWater ? 'water-based ' : ''}${KINDS[kind].noun}${base.length > 0 ? ` built on ${someOf(base)}` : ''}.`;
 }

@@ -1,4 +1,4 @@
-import type { LabelEntry, LabelReading } from '@skinscan/domain/ingredients/reading';
+import { isAdvice, type LabelEntry, type LabelReading } from '@skinscan/domain/ingredients/reading';
 import type { Score } from '@skinscan/domain/scoring/score';
 
 const MAX_NAME = 120;
@@ -31,6 +31,7 @@ export function tableFacts({ entries }: LabelReading, score: Score) {
       note: fit(
         [
           ...remarks,
+          isAdvice(entry) && `The pack says that it ${entry.mayContain ? 'may contain' : 'contains'} this.`,
           rule?.note,
           rule?.evidence && `Evidence: ${rule.evidence}.`,
           hasRemark && entry.probablyUnderOnePercent && 'Probably under 1%.',
