@@ -10,7 +10,7 @@ import {
   typeBarcode,
   waitForPack,
 } from './support/app.ts';
-import { inSheet, productRow, saveSamples } from './support/collection.ts';
+import { inSheet, productRow, saveAll, saveSamples } from './support/collection.ts';
 import { expect, test } from './support/fixtures.ts';
 import { NO_PREFERENCES } from './support/user.ts';
 
@@ -149,4 +149,35 @@ test('pregnancy caution warns without moving the score, stops suggestions, and o
   await button(page, 'Better for you').click();
   await expect(productRow(page, 'Vitamin C Brightening Serum')).toBeVisible();
   await expect(productRow(page, 'Retinol Night Serum')).toHaveCount(0);
+});
+
+test('an allergen that has left a saved product’s list is still warned of', async ({ page, signIn }) => {
+  const user = await signIn({ avoidList: ['lanolin'] });
+  const barcode = sampleBarcode('Gentle Hydrating Cream');
+  const { body: product } = await user.api.get(`/products/barcode/${barcode}`);
+  const ingredientsText = `${product.ingredientsText}, Talc, Kaolin, Mica, Lanolin`;
+  await saveAll(user, [{ ...product, ingredientsText }]);
+
+  await page.goto(`/product/${barcode}`);
+  await expect(text(page, 'In the old list')).toBeVisible();
+  await expect(text(page, 'Contains Lanolin, which is on your avoid list.')).toBeVisible();
+  await button(page, 'Got it').click();
+  await expect(text(page, 'In the old list')).toBeHidden();
+});
+
+test('another size of a product that caused a reaction is badged in a search', async ({ page, signIn }) => {
+  await signIn();
+  for (const size of ['50 ml', '200 ml']) {
+    await page.goto('/add-product');
+    await field(page, 'Name').fill(`Zorblatt Balm ${size}`);
+    await field(page, 'Ingredients').fill('Aqua, Glycerin, Urea');
+    await button(page, 'Save product').click();
+    await expect(heading(page, `Zorblatt Balm ${size}`)).toBeVisible();
+  }
+  await page.getByText('I reacted', { exact: true }).click();
+  await expect(text(page, 'You reacted to this')).toBeVisible();
+
+  await page.goto('/search');
+  await page.getByLabel('Product name or brand').fill('zorblatt');
+  await expect(productRow(page, 'Zorblatt Balm 50 ml')).toContainText('You reacted');
 });

@@ -1,7 +1,8 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { memo, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { ReactionBadge } from '@/features/suspects/reaction-notice';
+import { useReactedMark } from '@/features/suspects/reaction-notice';
+import { Badge } from '@/ui/callout';
 import { ProductImage } from '@/ui/product-image';
 import { Row, type RowProps } from '@/ui/row';
 import { BlankTicket, ScoreBadges, ScoreTicket } from '@/ui/score';
@@ -24,6 +25,7 @@ interface Props extends Partial<Pick<RowProps, 'detail' | 'onPress' | 'action' |
 export const ProductRow = memo(function ProductRow({ product, scoreLater, children, ...row }: Props) {
   const isScored = useDeferredValue(true, !scoreLater);
   const { score } = useScoredLabel(isScored ? product.ingredientsText : '');
+  const reacted = useReactedMark(product);
   const { width, fontScale } = useWindowDimensions();
   return (
     <Row
@@ -36,7 +38,7 @@ export const ProductRow = memo(function ProductRow({ product, scoreLater, childr
       {...row}
     >
       {children}
-      <ReactionBadge productId={product.id} />
+      {reacted && <Badge tone="poor" label="You reacted" />}
       {isScored && <ScoreBadges score={score} />}
     </Row>
   );

@@ -40,7 +40,7 @@ export function ReactionNotice({ product }: { product: Product }) {
   );
 }
 
-/** Stands for the notice wherever the product is listed. */
+/** Stands for the notice in a routine. */
 export function ReactionBadge({ productId }: { productId: string }) {
   const reacted = useUserState((state) => state.notes[productId]?.reaction === 'reacted');
   return reacted && <Badge tone="poor" label="You reacted" />;

@@ -101,6 +101,7 @@ function whatItIs({ id, name, kind, members }: Suspect): string {
   if (kind === 'group') return `A group, here ${someOf(members)}. `;
   const rule = kind === 'ingredient' && ruleForKey(id);
   if (!rule) return 'A name that we do not recognise. ';
+  if (rule.role === 'allergy advice') return 'A warning on the pack, beside its list. ';
   const plain = plainName(rule);
   return plain.toLowerCase() === name.toLowerCase() ? '' : `${capitalise(plain)}. `;
 }

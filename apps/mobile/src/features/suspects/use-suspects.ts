@@ -2,6 +2,7 @@ import { resolveAvoidEntry } from '@skinscan/domain/ingredients/avoid';
 import { readLabel } from '@skinscan/domain/ingredients/read-label';
 import type { LabelReading } from '@skinscan/domain/ingredients/reading';
 import { causesIn, type Cause } from '@skinscan/domain/insights/causes';
+import { heldSuspects } from '@skinscan/domain/insights/held-suspects';
 import { marksOf } from '@skinscan/domain/insights/marks';
 import { findSuspects } from '@skinscan/domain/insights/suspects';
 import { useQuery } from '@tanstack/react-query';
@@ -42,11 +43,10 @@ export function useSuspectsIn(reading: LabelReading): Cause[] {
   const suspects = useInquiry().data?.suspects;
   return useMemo(() => {
     if (!suspects?.length) return [];
-    const causes = causesIn(reading);
     const avoided = new Set(avoidList.map((entry) => resolveAvoidEntry(entry).id));
-    return suspects.flatMap((suspect) => {
-      const held = causes.get(suspect.id);
-      return held && !avoided.has(resolveAvoidEntry(suspect.name).id) ? held : [];
-    });
+    return heldSuspects(
+      suspects.filter(({ name }) => !avoided.has(resolveAvoidEntry(name).id)),
+      reading,
+    );
   }, [suspects, reading, avoidList]);
 }
