@@ -1,5 +1,5 @@
 import { parsePlantName } from '../ingredients/families/plant-names.ts';
-import { HEADING, LINKS, MAY_CONTAIN, QUALIFIERS } from '../ingredients/label/vocabulary.ts';
+import { HEADING, LINKS, MAY_CONTAIN, QUALIFIERS, TRACES } from '../ingredients/label/vocabulary.ts';
 import { normaliseName } from '../ingredients/normalise-name.ts';
 import { readLabel } from '../ingredients/read-label.ts';
 import { isAdvice, type LabelEntry } from '../ingredients/reading.ts';
@@ -15,6 +15,7 @@ import { exists, isProse, lettersOf, wordsIn, type Span } from './words.ts';
 const MOST_RECOGNISED = MAX_LABEL_LENGTH / 2;
 
 const MARKERS = new RegExp(`\\b(?:${HEADING})(?![a-z])|${MAY_CONTAIN}`, 'gi');
+const WARNS = new RegExp(`${MAY_CONTAIN}|\\b${TRACES}`, 'i');
 const EDGES = /^[^\p{L}\p{N}]+|[^\p{L}\p{N})%]+$/gu;
 
 /** A family's rule also fits what is misread: a strange word, a colour's wrong number, a plant with no form. */
@@ -93,7 +94,10 @@ export function readRecognised(recognised: string): PhotographedList {
   // "May contain traces of milk" is read as an ingredient, and is too short to pass for a list.
   const traces = located.filter(
     ({ entry, start }) =>
-      entry.rule && entry.mayContain && !lists.some((list) => start >= list.start && start < list.end),
+      entry.rule &&
+      entry.mayContain &&
+      WARNS.test(text.slice(0, start).split('.').at(-1)!) &&
+      !lists.some((list) => start >= list.start && start < list.end),
   );
   // A repair can reveal a warning, but can also turn its "groundnuts" into an oil.
   const asSeen = readLabel(mended.seenAt({ start: 0, end: text.length })).entries;
