@@ -75,6 +75,12 @@ test('advice is not counted as an ingredient, and alone gives a warning but no s
   });
 });
 
+test.each(['Soy', 'Fish'])('a warning of %s names it once', (food) =>
+  expect(bannersFor(labelEnding(`May contain traces of ${food}.`), { avoidList: [food] })).toEqual([
+    `May contain ${food}, which is on your avoid list.`,
+  ]),
+);
+
 test('it reaches nobody else', () => {
   const text = labelEnding('Made in a facility that processes peanuts and milk.');
   expect(

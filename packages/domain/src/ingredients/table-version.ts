@@ -1,7 +1,7 @@
 import { RULES } from './table/rules.ts';
 
 /** A digest of the code that reads a label. A test fails, and gives the new value, when that code changes. */
-export const READER_REVISION = '79c591a9';
+export const READER_REVISION = 'ef074ec7';
 
 function digestOfRules(): string {
   let hash = 0;

@@ -110,7 +110,11 @@ export function withAllergyAdvice(entries: LabelEntry[], text: string): LabelEnt
     probablyUnderOnePercent: false,
     match: 'name',
     rule,
-    within: [...scraps].flatMap(([{ within }, foods]) => (foods.includes(rule) ? within : [])),
+    // `Contains fish` still breaks a vegan's preference.
+    within: [...scraps]
+      .flatMap(([{ within }, foods]) => (foods.includes(rule) ? within : []))
+      .filter(({ tags }) => tags.includes('animal_derived'))
+      .map((animal) => ({ ...animal, name: rule.name })),
   }));
   return [...entries.filter((entry) => !scraps.has(entry)), ...advised].map((entry, at) => ({
     ...entry,
