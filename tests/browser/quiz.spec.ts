@@ -90,3 +90,10 @@ test('the avoid step suggests names, points out unknown ones and drops nothing t
   await expect(button(page, /Avoid list/)).toContainText(/parabens, vitamin B3, coconut/i);
   await expect.poll(async () => (await api.get('/profile')).body.avoidList.length).toBe(3);
 });
+
+test('fast typing loses no letter of an allergen', async ({ page, signIn }) => {
+  await signIn({}, '/quiz?step=3');
+  const names = 'methylisothiazolinone, cocamidopropyl betaine, hydroxyisohexyl 3-cyclohexene carboxaldehyde';
+  await field(page, 'Ingredient or group').pressSequentially(names.repeat(3));
+  await expect(field(page, 'Ingredient or group')).toHaveValue(names.repeat(3));
+});

@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from './announce';
 import { Text } from './text';
@@ -32,7 +32,10 @@ export function Field({
   const colours = useColours();
   const [focused, setFocused] = useState(false);
   // In a sheet, `value` comes a render late. A phone would put the old text back meanwhile, and lose the cursor.
-  const [shown, show] = useOptimistic(value);
+  // So what was typed stands in for that one render. `useOptimistic` would drop letters in fast typing.
+  const [typed, setTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it must share a render with the late `value`
+  useLayoutEffect(() => setTyped(undefined), [typed]);
   useAnnouncement(error);
   const borderColor = error ? colours.poor : focused ? colours.ink : colours.muted;
   return (
@@ -44,9 +47,9 @@ export function Field({
           aria-label={label}
           placeholderTextColor={colours.muted}
           {...input}
-          value={shown}
+          value={typed ?? value}
           onChangeText={(text) => {
-            if (value !== undefined) startTransition(() => show(text));
+            if (value !== undefined) setTyped(text);
             onChangeText?.(text);
           }}
           onFocus={(event) => {
