@@ -92,7 +92,12 @@ function possibleEdits(random, { state, photos, undoable }) {
       })),
 
     'photo.add': () => ({ photoId: random.uuid(), takenAt: AT, details: photoDetails() }),
-    'photo.edit': () => anyOf(photos, ({ id }) => ({ photoId: id, details: photoDetails() })),
+    'photo.edit': () =>
+      anyOf(photos, ({ id, note, rating }) => ({
+        photoId: id,
+        details: photoDetails(),
+        before: { note, rating },
+      })),
     'photo.delete': () => anyOf(photos, ({ id }) => ({ photoId: id })),
   };
 }

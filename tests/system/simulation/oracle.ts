@@ -1,5 +1,9 @@
 const REFUSED = 'refused';
 
+/** The named fields of an edit, apart from those that its phone already showed. */
+const changed = (names, after, before) =>
+  Object.fromEntries(names.filter((it) => !before || before[it] !== after[it]).map((it) => [it, after[it]]));
+
 /**
  * What a user's data should be after some commands, each taken once, in the order of its first arrival.
  * It is a second, naive reading of the rules on plain arrays, and imports none of the product's code.
@@ -39,13 +43,17 @@ export function createOracle() {
   }
 
   const rules = {
-    'profile.save': ({ answers, avoid, unavoid }) => changeProfile(answers, avoid, unavoid),
+    'profile.save': ({ answers, before, avoid, unavoid }) =>
+      changeProfile(profile && before ? changed(['skinType'], answers, before) : answers, avoid, unavoid),
     'profile.setPregnancyCaution': ({ on }) => changeProfile({ pregnancyCaution: on }),
     'avoid.add': (edit) => changeProfile({}, [edit.entry]),
     'avoid.remove': (edit) => changeProfile({}, [], [edit.entry]),
     'advice.dismiss': ({ adviceId }) => advice.add(adviceId),
 
-    'product.put': ({ productId, draft }) => own.set(productId, draft),
+    'product.put'({ productId, draft, before }) {
+      const held = own.get(productId);
+      own.set(productId, { ...held, ...changed(['name', 'ingredientsText'], draft, held && before) });
+    },
     'product.delete'({ productId, fallback }) {
       if (!own.delete(productId) || copies.has(productId)) return;
       if (fallback) return know(fallback);
@@ -132,7 +140,10 @@ export function createOracle() {
       }
     },
     'photo.add': ({ photoId, details }) => photos.set(photoId, details),
-    'photo.edit': ({ photoId, details }) => (photos.has(photoId) ? photos.set(photoId, details) : REFUSED),
+    'photo.edit'({ photoId, details, before }) {
+      if (!photos.has(photoId)) return REFUSED;
+      photos.set(photoId, { ...photos.get(photoId), ...changed(['note', 'rating'], details, before) });
+    },
     'photo.delete': ({ photoId }) => photos.delete(photoId),
   };
 

@@ -15,12 +15,16 @@ import {
 import { Day, Instant, Uuid, text } from '../schemas/text.ts';
 import { LIMITS } from '../limits.ts';
 
-/** Every change that a user can make. Outboxes hold these, so a released shape must keep parsing. */
+/**
+ * Every change that a user can make. Outboxes hold these, so a released shape must keep parsing.
+ * `before` is what the phone showed. With it, only the fields that differ from it are written.
+ */
 export const Edit = type.or(
   // The avoid list travels as adds and removes, so that one phone never wipes an allergen typed on another.
   {
     type: "'profile.save'",
     answers: ProfileAnswers.omit('avoidList'),
+    'before?': ProfileAnswers.pick('skinType', 'concerns', 'preferences'),
     avoid: AvoidEntry.array(),
     unavoid: AvoidEntry.array(),
   },
@@ -28,7 +32,12 @@ export const Edit = type.or(
   { type: "'avoid.add'", entry: AvoidEntry },
   { type: "'avoid.remove'", entry: AvoidEntry },
 
-  { type: "'product.put'", productId: ProductId, draft: ProductDraft },
+  {
+    type: "'product.put'",
+    productId: ProductId,
+    draft: ProductDraft,
+    'before?': Product.pick('name', 'brand', 'ingredientsText', 'kind'),
+  },
   // `fallback` is the catalogue's record with the same id, where there is one.
   { type: "'product.delete'", productId: ProductId, 'fallback?': Product },
   { type: "'product.acceptFormula'", product: Product },
@@ -69,7 +78,7 @@ export const Edit = type.or(
   },
 
   { type: "'photo.add'", photoId: Uuid, takenAt: Instant, details: PhotoDetails },
-  { type: "'photo.edit'", photoId: Uuid, details: PhotoDetails },
+  { type: "'photo.edit'", photoId: Uuid, details: PhotoDetails, 'before?': PhotoDetails },
   { type: "'photo.delete'", photoId: Uuid },
 );
 export type Edit = typeof Edit.infer;

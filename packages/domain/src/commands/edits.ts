@@ -3,13 +3,13 @@ import type { ProductDraft } from '../schemas/product.ts';
 import type { ProfileAnswers } from '../schemas/profile.ts';
 import { savedId } from './ids.ts';
 import type { Period, RoutineStep } from '../schemas/records.ts';
-import type { EditOf } from './command.ts';
+import type { Edit, EditOf } from './command.ts';
 import { nameKey, productFor, savedEntries, stepsUsing } from './select.ts';
 import type { UserState } from './state.ts';
 
-/** `before` is what the quiz opened with: an entry that arrived from another phone since then is kept. */
+/** `before` is the profile as this phone has it: whatever another phone has changed meanwhile is kept. */
 export function profileEdit(
-  before: Pick<ProfileAnswers, 'avoidList'> | null,
+  before: ProfileAnswers | null,
   { avoidList, ...answers }: ProfileAnswers,
 ): EditOf<'profile.save'> {
   const without = (entries: readonly string[], others: readonly string[]) => {
@@ -17,7 +17,24 @@ export function profileEdit(
     return entries.filter((entry) => !keys.has(nameKey(entry)));
   };
   const old = before?.avoidList ?? [];
-  return { type: 'profile.save', answers, avoid: without(avoidList, old), unavoid: without(old, avoidList) };
+  return {
+    type: 'profile.save',
+    answers,
+    ...(before && {
+      before: { skinType: before.skinType, concerns: before.concerns, preferences: before.preferences },
+    }),
+    avoid: without(avoidList, old),
+    unavoid: without(old, avoidList),
+  };
+}
+
+/** Has a product's edit name the version that it changes, so that a new name cannot undo a corrected list. */
+export function withVersionShown({ ownProducts }: UserState, edit: Edit): Edit {
+  if (edit.type !== 'product.put') return edit;
+  const shown = ownProducts[edit.productId];
+  if (!shown) return edit;
+  const { name, brand, ingredientsText, kind } = shown;
+  return { ...edit, before: { name, ...(brand && { brand }), ingredientsText, kind } };
 }
 
 /** The id of a product that the user is adding: its barcode's key, or a new UUID. */

@@ -3,13 +3,14 @@ import type { Product } from '../schemas/product.ts';
 import type { Period } from '../schemas/records.ts';
 import type { Change } from '../schemas/sync.ts';
 import type { Command, Refusal } from './command.ts';
+import { mergeFields } from './merge.ts';
 import { duplicate, gone } from './refusals.ts';
 import { productFor } from './select.ts';
 import type { UserState } from './state.ts';
 
 export type PhotoEffect = { kind: 'photos'; id: string } & (
   | { op: 'add'; takenAt: string; details: PhotoDetails }
-  | { op: 'edit'; details: PhotoDetails }
+  | { op: 'edit'; details: PhotoDetails; before?: PhotoDetails }
   | { op: 'delete' }
 );
 
@@ -23,10 +24,11 @@ export function applyToPhoto(
 ): { photo: ProgressPhoto | null } | { refusal: Refusal } {
   if (effect.op === 'delete') return { photo: null };
   const { id, details } = effect;
-  if (effect.op === 'edit')
-    return current
-      ? { photo: { id, takenAt: current.takenAt, uploadState: current.uploadState, ...details } }
-      : { refusal: gone('photo') };
+  if (effect.op === 'edit') {
+    if (!current) return { refusal: gone('photo') };
+    const merged = effect.before ? mergeFields<PhotoDetails>(current, effect.before, details) : details;
+    return { photo: { id, takenAt: current.takenAt, uploadState: current.uploadState, ...merged } };
+  }
   if (current === null) return { refusal: gone('photo') };
   if (current) return { refusal: duplicate('That photo is already in your timeline.') };
   return { photo: { id, takenAt: effect.takenAt, uploadState: 'pending', ...details } };

@@ -1,4 +1,5 @@
 import type { Sql } from '@skinscan/catalogue/sql';
+import { withVersionShown } from '@skinscan/domain/commands/edits';
 import type { Api } from '../api.ts';
 import type { Notify } from '../notices.ts';
 import type { Ports } from '../ports.ts';
@@ -59,8 +60,9 @@ export async function openRecords({
     sync: schedule.now,
     syncIfOnline: schedule.ifOnline,
 
-    async edit(edit) {
+    async edit(wanted) {
       if (closing.signal.aborted) throw new Error('You are signed out.');
+      const edit = withVersionShown(store.getState().state, wanted);
       const command = { id: ports.newId(), at: ports.now().toISOString(), edit };
       const refusal = await replica.add(command, (effects, unsent) =>
         checkPhotoEffects(sql, effects, unsent),

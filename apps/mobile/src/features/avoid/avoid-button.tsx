@@ -13,8 +13,7 @@ export function AvoidButton({ entry: printed }: { entry: string }) {
   const entry = kind === 'group' ? name : printed;
   const profile = useProfile();
   const edit = useEdit();
-  const { updatedAt: _version, ...answers } = profile;
-  const { avoidList } = profile;
+  const { skinType, concerns, preferences, avoidList } = profile;
 
   const held = avoidList.find((other) => sameAvoidEntry(other, entry));
   if (held)
@@ -49,7 +48,7 @@ export function AvoidButton({ entry: printed }: { entry: string }) {
       <Text variant="small">{`Your avoid list is full. “${group.name}” can stand for ${group.replaces.join(', ')}.`}</Text>
       <Button
         label="Use the group and avoid this"
-        onPress={() => edit(profileEdit(profile, { ...answers, avoidList: withGroup }))}
+        onPress={() => edit(profileEdit(profile, { skinType, concerns, preferences, avoidList: withGroup }))}
       />
     </>
   );

@@ -39,9 +39,10 @@ function Photo({ photo }: { photo: ProgressPhoto }) {
     allowLeaving();
     router.dismissTo('/progress');
   }
-  const save = handleSubmit(async (form) =>
-    leaveIf(await edit({ type: 'photo.edit', photoId: photo.id, details: toDetails(form) })),
-  );
+  const save = handleSubmit(async (form) => {
+    const before = { note: photo.note, rating: photo.rating };
+    leaveIf(await edit({ type: 'photo.edit', photoId: photo.id, details: toDetails(form), before }));
+  });
   async function remove() {
     setDeleting(false);
     leaveIf(await edit({ type: 'photo.delete', photoId: photo.id }));

@@ -20,8 +20,14 @@ export const historyRules: Rules<'tick' | 'photo'> = {
     effects.push({ kind: 'photos', id, op: 'add', takenAt, details: photoDetails(details) });
   },
 
-  'photo.edit'({ photoId: id, details }, { effects }) {
-    effects.push({ kind: 'photos', id, op: 'edit', details: photoDetails(details) });
+  'photo.edit'({ photoId: id, details, before }, { effects }) {
+    effects.push({
+      kind: 'photos',
+      id,
+      op: 'edit',
+      details: photoDetails(details),
+      before: before && photoDetails(before),
+    });
   },
 
   'photo.delete'({ photoId: id }, { effects }) {

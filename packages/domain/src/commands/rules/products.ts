@@ -3,6 +3,7 @@ import { classifyProduct } from '../../products/classify-product.ts';
 import type { ProductNote } from '../../schemas/records.ts';
 import type { Draft } from '../draft.ts';
 import { LIMITS } from '../../limits.ts';
+import { mergeFields } from '../merge.ts';
 import { gone, invalid, tooMany } from '../refusals.ts';
 import { productFor, savedEntries, stepsUsing, tidy } from '../select.ts';
 import { asCopy, dropUnusedCopy, isInUse, keepProduct } from './copies.ts';
@@ -26,7 +27,7 @@ function setNote(draft: Draft, { id, reaction, markedFormula, openedOn, monthsAf
 }
 
 export const productRules: Rules<'product'> = {
-  'product.put'({ productId, draft: form }, { draft, at }) {
+  'product.put'({ productId, draft: form, before }, { draft, at }) {
     const typed = form.barcode?.trim() ? parseBarcode(form.barcode) : undefined;
     if (typed === null) return invalid(NOT_A_BARCODE);
     if (typed && !typed.keys.includes(productId))
@@ -39,15 +40,15 @@ export const productRules: Rules<'product'> = {
     const name = tidy(form.name);
     const brand = tidy(form.brand ?? '');
     const ingredientsText = form.ingredientsText.trim();
+    const kind =
+      form.kind ?? (known?.name === name ? known.kind : classifyProduct({ name, brand, ingredientsText }));
+    const fields = { name, ...(brand && { brand }), ingredientsText, kind };
+    const own = draft.state.ownProducts[productId];
     draft.put('ownProducts', {
+      ...(own && before ? mergeFields<typeof before>(own, before, fields) : fields),
       id: productId,
       ...(barcode && { barcode }),
-      name,
-      ...(brand && { brand }),
       ...(known?.imageUrl && { imageUrl: known.imageUrl }),
-      ingredientsText,
-      kind:
-        form.kind ?? (known?.name === name ? known.kind : classifyProduct({ name, brand, ingredientsText })),
       source: 'user',
       fetchedAt: at,
     });

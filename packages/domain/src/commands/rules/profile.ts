@@ -2,6 +2,7 @@ import { MAX_AVOID_ENTRIES, LIMITS } from '../../limits.ts';
 import type { ProfileAnswers } from '../../schemas/profile.ts';
 import type { Refusal } from '../command.ts';
 import type { Draft } from '../draft.ts';
+import { mergeAnswers } from '../merge.ts';
 import { tooMany } from '../refusals.ts';
 import { nameKey, nextPosition, tidy } from '../select.ts';
 import type { RuleContext, Rules } from './rule.ts';
@@ -52,7 +53,11 @@ function changeProfile(
 }
 
 export const profileRules: Rules<'profile' | 'avoid' | 'advice'> = {
-  'profile.save': ({ answers, avoid, unavoid }, context) => changeProfile(context, answers, avoid, unavoid),
+  'profile.save'({ answers, before, avoid, unavoid }, context) {
+    const { profile } = context.draft.state;
+    const merged = profile && before ? mergeAnswers<Answers>(profile, before, answers) : answers;
+    return changeProfile(context, merged, avoid, unavoid);
+  },
   'profile.setPregnancyCaution': ({ on }, context) => changeProfile(context, { pregnancyCaution: on }),
   'avoid.add': ({ entry }, context) => changeProfile(context, {}, [entry]),
   'avoid.remove': ({ entry }, context) => changeProfile(context, {}, [], [entry]),

@@ -1,0 +1,35 @@
+import equal from 'fast-deep-equal';
+import type { ProfileAnswers } from '../schemas/profile.ts';
+
+/** `current`, with each field that the user changed from `before` to `after`. The rest may be another phone's. */
+export function mergeFields<Fields extends object>(current: Fields, before: Fields, after: Fields): Fields {
+  const merged = { ...current };
+  for (const key of Object.keys({ ...before, ...after }) as (keyof Fields)[]) {
+    if (equal(before[key], after[key])) continue;
+    if (after[key] === undefined) delete merged[key];
+    else merged[key] = after[key];
+  }
+  return merged;
+}
+
+/** `current`, with the members that the user added and without those that they removed. */
+export function mergeMembers<Member>(current: Member[], before: Member[], after: Member[]): Member[] {
+  if (equal(before, after)) return current;
+  return [
+    ...after.filter((member) => current.includes(member) || !before.includes(member)),
+    ...current.filter((member) => !after.includes(member) && !before.includes(member)),
+  ];
+}
+
+type Answers = Pick<ProfileAnswers, 'concerns' | 'preferences'>;
+
+/** Each concern and each preference is an answer of its own. */
+export function mergeAnswers<Fields extends Answers>(current: Fields, before: Fields, after: Fields): Fields {
+  const concerns = mergeMembers(current.concerns, before.concerns, after.concerns);
+  return {
+    ...mergeFields(current, before, after),
+    // Two phones can remove a profile's last two concerns between them.
+    concerns: concerns.length > 0 ? concerns : after.concerns,
+    preferences: mergeFields(current.preferences, before.preferences, after.preferences),
+  };
+}
