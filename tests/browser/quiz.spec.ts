@@ -1,5 +1,5 @@
 import { sampleBarcode } from '@skinscan/catalogue/import/samples';
-import { button, field, gauge, goBack, heading, openTab, text } from './support/app.ts';
+import { button, field, gauge, goBack, heading, openTab, refuseReload, text } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createUser, newEmail, PASSWORD } from './support/user.ts';
 
@@ -89,6 +89,17 @@ test('the avoid step suggests names, points out unknown ones and drops nothing t
   await button(page, 'Save profile').click();
   await expect(button(page, /Avoid list/)).toContainText(/parabens, vitamin B3, coconut/i);
   await expect.poll(async () => (await api.get('/profile')).body.avoidList.length).toBe(3);
+});
+
+test('the browser asks before a reload loses the first quiz’s answers', async ({ page }) => {
+  await page.goto('/');
+  await field(page, 'E-mail address').fill(newEmail());
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await page.getByRole('radio', { name: /^Dry/ }).click();
+
+  await refuseReload(page);
+  await expect(page.getByRole('radio', { name: /^Dry/ })).toBeChecked();
 });
 
 test('fast typing loses no letter of an allergen', async ({ page, signIn }) => {

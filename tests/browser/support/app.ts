@@ -44,3 +44,10 @@ export async function doubleTap(target: Locator) {
     await target.page().waitForTimeout(150);
   }
 }
+
+/** Starts a reload, and answers the browser's question by staying. It fails if there is no question. */
+export async function refuseReload(page: Page) {
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+}

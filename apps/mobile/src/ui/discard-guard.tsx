@@ -1,6 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { ConfirmSheet } from './sheet';
+import { useUnloadGuard } from './unload-guard';
 
 const DiscardQuestion = (answers: { onConfirm(): void; onClose(): void }) => (
   <ConfirmSheet
@@ -42,6 +43,7 @@ export function useDiscardGuard(hasInput: boolean) {
 /** Asks before a sheet with unsaved input is closed. Render `question` in the sheet's place while there is one. */
 export function useCloseGuard(hasInput: boolean, onClose: () => void) {
   const [discard, setDiscard] = useState<(() => void) | null>(null);
+  useUnloadGuard(hasInput);
 
   function closeThen(next?: () => void) {
     const go = () => {

@@ -1,6 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { Type } from 'arktype';
-import { useState } from 'react';
+import equal from 'fast-deep-equal';
+import { useEffect, useRef, useState } from 'react';
 import {
   useController,
   useForm,
@@ -8,6 +9,7 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
 } from 'react-hook-form';
 import { useAnnouncement } from './announce';
 import { IconButton } from './button';
@@ -15,13 +17,30 @@ import { Callout } from './callout';
 import { Field, type FieldProps } from './field';
 import { messageOf } from './words';
 
-/** A form checked by the same schema that the server uses. */
+/**
+ * A form checked by the same schema that the server uses. Where `defaultValues` change, as when another
+ * phone's edit arrives, the fields that the user has left alone follow them, so a save cannot undo that edit.
+ */
 export function useSchemaForm<Values extends FieldValues>(
   schema: Type<Values>,
   defaultValues: DefaultValues<Values>,
 ) {
   const standard = schema as unknown as Parameters<typeof standardSchemaResolver<Values, unknown, Values>>[0];
   const form = useForm<Values>({ resolver: standardSchemaResolver(standard), defaultValues });
+
+  const followed = useRef(defaultValues);
+  useEffect(() => {
+    const before: FieldValues = followed.current;
+    // A record that was deleted leaves blanks, which must not wipe the form.
+    if (equal(before, defaultValues) || !schema.allows(defaultValues)) return;
+    followed.current = defaultValues;
+    for (const [name, value] of Object.entries(defaultValues) as [
+      Path<Values>,
+      PathValue<Values, Path<Values>>,
+    ][])
+      if (equal(form.getValues(name), before[name])) form.setValue(name, value);
+    form.resetDefaultValues(defaultValues);
+  });
 
   /** A press handler that runs `send` on valid values, and keeps its failure as the form's root error. */
   const submitWith = (send: (values: Values) => Promise<void>) => () =>

@@ -46,8 +46,9 @@ export function OpenedSheet({ productId, onClose }: { productId: string; onClose
   const today = useToday();
   const storedDay = useOpenedOn(productId);
   const storedMonths = useUserState((state) => state.notes[productId]?.monthsAfterOpening);
-  const [openedOn, setOpenedOn] = useState(storedDay ?? today);
-  const [typedMonths, setTypedMonths] = useState(String(storedMonths ?? ''));
+  // A field shows what is stored until it is changed here, since another phone's edit may arrive meanwhile.
+  const [openedOn = storedDay ?? today, setOpenedOn] = useState<string>();
+  const [typedMonths = String(storedMonths ?? ''), setTypedMonths] = useState<string>();
   const [hasTried, setHasTried] = useState(false);
   const [refusal, setRefusal] = useState<string>();
   const edit = useEdit(setRefusal);

@@ -1,6 +1,5 @@
 import { profileEdit } from '@skinscan/domain/commands/edits';
 import { CONCERNS, PREFERENCES, SKIN_TYPES } from '@skinscan/domain/choices';
-import type { ProfileAnswers } from '@skinscan/domain/schemas/profile';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,16 +13,10 @@ import { Inset } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
+import { useUnloadGuard } from '@/ui/unload-guard';
 import { CONCERN_OPTIONS, PREFERENCE_OPTIONS, SKIN_TYPE_OPTIONS } from './options';
 import { ProfileSummary } from './profile-summary';
-
-type Draft = Omit<ProfileAnswers, 'skinType'> & Partial<Pick<ProfileAnswers, 'skinType'>>;
-
-const BLANK: Draft = {
-  concerns: [],
-  preferences: { fragranceFree: false, alcoholFree: false, vegan: false, noEssentialOils: false },
-  avoidList: [],
-};
+import { useAnswers } from './use-answers';
 
 const STEPS = [
   { title: 'What is your skin type?', help: 'Choose the one that fits most days.' },
@@ -45,22 +38,22 @@ export function QuizScreen() {
   const profile = useUserState((state) => state.profile);
   const { signOut } = useClient();
   const edit = useEdit();
-  const [before] = useState(profile);
-  const [draft, setDraft] = useState<Draft>(before ?? BLANK);
+  const [isFirst] = useState(profile === null);
+  const { answers: draft, isChanged, change } = useAnswers(profile);
   // Opened from a row of Profile, the quiz is that one step, with its own Save.
   const onlyStep =
-    before && params.step
+    !isFirst && params.step
       ? [SKIN_TYPE, CONCERN, PREFERENCE, AVOID].find((step) => step === Number(params.step))
       : undefined;
   const [step, setStep] = useState(onlyStep ?? SKIN_TYPE);
   // An answer opened from the review leads back to it, not through every later step.
   const [isRevising, setRevising] = useState(false);
   const [saved, setSaved] = useState(false);
-  const change = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));
   const avoidInput = useAvoidListInput(draft.avoidList, (avoidList) => change({ avoidList }));
-  const { question, allowLeaving } = useDiscardGuard(
-    before !== null && (draft !== before || avoidInput.typed !== ''),
-  );
+  const hasInput = isChanged || avoidInput.typed !== '';
+  const { question, allowLeaving } = useDiscardGuard(profile !== null && hasInput);
+  // Without a profile there is no other screen to leave for, but a reload would still lose the answers.
+  useUnloadGuard(profile === null && hasInput);
 
   // Home is guarded by the profile, so it can be opened only once the layout has seen it.
   useEffect(() => {
@@ -78,7 +71,7 @@ export function QuizScreen() {
     const avoidList = step === AVOID ? avoidInput.addTyped() : draft.avoidList;
     if (!avoidList || !skinType) return;
     if (!isLast) return setStep(isRevising ? REVIEW : step + 1);
-    if (!(await edit(profileEdit(before, { skinType, concerns, preferences, avoidList })))) return;
+    if (!(await edit(profileEdit(profile, { skinType, concerns, preferences, avoidList })))) return;
     allowLeaving();
     setSaved(true);
   }
@@ -93,9 +86,9 @@ export function QuizScreen() {
     <Screen
       key={step}
       title={onlyStep === undefined ? `Step ${step + 1} of ${STEPS.length}` : 'Your skin'}
-      onBack={canStepBack ? () => goTo(step - 1, false) : before && goBack}
+      onBack={canStepBack ? () => goTo(step - 1, false) : profile && goBack}
       actions={
-        !before && step === SKIN_TYPE && <Button kind="header" label="Sign out" onPress={() => signOut()} />
+        !profile && step === SKIN_TYPE && <Button kind="header" label="Sign out" onPress={() => signOut()} />
       }
       footer={
         <Button kind="main" label={isLast ? 'Save profile' : 'Next'} disabled={!answered} onPress={next} />

@@ -83,7 +83,13 @@ export function StepList({ routine, period, scrollRef }: Props) {
           />
         )}
       </Section>
-      {editing && <EditStepSheet item={editing} routine={routine} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <EditStepSheet
+          item={routine.find((item) => idOf(item) === idOf(editing)) ?? editing}
+          routine={routine}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </View>
   );
 }
