@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field, goBack, heading, openTab, text } from './support/app.ts';
+import { button, field, goBack, heading, openTab, refuseReload, text } from './support/app.ts';
 import { sampleId } from './support/collection.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createUser, openAs } from './support/user.ts';
@@ -141,6 +141,7 @@ test('steps are fixed, advised on, reordered, edited and deleted', async ({ page
   await expect(page.getByRole('alert')).toHaveText(['Use at most 30 characters', 'Choose at least one day']);
   await field(page, 'Label').fill('Acid night');
   await box(page, 'Sunday').click();
+  await refuseReload(page);
   await button(page, /^Close$/).click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save step').click();
@@ -156,6 +157,23 @@ test('steps are fixed, advised on, reordered, edited and deleted', async ({ page
   await expect
     .poll(async () => (await user.api.get('/routines/evening/steps')).body.map(({ productId }) => productId))
     .toEqual([CLEANSER, RETINOL, TONER].map(sampleId));
+});
+
+test('a move to the evening can be undone, with the step’s note and place', async ({ page, server }) => {
+  const user = await userWith(server.url, [['evening', RETINOL]]);
+  await user.api.post('/routines/morning/steps', {
+    productId: sampleId(RETINOL),
+    label: '',
+    note: 'Neck only',
+  });
+  await user.api.post('/routines/morning/steps', { productId: sampleId(SUNSCREEN), label: '' });
+  await openAs(page, server.url, user, '/routines?period=morning');
+  await button(page, 'Move to evening').click();
+  await expect(text(page, /already in your evening routine/)).toBeVisible();
+  await expectOrder(page, [SUNSCREEN]);
+  await text(page, 'Undo').click();
+  await expectOrder(page, [RETINOL, SUNSCREEN]);
+  await expect(row(page, RETINOL)).toContainText('Neck only');
 });
 
 test('Home follows the clock, and ticks land on the right day of the calendar', async ({ page, server }) => {

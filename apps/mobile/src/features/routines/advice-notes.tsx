@@ -2,7 +2,6 @@ import { adviceFor, type Advice, type Routines } from '@skinscan/domain/routines
 import type { RoutineItem } from '@skinscan/domain/routines/routine';
 import type { Period } from '@skinscan/domain/schemas/records';
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { useClient, useUserState } from '@/features/account/context';
 import { useEdit } from '@/features/account/use-edit';
 import { Button } from '@/ui/button';
@@ -29,9 +28,17 @@ export function AdviceNotes({ routines, period }: { routines: Routines; period: 
 
   async function moveToEvening(item: RoutineItem) {
     const isThere = routines.evening.some(({ product }) => product.id === item.product.id);
-    if (!isThere && !(await edit({ ...addAgain(item), stepId: ports.newId(), period: 'evening' }))) return;
-    if (await edit({ type: 'step.delete', stepId: item.step.id }))
-      toast.success('Moved to your evening routine.');
+    const stepId = ports.newId();
+    if (!isThere && !(await edit({ ...addAgain(item), stepId, period: 'evening' }))) return;
+    if (!(await edit({ type: 'step.delete', stepId: item.step.id }))) return;
+    const message = isThere
+      ? 'Morning step deleted. The product is already in your evening routine.'
+      : 'Moved to your evening routine.';
+    offerUndo(message, async () => {
+      if (!(await edit(addAgain(item)))) return;
+      await edit(reorder('morning', routines.morning));
+      if (!isThere) await edit({ type: 'step.delete', stepId });
+    });
   }
 
   const follow = useMutation({
