@@ -106,6 +106,25 @@ test('reminders follow the chosen time and the ticks, outlive a restart, open Ho
   await expectTriggers([]);
 });
 
+test('a reminder tapped over an unsaved form asks first, and the form can be kept', async () => {
+  await signInWithRetinol(['sat']);
+  await openApp('/routines?period=evening');
+  await press(/Remind me in the evening/, 'switch');
+  await expectTriggers([{ weekday: 7 }]);
+  const tapReminder = () => act(() => notifications.tap(notifications.scheduled[0]));
+  await press('Profile', 'tab');
+  await press(/Avoid list/);
+  await type('Ingredient or group', 'lanolin');
+
+  await tapReminder();
+  await press('Keep editing');
+  expect(screen.getByLabelText('Ingredient or group')).toHaveDisplayValue('lanolin');
+
+  await tapReminder();
+  await press('Discard');
+  expect(await screen.findByRole('button', { name: 'Scan a product' })).toBeVisible();
+});
+
 test('a refused permission is explained, and reminders start once it is given', async () => {
   notifications.answer = 'denied';
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
