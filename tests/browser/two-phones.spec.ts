@@ -174,6 +174,22 @@ test('an open “opened on” sheet takes the other phone’s date', async ({ pa
   await expect(button(page, /^Opened on 1 Mar 2026/)).toContainText('1 Sep 2026');
 });
 
+test('a removal from a list that the other phone deleted says that it was not made', async ({
+  page,
+  server,
+}) => {
+  const user = await createUser(server.url);
+  const { body: list } = await user.api.post('/lists', { name: 'Travel' });
+  await saveSamples(user, list.id, RETINOL);
+  await openAs(page, server.url, user, '/collection');
+  await button(page, `Options for ${RETINOL}`).click();
+  await user.api.delete(`/lists/${list.id}`);
+  await catchUp(page);
+
+  await inSheet(page, 'Remove from this list').click();
+  await expect(text(page, `${RETINOL} has already left that list`)).toBeVisible();
+});
+
 test('a phone signed out by a password change sends its edits and photo at the next sign-in', async ({
   page,
   signIn,

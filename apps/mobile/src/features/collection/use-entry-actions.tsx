@@ -36,6 +36,7 @@ export function useEntryActions() {
       const plan = planRemoval(state, entry.listId, entry.productId);
       const mustAsk = plan && plan.periods.length > 0 && !confirmed;
       setOpen(mustAsk ? { view: 'confirm', entry, product, periods: plan.periods } : null);
+      if (!plan) toast.error(`${product.name} has already left that list, perhaps on another device.`);
       if (!plan || mustAsk || !(await edit(plan.remove))) return false;
 
       offerUndo(`Removed ${product.name} from ${state.lists[entry.listId]?.name}`, () => edit(plan.undo));
