@@ -2,7 +2,7 @@ import { MIN_QUERY_LENGTH } from '../limits.ts';
 import type { Product } from '../schemas/product.ts';
 import { searchableWords, toWords } from './words.ts';
 
-type Searchable = Pick<Product, 'name' | 'brand' | 'ingredientsText'>;
+type Searchable = Pick<Product, 'name' | 'brand' | 'ingredientsText'> & Partial<Pick<Product, 'source'>>;
 
 const MAX_QUERY_LENGTH = 250;
 const MAX_QUERY_WORDS = 24;
@@ -34,11 +34,12 @@ const HALF_NAMED = 6;
 const PER_TIER = 1000;
 
 /** Orders products that match equally well, lowest first: those with ingredients, then those with fewest other words. */
-export function standing({ name, brand = '', ingredientsText }: Searchable): number {
+export function standing({ name, brand = '', ingredientsText, source }: Searchable): number {
   const words = new Set(toWords(brand));
   const inBrand = words.size;
   for (const word of toWords(name)) words.add(word);
-  const isHalfNamed = inBrand === 0 || words.size === inBrand;
+  // Users know their own products by whatever they called them.
+  const isHalfNamed = source !== 'user' && (inBrand === 0 || words.size === inBrand);
   const length = Math.min(words.size + (isHalfNamed ? HALF_NAMED : 0), NO_INGREDIENTS - 1);
   return length + (ingredientsText === '' ? NO_INGREDIENTS : 0);
 }

@@ -1,8 +1,7 @@
 import type { Product } from '@skinscan/domain/schemas/product';
 import { memo, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useReactedMark } from '@/features/suspects/reaction-notice';
-import { Badge } from '@/ui/callout';
+import { ReactionBadge } from '@/features/suspects/reaction-notice';
 import { ProductImage } from '@/ui/product-image';
 import { Row, type RowProps } from '@/ui/row';
 import { BlankTicket, ScoreBadges, ScoreTicket } from '@/ui/score';
@@ -25,7 +24,6 @@ interface Props extends Partial<Pick<RowProps, 'detail' | 'onPress' | 'action' |
 export const ProductRow = memo(function ProductRow({ product, scoreLater, children, ...row }: Props) {
   const isScored = useDeferredValue(true, !scoreLater);
   const { score } = useScoredLabel(isScored ? product.ingredientsText : '');
-  const reacted = useReactedMark(product);
   const { width, fontScale } = useWindowDimensions();
   return (
     <Row
@@ -38,7 +36,7 @@ export const ProductRow = memo(function ProductRow({ product, scoreLater, childr
       {...row}
     >
       {children}
-      {reacted && <Badge tone="poor" label="You reacted" />}
+      <ReactionBadge product={product} />
       {isScored && <ScoreBadges score={score} />}
     </Row>
   );

@@ -23,7 +23,7 @@ export function TickRows({ lines, setDone }: Pick<Checklist, 'lines' | 'setDone'
       trailing={null}
       onPress={() => setDone([line], !line.done)}
     >
-      <ReactionBadge productId={line.product.id} />
+      <ReactionBadge product={line.product} />
       {isPainted && <Warnings product={line.product} />}
     </Row>
   ));

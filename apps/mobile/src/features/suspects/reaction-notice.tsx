@@ -2,7 +2,6 @@ import { formulaChange } from '@skinscan/domain/products/formula-change';
 import { productSet } from '@skinscan/domain/products/identities';
 import type { Product } from '@skinscan/domain/schemas/product';
 import { useMemo } from 'react';
-import { useUserState } from '@/features/account/context';
 import { Badge, Callout } from '@/ui/callout';
 import { useMarks } from './use-suspects';
 
@@ -41,7 +40,6 @@ export function ReactionNotice({ product }: { product: Product }) {
 }
 
 /** Stands for the notice in a routine. */
-export function ReactionBadge({ productId }: { productId: string }) {
-  const reacted = useUserState((state) => state.notes[productId]?.reaction === 'reacted');
-  return reacted && <Badge tone="poor" label="You reacted" />;
+export function ReactionBadge({ product }: { product: Product }) {
+  return useReactedMark(product) && <Badge tone="poor" label="You reacted" />;
 }
