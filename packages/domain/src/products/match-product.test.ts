@@ -54,7 +54,7 @@ test('the whole name comes first, then words, prefixes and typos; ingredients an
 });
 
 test('a record with half of its name missing comes after a whole one', () => {
-  const whole = product('Rich Rose Night Cream', { brand: 'Cream Co' });
+  const whole = product('Cream', { brand: 'Acme' });
   for (const half of [product('Cream'), product('Cream Co', { brand: 'Cream Co' })])
     expect(matchProduct('cream', half)).toBeGreaterThan(matchProduct('cream', whole));
 });

@@ -30,7 +30,7 @@ export function titleKeys({ name, brand = '' }: Pick<Product, 'name' | 'brand'>)
 
 const NO_INGREDIENTS = 100;
 /** In words. "Cream" with no brand, or a brand with no name, is short only because half of it is missing. */
-const HALF_NAMED = 6;
+const HALF_NAMED = 2;
 const PER_TIER = 1000;
 
 /** Orders products that match equally well, lowest first: those with ingredients, then those with fewest other words. */
