@@ -23,6 +23,10 @@ export interface AvoidTarget {
   matchesWords: (words: string, rule?: IngredientRule | null) => boolean;
 }
 
+/** Whether a target names an ingredient, or one that a pack's allergy advice stands for. */
+export const covers = ({ matchesRule }: AvoidTarget, rule: IngredientRule): boolean =>
+  matchesRule(rule) || (rule.standsFor?.some(matchesRule) ?? false);
+
 /** Ends a name that was cut to fit the avoid list. */
 export const CUT_SHORT = '…';
 

@@ -1,3 +1,4 @@
+import { covers } from '../ingredients/avoid-target.ts';
 import { resolveAvoidEntry } from '../ingredients/avoid.ts';
 import { isAdvice, rulesOf, type LabelReading } from '../ingredients/reading.ts';
 import { ruleForKey } from '../ingredients/rule-for-key.ts';
@@ -7,11 +8,9 @@ import type { Suspect } from './suspects.ts';
 /** A warning of nuts meets a suspected almond oil, and almond oil meets a suspected warning of nuts. */
 function throughAdvice({ id, name, kind, repute }: Suspect, { entries }: LabelReading): Cause | null {
   const isWarning = kind === 'ingredient' && ruleForKey(id)?.role === 'allergy advice';
-  const { matchesRule } = resolveAvoidEntry(name);
+  const target = resolveAvoidEntry(name);
   const meeting = entries.filter(
-    (entry) =>
-      (isWarning || isAdvice(entry)) &&
-      rulesOf(entry).some((rule) => matchesRule(rule) || rule.standsFor?.some(matchesRule)),
+    (entry) => (isWarning || isAdvice(entry)) && rulesOf(entry).some((rule) => covers(target, rule)),
   );
   if (meeting.length === 0) return null;
   const mayContain = meeting.every((entry) => entry.mayContain || isAdvice(entry));

@@ -1,4 +1,4 @@
-import { broadTargets } from '../ingredients/avoid-target.ts';
+import { broadTargets, covers } from '../ingredients/avoid-target.ts';
 import { resolveAvoidEntry } from '../ingredients/avoid.ts';
 import { plantProducts } from '../ingredients/families/plant-names.ts';
 import { markEssentialOils } from '../ingredients/label/footnotes.ts';
@@ -49,8 +49,8 @@ function namedIn(prose: LabelReading, avoidList: readonly string[]): string[] {
 }
 
 function isListed(name: string, { entries }: LabelReading): boolean {
-  const { matchesRule } = resolveAvoidEntry(name);
-  return entries.flatMap(rulesOf).some((rule) => matchesRule(rule) || rule.standsFor?.some(matchesRule));
+  const target = resolveAvoidEntry(name);
+  return entries.flatMap(rulesOf).some((rule) => covers(target, rule));
 }
 
 function ownsToEssentialOils(leftOut: string, list: string): boolean {

@@ -1,5 +1,5 @@
 import { type AvoidTarget, resolveAvoidEntry } from '../ingredients/avoid.ts';
-import { anyOf } from '../ingredients/avoid-target.ts';
+import { anyOf, covers } from '../ingredients/avoid-target.ts';
 import type { IngredientRule } from '../ingredients/rule.ts';
 import { PREFERENCES } from '../choices.ts';
 import type { Concern, Preference, SkinType } from '../schemas/profile.ts';
@@ -71,9 +71,7 @@ export function ruleEffect(rule: IngredientRule, profile: PreparedProfile): Rule
 
 function workOutEffect(rule: IngredientRule, profile: PreparedProfile): RuleEffect {
   const { tags } = rule;
-  const avoids = profile.avoids.filter(
-    ({ matchesRule }) => matchesRule(rule) || rule.standsFor?.some(matchesRule),
-  );
+  const avoids = profile.avoids.filter((target) => covers(target, rule));
   // Most of a list is neutral: a rule has no weights without a reason.
   if (!rule.reason && tags.length === 0 && avoids.length === 0) return NO_EFFECT;
 

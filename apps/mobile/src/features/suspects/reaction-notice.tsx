@@ -39,7 +39,7 @@ export function ReactionNotice({ product }: { product: Product }) {
   );
 }
 
-/** Stands for the notice in a routine. */
+/** Stands for the notice wherever the product is listed. */
 export function ReactionBadge({ product }: { product: Product }) {
   return useReactedMark(product) && <Badge tone="poor" label="You reacted" />;
 }
